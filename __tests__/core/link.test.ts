@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { deflateRawSync, deflateSync, gzipSync, inflateSync } from 'node:zlib';
-import { APP_LINK_BASE, replayLink } from '../../src/core/link/address';
+import {
+  APP_LINK_BASE,
+  linkAudience,
+  replayLink,
+} from '../../src/core/link/address';
 import { DICTIONARY } from '../../src/core/link/compression';
 import {
   decodeLink,
@@ -201,6 +205,18 @@ describe('writing', () => {
       );
     },
   );
+});
+
+test.each([
+  [SITE, null],
+  ['https://localhost.example/', null],
+  ['https://replay.example/a.localhost/', null],
+  ['http://127.0.0.1:5180/', 'It opens only on this computer.'],
+  ['http://localhost/bills/', 'It opens only on this computer.'],
+  ['http://[::1]:5180/', 'It opens only on this computer.'],
+  [APP_LINK_BASE, 'It opens only with the app.'],
+])('the audience of a link on %s', (base, audience) => {
+  expect(linkAudience(base)).toBe(audience);
 });
 
 describe('text from a link', () => {
