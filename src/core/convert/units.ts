@@ -1,0 +1,36 @@
+import { calculateWith, type Calculation } from '../formula/calculate';
+import { failure } from '../formula/failure';
+import { formatValue } from '../number/format';
+import { findUnit, inUnit, UNIT_TABLE } from './unitTable';
+import type { UnitCategory, UnitId } from './unitTable';
+
+export type { UnitCategory, UnitId };
+
+export const UNITS: readonly {
+  id: UnitId;
+  category: UnitCategory;
+  symbol: string;
+  name: string;
+}[] = UNIT_TABLE.map(({ id, category, symbol, name }) => ({
+  id,
+  category,
+  symbol,
+  name,
+}));
+
+/** Converts the full value of a formula, and rounds only the result. */
+export function convertUnit(
+  amount: string,
+  fromId: string,
+  toId: string,
+): Calculation {
+  const from = findUnit(fromId);
+  const to = findUnit(toId);
+  if (!from || !to) {
+    return failure(`Unknown unit "${from ? toId : fromId}"`);
+  }
+  if (from.category !== to.category) {
+    return failure(`Can't convert ${from.category} to ${to.category}`);
+  }
+  return calculateWith(amount, value => formatValue(inUnit(value, from, to)));
+}

@@ -1,0 +1,145 @@
+import { causeOf } from '../number/errors';
+import { valueOfLiteral } from '../number/literal';
+import { EULER, PI } from '../number/scientific';
+import type { Value } from '../number/value';
+import { failure, type Failure } from './failure';
+import {
+  ARGUMENT_SIGN,
+  BINDS,
+  OPERATIONS,
+  PERCENT,
+  PRODUCT,
+  RELATIVE,
+  SIGN,
+  type Operation,
+} from './operations';
+import { endsOperand, startsOperand } from './syntax';
+import type { Token } from './tokens';
+
+/** The value is null for an empty formula. */
+export type Evaluation = { ok: true; value: Value | null } | Failure;
+
+/** Gives the value of a reference, or throws `NoAnswer`. */
+type Resolve = (reference: Token) => Value;
+
+/** Operator precedence on explicit stacks, so depth costs no recursion. */
+interface Machine {
+  values: Value[];
+  /** Operations that wait for their right operand; null is an open bracket. */
+  waiting: ({ operation: Operation; start: number } | null)[];
+  /** Whether the top value is an unbracketed percentage, signed or not. */
+  isPercentage: boolean;
+  /** Where the running step stands in the formula. */
+  position: number;
+}
+
+function run(machine: Machine, operation: Operation, start: number): void {
+  const { values, isPercentage } = machine;
+  const step = (isPercentage && RELATIVE.get(operation)) || operation;
+  machine.position = start;
+  machine.isPercentage = step === PERCENT || (step === SIGN && isPercentage);
+  // The syntax check guarantees the operands.
+  const right = values.pop()!;
+  values.push(
+    step.arity === 1 ? step.apply(right) : step.apply(values.pop()!, right),
+  );
+}
+
+/** Runs what waits in the present bracket and binds at least this tightly. */
+function runWaiting(machine: Machine, binds: number): void {
+  const { waiting } = machine;
+  while (waiting.length > 0) {
+    const top = waiting[waiting.length - 1];
+    if (!top || top.operation.binds < binds) {
+      return;
+    }
+    waiting.pop();
+    run(machine, top.operation, top.start);
+  }
+}
+
+function closeBracket(machine: Machine): void {
+  runWaiting(machine, BINDS.bracket);
+  machine.waiting.pop();
+  machine.isPercentage = false;
+}
+
+function takeAfterOperand(
+  machine: Machine,
+  operation: Operation,
+  start: number,
+): void {
+  const { binds, arity } = operation;
+  // `^` groups from the right, so an earlier one goes on waiting.
+  runWaiting(machine, binds === BINDS.power ? BINDS.postfix : binds);
+  if (arity === 1) {
+    run(machine, operation, start);
+  } else {
+    machine.waiting.push({ operation, start });
+  }
+}
+
+function takeBeforeOperand({ waiting }: Machine, { text, start }: Token): void {
+  if (text === '−') {
+    const binds = waiting[waiting.length - 1]?.operation.binds;
+    const operation = binds === BINDS.function ? ARGUMENT_SIGN : SIGN;
+    waiting.push({ operation, start });
+  } else if (text === '(') {
+    waiting.push(null);
+  } else if (text !== '+') {
+    waiting.push({ operation: OPERATIONS.get(text)!, start });
+  }
+}
+
+function valueOf(token: Token, resolve: Resolve): Value {
+  if (token.kind === 'number') {
+    return valueOfLiteral(token.text);
+  }
+  if (token.kind === 'reference') {
+    return resolve(token);
+  }
+  return token.text === 'π' ? PI : EULER;
+}
+
+function runTokens(machine: Machine, tokens: Token[], resolve: Resolve): void {
+  let afterOperand = false;
+  for (const token of tokens) {
+    const complete = endsOperand(token);
+    if (token.kind === 'close') {
+      closeBracket(machine);
+    } else if (afterOperand && !startsOperand(token)) {
+      takeAfterOperand(machine, OPERATIONS.get(token.text)!, token.start);
+    } else {
+      if (afterOperand) {
+        takeAfterOperand(machine, PRODUCT, token.start);
+      }
+      if (complete) {
+        machine.position = token.start;
+        machine.isPercentage = false;
+        machine.values.push(valueOf(token, resolve));
+      } else {
+        takeBeforeOperand(machine, token);
+      }
+    }
+    afterOperand = complete;
+  }
+  while (machine.waiting.length > 0) {
+    closeBracket(machine);
+  }
+}
+
+/** Evaluates the tokens of a formula that `parse` accepted. */
+export function evaluate(tokens: Token[], resolve: Resolve): Evaluation {
+  const machine: Machine = {
+    values: [],
+    waiting: [],
+    isPercentage: false,
+    position: 0,
+  };
+  try {
+    runTokens(machine, tokens, resolve);
+  } catch (thrown) {
+    return failure(causeOf(thrown), machine.position);
+  }
+  return { ok: true, value: machine.values[0] ?? null };
+}

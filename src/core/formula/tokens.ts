@@ -1,0 +1,99 @@
+export type TokenKind =
+  | 'number'
+  | 'constant'
+  | 'reference'
+  | 'function'
+  | 'operator'
+  | 'postfix'
+  | 'open'
+  | 'close'
+  | 'invalid';
+
+export interface Token {
+  kind: TokenKind;
+  /** The canonical spelling; numbers and invalid characters are as written. */
+  text: string;
+  start: number;
+  end: number;
+}
+
+/** For each one-character token: its kind, then its spellings, canonical first. */
+const SYMBOL_SPELLINGS: [TokenKind, ...string[]][] = [
+  ['operator', '+', '−-', '×*xX', '÷/', '^'],
+  ['postfix', '%', '²'],
+  ['constant', 'πΠ', 'e'],
+  ['function', '√'],
+  ['open', '('],
+  ['close', ')'],
+];
+
+const SYMBOLS = new Map<string, Pick<Token, 'kind' | 'text'>>();
+for (const [kind, ...symbols] of SYMBOL_SPELLINGS) {
+  for (const spellings of symbols) {
+    for (const spelling of spellings) {
+      SYMBOLS.set(spelling, { kind, text: spellings.charAt(0) });
+    }
+  }
+}
+
+const NUMBER = /(?:\d+\.?\d*|\.\d+)(?:[Ee][-−+]?\d+)?/y;
+const REFERENCE = /L\d+/iy;
+const FUNCTION = /(?:sin|cos|tan)r?|ln|log|cents/iy;
+const CODE_POINT = /[\ud800-\udbff][\udc00-\udfff]|\S/y;
+
+function match(
+  kind: TokenKind,
+  pattern: RegExp,
+  formula: string,
+  start: number,
+): Token | null {
+  pattern.lastIndex = start;
+  if (!pattern.test(formula)) {
+    return null;
+  }
+  const end = pattern.lastIndex;
+  return { kind, text: formula.slice(start, end), start, end };
+}
+
+function wordAt(formula: string, start: number): Token | null {
+  const reference = match('reference', REFERENCE, formula, start);
+  if (reference) {
+    reference.text = reference.text.replace(/^L0*(?=\d)/i, 'L');
+    return reference;
+  }
+  const name = match('function', FUNCTION, formula, start);
+  if (name) {
+    name.text = name.text.toLowerCase();
+  }
+  return name;
+}
+
+/** The token that starts at an index, or null at a space. */
+function tokenAt(formula: string, start: number): Token | null {
+  const symbol = SYMBOLS.get(formula.charAt(start));
+  if (symbol) {
+    return { kind: symbol.kind, text: symbol.text, start, end: start + 1 };
+  }
+  return (
+    match('number', NUMBER, formula, start) ??
+    wordAt(formula, start) ??
+    match('invalid', CODE_POINT, formula, start)
+  );
+}
+
+/** Splits any text into tokens, dropping spaces. It never throws. */
+export function tokenize(formula: string): Token[] {
+  const tokens: Token[] = [];
+  for (let index = 0; index < formula.length; ) {
+    const token = tokenAt(formula, index);
+    if (token) {
+      tokens.push(token);
+    }
+    index = token ? token.end : index + 1;
+  }
+  return tokens;
+}
+
+/** The line that a reference names: 12 for `L12`. */
+export const referenceOf = (token: Token): number =>
+  Number(token.text.slice(1));

@@ -1,0 +1,132 @@
+import { evaluate } from '../formula/evaluate';
+import type { Failure } from '../formula/failure';
+import { fullAllowance, parse, type Parsed } from '../formula/parse';
+import { referenceOf, type Token } from '../formula/tokens';
+import type { Value } from '../number/value';
+
+export interface LineFailure extends Omit<Failure, 'error'> {
+  error: 'Error' | 'Circular reference' | 'Missing line' | '—';
+}
+
+type Outcome = { ok: true; value: Value | null } | LineFailure;
+
+export interface SolvedLine {
+  /** Empty for a line that is blank or does not parse. */
+  tokens: Token[];
+  outcome: Outcome;
+}
+
+interface Line {
+  tokens: Token[];
+  /** Each reference with its line, which is undefined if missing or blank. */
+  links: { token: Token; target: Line | undefined }[];
+  /** Undefined until the line is solved. */
+  outcome: Outcome | undefined;
+}
+
+const unlinked = (parsed: Parsed): Line => ({
+  tokens: parsed.ok ? parsed.tokens : [],
+  links: [],
+  outcome: parsed.ok ? undefined : parsed,
+});
+
+const isBlank = (line: Line) => !line.outcome && line.tokens.length === 0;
+
+function linkedLines(formulas: readonly string[]): Line[] {
+  const allowance = fullAllowance('Replay');
+  const lines = formulas.map(formula => unlinked(parse(formula, allowance)));
+  for (const line of lines) {
+    for (const token of line.tokens) {
+      if (token.kind === 'reference') {
+        const target = lines[referenceOf(token) - 1];
+        const usable = target && !isBlank(target) ? target : undefined;
+        line.links.push({ token, target: usable });
+      }
+    }
+  }
+  return lines;
+}
+
+const fault = (
+  error: LineFailure['error'],
+  cause: string,
+  { start }: Token,
+): LineFailure => ({ ok: false, error, cause, position: start });
+
+/** The outcome of a line that is on no cycle, once all that can be is solved. */
+function solveLine({ tokens, links }: Line): Outcome {
+  const missing = links.find(({ target }) => !target)?.token;
+  if (missing) {
+    const cause =
+      missing.text === 'L0'
+        ? 'It uses a line that was deleted'
+        : `${missing.text} is empty or doesn't exist`;
+    return fault('Missing line', cause, missing);
+  }
+  const values: Value[] = [];
+  for (const { token, target } of links) {
+    const outcome = target?.outcome;
+    if (!outcome?.ok || !outcome.value) {
+      return fault('—', `${token.text} has no result`, token);
+    }
+    values.push(outcome.value);
+  }
+  // The evaluator meets references in the order in which they are written.
+  let next = 0;
+  return evaluate(tokens, () => values[next++]!);
+}
+
+/** The lines that lead to `goal` through references, itself included. */
+function leadingTo(goal: Line, users: Map<Line, Set<Line>>): Set<Line> {
+  const found = new Set([goal]);
+  // A set also visits what is added to it on the way.
+  found.forEach(line => users.get(line)?.forEach(user => found.add(user)));
+  return found;
+}
+
+/** Fails the lines that are on a cycle, among those that cannot be solved. */
+function failCycles(stuck: Line[]): void {
+  const users = new Map(stuck.map(line => [line, new Set<Line>()]));
+  for (const line of stuck) {
+    line.links.forEach(({ target }) => target && users.get(target)?.add(line));
+  }
+  for (const line of stuck) {
+    const leadBack = leadingTo(line, users);
+    const link = line.links.find(
+      ({ target }) => target && leadBack.has(target),
+    );
+    if (link) {
+      const cause = `${link.token.text} leads back to this line`;
+      line.outcome = fault('Circular reference', cause, link.token);
+    }
+  }
+}
+
+const isReady = ({ links }: Line) =>
+  links.every(({ target }) => !target || target.outcome);
+
+/** Solves each line once, in dependency order. Returns those left over. */
+function solveReady(lines: Line[]): Line[] {
+  let unsolved = lines;
+  for (let before = Infinity; unsolved.length < before; ) {
+    before = unsolved.length;
+    unsolved = unsolved.filter(line => {
+      if (!line.outcome && isReady(line)) {
+        line.outcome = solveLine(line);
+      }
+      return !line.outcome;
+    });
+  }
+  return unsolved;
+}
+
+/** The full value or the failure of each line of a Replay. */
+export function solve(formulas: readonly string[]): SolvedLine[] {
+  const lines = linkedLines(formulas);
+  failCycles(solveReady(lines));
+  // What is still unsolved depends on a cycle, so it fails without evaluation.
+  return lines.map(line => ({
+    tokens: line.tokens,
+    outcome: line.outcome ?? solveLine(line),
+  }));
+}
