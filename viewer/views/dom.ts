@@ -1,0 +1,30 @@
+/** String children become text nodes, so nothing from a link is ever markup. */
+export function element<Tag extends keyof HTMLElementTagNameMap>(
+  tag: Tag,
+  attributes: Record<string, string> = {},
+  ...children: (Node | string)[]
+): HTMLElementTagNameMap[Tag] {
+  const node = document.createElement(tag);
+  for (const [name, value] of Object.entries(attributes)) {
+    node.setAttribute(name, value);
+  }
+  node.append(...children);
+  return node;
+}
+
+/** Leaves an unchanged node alone, which spares its layout and paint. */
+export function setText(node: Node, text: string): void {
+  if (node.textContent !== text) {
+    node.textContent = text;
+  }
+}
+
+export function pageHeader(title: string, lead: string): HTMLElement {
+  return element(
+    'header',
+    {},
+    element('p', { class: 'eyebrow' }, 'Replay'),
+    element('h1', { tabindex: '-1' }, element('bdi', {}, title)),
+    element('p', { class: 'lead' }, lead),
+  );
+}

@@ -1,0 +1,18 @@
+import { defineConfig } from 'vite';
+import { singleFile } from './bundling/singleFile';
+import { iconAddress, themeCss } from './bundling/theme';
+
+export default defineConfig({
+  root: import.meta.dirname,
+  publicDir: false,
+  plugins: [
+    singleFile({ css: themeCss, icon: iconAddress, maxGzipBytes: 45_000 }),
+  ],
+  build: {
+    outDir: '../dist/r',
+    emptyOutDir: true,
+    modulePreload: false,
+    // Recipients do not choose this page, so it reaches back to old phones.
+    target: ['chrome88', 'firefox85', 'safari14.1', 'ios14.5'],
+  },
+});
