@@ -22,8 +22,9 @@ const MARK = new RegExp(
   'i',
 );
 
-/** Codes that are everyday words unless they are in capitals: "top 10". */
-const WORD = /^(?:all|bob|cop|cup|gel|mad|mop|pen|top|try)$/i;
+/** Spellings that are everyday words rather than marks: "top 10", "5 ft". */
+const WORD =
+  /^(?:[Aa]ll|[Bb]ob|[Cc][ou]p|[Gg]el|[Mm](?:ad|op)|[Pp]en|[Tt](?:op|ry)|ft\.?)$/;
 
 /** In "12 k€" the letter multiplies, so dropping it would change the amount. */
 const MULTIPLIER = new RegExp(
@@ -38,6 +39,4 @@ export const PLACEHOLDER = '¤';
 export const maskCurrency = (text: string): string =>
   MULTIPLIER.test(text)
     ? text
-    : text.replace(MARK, mark =>
-        WORD.test(mark) && mark !== mark.toUpperCase() ? mark : PLACEHOLDER,
-      );
+    : text.replace(MARK, mark => (WORD.test(mark) ? mark : PLACEHOLDER));

@@ -13,7 +13,6 @@ import {
   SIGN,
   type Operation,
 } from './operations';
-import { endsOperand, startsOperand } from './syntax';
 import type { Token } from './tokens';
 
 /** The value is null for an empty formula. */
@@ -91,10 +90,7 @@ function takeBeforeOperand({ waiting }: Machine, { text, start }: Token): void {
   }
 }
 
-function valueOf(token: Token, resolve: Resolve): Value {
-  if (token.kind === 'number') {
-    return valueOfLiteral(token.text);
-  }
+function valueOfName(token: Token, resolve: Resolve): Value {
   if (token.kind === 'reference') {
     return resolve(token);
   }
@@ -103,25 +99,32 @@ function valueOf(token: Token, resolve: Resolve): Value {
 
 function runTokens(machine: Machine, tokens: Token[], resolve: Resolve): void {
   let afterOperand = false;
-  for (const token of tokens) {
-    const complete = endsOperand(token);
-    if (token.kind === 'close') {
+  for (let index = 0; index < tokens.length; index++) {
+    const token = tokens[index]!;
+    const { kind, text, start } = token;
+    if (kind === 'close') {
       closeBracket(machine);
-    } else if (afterOperand && !startsOperand(token)) {
-      takeAfterOperand(machine, OPERATIONS.get(token.text)!, token.start);
+    } else if (afterOperand && (kind === 'operator' || kind === 'postfix')) {
+      takeAfterOperand(machine, OPERATIONS.get(text)!, start);
+      afterOperand = kind === 'postfix';
     } else {
       if (afterOperand) {
-        takeAfterOperand(machine, PRODUCT, token.start);
+        takeAfterOperand(machine, PRODUCT, start);
       }
-      if (complete) {
-        machine.position = token.start;
+      afterOperand =
+        kind !== 'open' && kind !== 'operator' && kind !== 'function';
+      if (afterOperand) {
+        machine.position = start;
         machine.isPercentage = false;
-        machine.values.push(valueOf(token, resolve));
+        machine.values.push(
+          kind === 'number'
+            ? valueOfLiteral(text)
+            : valueOfName(token, resolve),
+        );
       } else {
         takeBeforeOperand(machine, token);
       }
     }
-    afterOperand = complete;
   }
   while (machine.waiting.length > 0) {
     closeBracket(machine);

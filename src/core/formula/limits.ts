@@ -5,9 +5,19 @@ export const MAX_FORMULA_LENGTH = 10_000;
 /** Roots, logarithms, trigonometric functions and `^`. */
 export const MAX_COSTLY_STEPS = 100;
 
-export const isCostly = ({ kind, text }: Token): boolean =>
-  kind === 'function' ? text !== 'cents' : text === '^';
+export function costlySteps(tokens: Token[]): Token[] {
+  const costly: Token[] = [];
+  for (let index = 0; index < tokens.length; index++) {
+    const token = tokens[index]!;
+    if (
+      token.kind === 'function' ? token.text !== 'cents' : token.text === '^'
+    ) {
+      costly.push(token);
+    }
+  }
+  return costly;
+}
 
 export const withinLimits = (formula: string): boolean =>
   formula.length <= MAX_FORMULA_LENGTH &&
-  tokenize(formula).filter(isCostly).length <= MAX_COSTLY_STEPS;
+  costlySteps(tokenize(formula)).length <= MAX_COSTLY_STEPS;

@@ -1,5 +1,5 @@
 import { failure, type Failure } from './failure';
-import { isCostly, MAX_COSTLY_STEPS, MAX_FORMULA_LENGTH } from './limits';
+import { costlySteps, MAX_COSTLY_STEPS, MAX_FORMULA_LENGTH } from './limits';
 import { syntaxFailure } from './syntax';
 import { tokenize, type Token } from './tokens';
 
@@ -23,7 +23,7 @@ export type Parsed = { ok: true; tokens: Token[] } | Failure;
  * allowance; one that does not takes nothing.
  */
 export function parse(formula: string, allowance: Allowance): Parsed {
-  const { scope, characters, costlySteps } = allowance;
+  const { scope, characters } = allowance;
   if (formula.length > characters) {
     return failure(
       `A ${scope} can have at most ${MAX_FORMULA_LENGTH} characters`,
@@ -31,8 +31,8 @@ export function parse(formula: string, allowance: Allowance): Parsed {
     );
   }
   const tokens = tokenize(formula);
-  const costly = tokens.filter(isCostly);
-  const excess = costly[costlySteps];
+  const costly = costlySteps(tokens);
+  const excess = costly[allowance.costlySteps];
   if (excess) {
     return failure(
       `A ${scope} can have at most ${MAX_COSTLY_STEPS} powers, roots and functions`,

@@ -1,14 +1,6 @@
 import { failure, type Failure } from './failure';
 import type { Token } from './tokens';
 
-/** Whether an operand is complete after this token. */
-export const endsOperand = ({ kind }: Token): boolean =>
-  kind !== 'operator' && kind !== 'open' && kind !== 'function';
-
-/** Whether an operand can start with this token, signs aside. */
-export const startsOperand = ({ kind }: Token): boolean =>
-  kind !== 'operator' && kind !== 'close' && kind !== 'postfix';
-
 function invalidCause(text: string): string {
   if (text === ',') {
     return "A formula can't hold a comma: write decimals with a dot";
@@ -18,39 +10,51 @@ function invalidCause(text: string): string {
     : `"${text}" can't be used in a formula`;
 }
 
-/** Why a token cannot follow the one before it, or null if it can. */
-function misplaced(token: Token, previous: Token | undefined): string | null {
-  const { kind, text } = token;
-  if (kind === 'invalid') {
-    return invalidCause(text);
-  }
-  if (previous && endsOperand(previous)) {
-    return kind === 'number' && previous.kind === 'number'
-      ? 'Two numbers need an operator between them'
-      : null;
-  }
-  return startsOperand(token) || text === '+' || text === '−'
-    ? null
-    : `A number is missing before "${text}"`;
-}
+const operandMissing = ({ text, start }: Token) =>
+  failure(`A number is missing before "${text}"`, start);
 
 /** The first fault in a formula's tokens, or null. `length` is the formula's. */
 export function syntaxFailure(tokens: Token[], length: number): Failure | null {
   let depth = 0;
-  let previous: Token | undefined;
-  for (const token of tokens) {
-    if (token.kind === 'open') {
-      depth++;
-    } else if (token.kind === 'close' && --depth < 0) {
-      return failure('This bracket was never opened', token.start);
+  let afterOperand = false;
+  for (let index = 0; index < tokens.length; index++) {
+    const token = tokens[index]!;
+    switch (token.kind) {
+      case 'number':
+        if (afterOperand && tokens[index - 1]?.kind === 'number') {
+          return failure(
+            'Two numbers need an operator between them',
+            token.start,
+          );
+        }
+        afterOperand = true;
+        break;
+      case 'operator':
+        if (!afterOperand && token.text !== '−' && token.text !== '+') {
+          return operandMissing(token);
+        }
+        afterOperand = false;
+        break;
+      case 'open':
+        depth++;
+        afterOperand = false;
+        break;
+      case 'close':
+      case 'postfix':
+        if (token.kind === 'close' && --depth < 0) {
+          return failure('This bracket was never opened', token.start);
+        }
+        if (!afterOperand) {
+          return operandMissing(token);
+        }
+        break;
+      case 'invalid':
+        return failure(invalidCause(token.text), token.start);
+      default:
+        afterOperand = token.kind !== 'function';
     }
-    const cause = misplaced(token, previous);
-    if (cause) {
-      return failure(cause, token.start);
-    }
-    previous = token;
   }
-  return previous && !endsOperand(previous)
-    ? failure('A number is missing at the end', length)
-    : null;
+  return afterOperand || tokens.length === 0
+    ? null
+    : failure('A number is missing at the end', length);
 }

@@ -26,7 +26,9 @@ function mayStayExact({ num, den }: Ratio, count: bigint): boolean {
 /** The exact power, or null where an estimate shows that it is too long. */
 function exactPower(base: Ratio, exponent: bigint): Value | null {
   const count = magnitude(exponent);
-  const terms = mayStayExact(base, count) ? base : lowestTerms(base);
+  const terms = mayStayExact(base, count)
+    ? base
+    : lowestTerms(base, EXACT_BITS);
   if (!mayStayExact(terms, count)) {
     return null;
   }

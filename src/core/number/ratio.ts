@@ -1,4 +1,6 @@
-import Fraction from 'fraction.js';
+import { gcd, magnitude } from './gcd';
+
+export { magnitude };
 
 /**
  * An exact fraction with a positive denominator. It need not be in lowest
@@ -14,9 +16,6 @@ export const wholeRatio = (whole: number | bigint): Ratio => ({
   num: BigInt(whole),
   den: 1n,
 });
-
-export const magnitude = (whole: bigint): bigint =>
-  whole < 0n ? -whole : whole;
 
 const powersOfTen: bigint[] = [];
 
@@ -54,9 +53,10 @@ export const over = (a: Ratio, b: Ratio): Ratio =>
     ? { num: -a.num * b.den, den: a.den * -b.num }
     : { num: a.num * b.den, den: a.den * b.num };
 
-export function lowestTerms({ num, den }: Ratio): Ratio {
-  const { s, n, d } = new Fraction(num, den);
-  return { num: s * n, den: d };
+/** Lowest terms, unless even those would be longer than `bits` bits. */
+export function lowestTerms({ num, den }: Ratio, bits: number): Ratio {
+  const divisor = gcd(magnitude(num), den, bits);
+  return { num: num / divisor, den: den / divisor };
 }
 
 /** Rounds to a number of decimals, halves away from zero, over 10^decimals. */

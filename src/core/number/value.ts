@@ -105,7 +105,7 @@ export function admitExact(result: Ratio): Value {
   if (termsUnder(result, EXACT_BOUND)) {
     return result;
   }
-  const reduced = lowestTerms(result);
+  const reduced = lowestTerms(result, EXACT_BITS);
   return termsUnder(reduced, EXACT_BOUND)
     ? reduced
     : admitInexact(toInexact(reduced));

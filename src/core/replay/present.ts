@@ -29,8 +29,8 @@ interface Figure {
   hidesDigits: boolean;
 }
 
-const MIN_PEOPLE = 2;
-const MAX_PEOPLE = 20;
+const MIN_PEOPLE = 2n;
+const MAX_PEOPLE = 20n;
 
 const valueOf = (line: SolvedLine | undefined): Value | null =>
   line?.outcome.ok ? line.outcome.value : null;
@@ -62,9 +62,9 @@ function shareNote(line: SolvedLine, lines: SolvedLine[]): string | null {
   if (!total || !divisor || !share || !fitsFixed(share, 2)) {
     return null;
   }
-  const people = Number(wholeOf(divisor));
+  const people = wholeOf(divisor) ?? 0n;
   return people >= MIN_PEOPLE && people <= MAX_PEOPLE
-    ? remainderNote(trusted(total), people)
+    ? remainderNote(trusted(total), Number(people))
     : null;
 }
 

@@ -1,7 +1,12 @@
 import { asOperand } from '../amount/parse';
 import { localizeFormula, type NumberStyle } from '../amount/style';
-import { endsOperand, startsOperand } from '../formula/syntax';
 import { referenceOf, type Token } from '../formula/tokens';
+
+const endsOperand = ({ kind }: Token) =>
+  kind !== 'operator' && kind !== 'open' && kind !== 'function';
+
+const startsOperand = ({ kind }: Token) =>
+  kind !== 'operator' && kind !== 'close' && kind !== 'postfix';
 
 /** A token with the spaces, or the implied ×, that it needs before it. */
 function spaced(text: string, token: Token, previous?: Token): string {
