@@ -2,7 +2,7 @@ import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import * as v from 'valibot';
 import { toUtf8 } from '../link/bytes';
 
-export type ParsedRates =
+type ParsedRates =
   | { ok: true; referenceDate: string; rates: Record<string, string> }
   | { ok: false; error: string };
 

@@ -16,7 +16,7 @@ import {
 import type { Token } from './tokens';
 
 /** The value is null for an empty formula. */
-export type Evaluation = { ok: true; value: Value | null } | Failure;
+type Evaluation = { ok: true; value: Value | null } | Failure;
 
 /** Gives the value of a reference, or throws `NoAnswer`. */
 type Resolve = (reference: Token) => Value;

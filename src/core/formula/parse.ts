@@ -4,7 +4,7 @@ import { syntaxFailure } from './syntax';
 import { tokenize, type Token } from './tokens';
 
 /** What is left of the limits. The lines of a Replay draw on one together. */
-export interface Allowance {
+interface Allowance {
   scope: 'formula' | 'Replay';
   characters: number;
   costlySteps: number;
