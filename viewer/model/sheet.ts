@@ -1,5 +1,6 @@
 import { localizeFormula } from '../../src/core/amount/style';
 import type { LinkPayload } from '../../src/core/link/payload';
+import { plainText } from '../../src/core/link/text';
 import { presentLines } from '../../src/core/replay/present';
 import {
   editedFormula,
@@ -16,8 +17,12 @@ export interface Row {
   /** Null while one of the line's fields holds no readable number. */
   formula: string | null;
   changed: boolean;
+  /** The received formula of a changed line, unless it was a bare number. */
+  received: string;
   result: string;
   failed: boolean;
+  /** It has no result only because another line has none. */
+  waiting: boolean;
   /** The received result, where it differs. */
   was: string;
   working: string;
@@ -35,19 +40,25 @@ const UNREADABLE_FORMULA = '?';
 /** The most characters that a field shows at once on the smallest screen. */
 const FIELD_CAPACITY = 12;
 
+const NO_RESULT = '—';
+
 const UNREADABLE = {
-  result: '—',
+  result: NO_RESULT,
   failed: true,
+  waiting: false,
   was: '',
   working: '',
   note: '',
   problem: `Enter a number, such as 12${numberStyle.decimal}50`,
 };
 
+const readable = (formula: string) =>
+  plainText(localizeFormula(formula, numberStyle));
+
 /** A field cannot wrap, so a formula with a long number is also written out. */
 function spelledOut(line: Line, formula: string, edits: Edits): string {
   return line.fields.some(field => textOf(field, edits).length > FIELD_CAPACITY)
-    ? localizeFormula(formula, numberStyle)
+    ? readable(formula)
     : '';
 }
 
@@ -55,7 +66,7 @@ export function openSheet(payload: LinkPayload): Sheet {
   const lines = payload.l.map(readLine);
   const present = (formulas: string[]) =>
     presentLines(payload.k, formulas, numberStyle);
-  const received = present(lines.map(line => line.formula));
+  const asReceived = present(lines.map(line => line.formula));
 
   function rowsFor(edits: Edits): Row[] {
     const formulas = lines.map(line => editedFormula(line, edits));
@@ -64,20 +75,24 @@ export function openSheet(payload: LinkPayload): Sheet {
       const formula = formulas[index] ?? null;
       const now = shown[index];
       const changed = formula !== line.formula;
+      const received =
+        changed && line.tokens.length > 1 ? readable(line.formula) : '';
       if (formula === null || !now) {
-        return { line, formula, changed, ...UNREADABLE };
+        return { line, formula, changed, received, ...UNREADABLE };
       }
-      const before = received[index]?.result ?? '';
+      const before = asReceived[index]?.result ?? '';
       return {
         line,
         formula,
         changed,
+        received,
         result: now.result,
         failed: now.failed,
+        waiting: now.result === NO_RESULT,
         was: now.failed || now.result === before ? '' : before,
         working: now.working || spelledOut(line, formula, edits),
         note: now.note ?? '',
-        problem: now.cause ?? '',
+        problem: plainText(now.cause ?? ''),
       };
     });
   }

@@ -21,12 +21,15 @@
 }
 
 .line.changed {
-  background: var(--changed-ground);
+  box-shadow: inset var(--stroke-bar) 0 var(--changed);
+  background: color-mix(in srgb, var(--changed-ground) 50%, var(--surface));
 }
 
 .name {
   display: flex;
-  flex: 1 1 8rem;
+  flex: 1 1 5rem;
+  min-width: auto;
+  max-width: 100%;
   align-items: baseline;
   gap: var(--space-sm);
   font-weight: 600;
@@ -50,26 +53,25 @@
 }
 
 .badge {
-  padding: 0 var(--space-xs);
-  border: var(--stroke-thin) solid;
+  padding: var(--stroke-thick) var(--space-xs);
   border-radius: var(--radius-sm);
+  background: var(--changed-ground);
   color: var(--changed);
   font-size: var(--font-caption);
   white-space: nowrap;
 }
 
 .figures {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  justify-content: flex-end;
+  gap: 0 var(--space-sm);
   margin-left: auto;
   text-align: right;
 }
 
-.figures > * {
-  display: inline-block;
-  max-width: 100%;
-}
-
 .figures s {
-  margin-right: var(--space-xs);
   color: var(--muted);
   font-size: var(--font-small);
 }
@@ -125,7 +127,19 @@ output.failed {
   margin-left: auto;
 }
 
+.received {
+  color: var(--changed);
+  font-size: var(--font-small);
+}
+
+/* Red is kept for the line that needs correcting. */
+.waiting output.failed,
+.waiting .problem {
+  color: var(--muted);
+}
+
 .working,
+.received,
 .detail .problem {
   width: 100%;
 }

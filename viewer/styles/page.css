@@ -62,6 +62,7 @@ h1 {
 .privacy {
   color: var(--muted);
   font-size: var(--font-small);
+  text-wrap: pretty;
 }
 
 .privacy {
@@ -153,9 +154,9 @@ h1 {
 
 @media (min-width: 40em) {
   .bar {
-    border: var(--stroke-thin) solid var(--border);
-    border-bottom: 0;
-    border-radius: var(--radius-lg) var(--radius-lg) 0 0;
+    padding-bottom: var(--space-md);
+    border: 0;
+    background: var(--ground);
   }
 }
 
@@ -186,8 +187,6 @@ h1 {
     order: 0;
     margin: 0;
     padding: 0;
-    border: 0;
-    background: none;
   }
 
   .bar > .button {

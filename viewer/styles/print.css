@@ -28,6 +28,7 @@
   }
 
   .line.changed {
+    box-shadow: none;
     background: none;
   }
 

@@ -40,10 +40,11 @@ export function copyBar(received: LinkPayload, currentRows: () => Row[]) {
       await navigator.clipboard.writeText(reply.link);
       say(`Link copied. ${audience ?? 'Paste it into your reply.'}`, 'done');
     } catch {
-      say(`Copy this link yourself: the browser won't. ${audience ?? ''}`);
+      say(`The clipboard is blocked, so copy this link. ${audience ?? ''}`);
       linkText.value = reply.link;
       linkText.hidden = false;
       linkText.focus();
+      linkText.scrollTop = 0;
     }
   }
 

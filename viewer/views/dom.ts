@@ -12,10 +12,11 @@ export function element<Tag extends keyof HTMLElementTagNameMap>(
   return node;
 }
 
-/** Leaves an unchanged node alone, which spares its layout and paint. */
+/** Reuses the text node, and leaves it alone if unchanged, to spare layout. */
 export function setText(node: Node, text: string): void {
-  if (node.textContent !== text) {
-    node.textContent = text;
+  const target = (text && node.firstChild) || node;
+  if (target.textContent !== text) {
+    target.textContent = text;
   }
 }
 
@@ -23,7 +24,7 @@ export function pageHeader(title: string, lead: string): HTMLElement {
   return element(
     'header',
     {},
-    element('p', { class: 'eyebrow' }, 'Replay'),
+    element('p', { class: 'eyebrow' }, 'Bill Calculator · Replay'),
     element('h1', { tabindex: '-1' }, element('bdi', {}, title)),
     element('p', { class: 'lead' }, lead),
   );

@@ -14,6 +14,7 @@ export function lineView(line: Line, lines: Line[], onType: OnType): LineView {
   // One announcer speaks for all lines, so that an edit is not fifty messages.
   const result = element('output', { 'aria-live': 'off' });
   const working = element('p', { class: 'working' });
+  const received = element('p', { class: 'received' });
   const note = element('p', { class: 'note' });
   const problem = element('p', {
     class: 'problem',
@@ -30,17 +31,27 @@ export function lineView(line: Line, lines: Line[], onType: OnType): LineView {
       element('span', { class: 'chip' }, `L${line.number}`),
       element('p', {}, element('bdi', {}, line.title), ' ', badge),
     ),
-    element('p', { class: 'figures' }, was, ' ', result),
-    element('div', { class: 'detail' }, formula.root, note, working, problem),
+    element('p', { class: 'figures' }, was, result),
+    element(
+      'div',
+      { class: 'detail' },
+      formula.root,
+      note,
+      working,
+      problem,
+      received,
+    ),
   );
 
   function update(row: Row, edits: Edits): void {
     root.classList.toggle('changed', row.changed);
+    root.classList.toggle('waiting', row.waiting);
     result.classList.toggle('failed', row.failed);
     setText(badge, row.changed ? 'Changed' : '');
     setText(was, row.was);
     setText(result, row.result);
     setText(working, row.working);
+    setText(received, row.received && `Received as ${row.received}`);
     setText(note, row.note);
     setText(problem, row.problem);
     formula.update(edits);
