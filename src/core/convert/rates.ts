@@ -6,7 +6,7 @@ type ParsedRates =
   | { ok: true; referenceDate: string; rates: Record<string, string> }
   | { ok: false; error: string };
 
-const MAX_FEED_BYTES = 256 * 1024;
+export const MAX_FEED_BYTES = 256 * 1024;
 const MIN_RATES = 20;
 
 const parser = new XMLParser({

@@ -1,0 +1,79 @@
+const DIGITS = ['0', '1', '2', '3', '4', '5', '6', '7', '8', '9'] as const;
+const OPERATORS = ['+', '−', '×', '÷', '^'] as const;
+
+type Digit = (typeof DIGITS)[number];
+export type Operator = (typeof OPERATORS)[number];
+
+/** Keys that write their own text and an opening bracket. */
+export type FunctionKey =
+  | `${'sin' | 'cos' | 'tan'}${'' | 'r'}`
+  | 'ln'
+  | 'log'
+  | '√'
+  | 'e^';
+
+export type Key =
+  | Digit
+  | Operator
+  | FunctionKey
+  | '.'
+  | '%'
+  | '²'
+  | '('
+  | ')'
+  | 'π'
+  | '1/x'
+  | '±'
+  | '='
+  | 'clear'
+  | 'backspace'
+  | 'delete'
+  | 'left'
+  | 'right'
+  | 'undo';
+
+/** A key, or an operand that arrives whole: pasted, recalled or tapped. */
+export type Input =
+  | Key
+  | { amount: string }
+  | { formula: string }
+  | { line: number };
+
+export const isNumberKey = (input: Input): input is Digit | '.' =>
+  input === '.' || DIGITS.some(digit => digit === input);
+
+export const isOperator = (input: Input): input is Operator =>
+  OPERATORS.some(operator => operator === input);
+
+const TYPED_AS_SHOWN: Key[] = [
+  ...DIGITS,
+  ...OPERATORS,
+  '.',
+  '%',
+  '²',
+  '(',
+  ')',
+];
+
+const HARDWARE = new Map<string, Key>([
+  ...TYPED_AS_SHOWN.map((key): [string, Key] => [key, key]),
+  [',', '.'],
+  ['-', '−'],
+  ['*', '×'],
+  ['x', '×'],
+  ['X', '×'],
+  ['/', '÷'],
+  [':', '÷'],
+  ['=', '='],
+  ['Enter', '='],
+  ['Backspace', 'backspace'],
+  ['Delete', 'delete'],
+  ['Escape', 'clear'],
+  ['ArrowLeft', 'left'],
+  ['ArrowRight', 'right'],
+  ['Undo', 'undo'],
+]);
+
+/** The key for a hardware key, named as the DOM's KeyboardEvent.key. */
+export const keyFromHardware = (name: string): Key | undefined =>
+  HARDWARE.get(name);

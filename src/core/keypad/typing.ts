@@ -1,0 +1,66 @@
+import { tokenize } from '../formula/tokens';
+import { aroundCaret, entryOf, type Entry } from './entry';
+import type { Operator } from './keys';
+import {
+  endsOperand,
+  isDigitRun,
+  isSign,
+  openBrackets,
+  startsOperand,
+} from './structure';
+
+/** Writes text at the caret, with the implied products written out. */
+export function typeOperand(entry: Entry, text: string, joiner = '×'): Entry {
+  const { before, after, previous, next } = aroundCaret(entry);
+  const lead = endsOperand(previous) ? joiner : '';
+  const whole = endsOperand(tokenize(text).pop());
+  const trail = whole && startsOperand(next) ? joiner : '';
+  return entryOf(before + lead + text, trail + after);
+}
+
+export function typeDigit(entry: Entry, key: string): Entry {
+  const { before, after, previous, next } = aroundCaret(entry);
+  const head = isDigitRun(previous) ? previous.text : '';
+  const tail = isDigitRun(next) ? next.text : '';
+  if (key === '.' && (head + tail).includes('.')) {
+    return entry;
+  }
+  const text = key === '.' && head === '' ? '0.' : key;
+  const replacesZero = head === '0' && tail === '' && key !== '.';
+  const lead = !head && endsOperand(previous) ? '×' : '';
+  const trail = !tail && startsOperand(next) ? '×' : '';
+  const kept = replacesZero ? before.slice(0, -1) : before;
+  return entryOf(kept + lead + text, trail + after);
+}
+
+export function typeOperator(entry: Entry, operator: Operator): Entry {
+  const { before, after, left } = aroundCaret(entry);
+  if (operator === '−') {
+    return isSign(left, left.length - 1) ? entry : entryOf(`${before}−`, after);
+  }
+  while (left[left.length - 1]?.kind === 'operator') {
+    left.pop();
+  }
+  const last = left[left.length - 1];
+  if (!last) {
+    return entryOf(`0${operator}`, after);
+  }
+  const kept = before.slice(0, last.end);
+  return entryOf(endsOperand(last) ? kept + operator : kept, after);
+}
+
+export function typePostfix(entry: Entry, mark: string): Entry {
+  const { before, after, previous, next } = aroundCaret(entry);
+  return endsOperand(previous)
+    ? entryOf(before + mark, startsOperand(next) ? `×${after}` : after)
+    : entry;
+}
+
+export function typeClose(entry: Entry): Entry {
+  const { before, after, left, next } = aroundCaret(entry);
+  const unclosed = openBrackets(tokenize(entry.formula)) > 0;
+  if (!unclosed && next?.kind === 'close') {
+    return entryOf(`${before})`, after.slice(next.end));
+  }
+  return unclosed && openBrackets(left) > 0 ? typePostfix(entry, ')') : entry;
+}

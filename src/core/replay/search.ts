@@ -1,0 +1,25 @@
+import { localDay } from '../calendar';
+import { fold } from '../words';
+import type { Replay } from './model';
+
+/** Days are YYYY-MM-DD and inclusive; an empty one leaves that end open. */
+export interface ReplayFilter {
+  name: string;
+  from: string;
+  to: string;
+}
+
+export const noFilter: ReplayFilter = { name: '', from: '', to: '' };
+
+export function searchReplays(
+  replays: Replay[],
+  { name, from, to }: ReplayFilter,
+): Replay[] {
+  const words = fold(name).trim();
+  return replays.filter(
+    replay =>
+      (!words || fold(replay.name).includes(words)) &&
+      (!from || localDay(replay.createdAt) >= from) &&
+      (!to || localDay(replay.createdAt) <= to),
+  );
+}
