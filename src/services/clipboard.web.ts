@@ -1,0 +1,6 @@
+// The library's web side drops the promise, so a refused copy would look done.
+export const readClipboard = async (): Promise<string> =>
+  navigator.clipboard.readText();
+
+export const writeClipboard = async (text: string): Promise<void> =>
+  navigator.clipboard.writeText(text);

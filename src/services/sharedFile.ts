@@ -1,0 +1,6 @@
+export interface SharedFile {
+  name: string;
+  type: string;
+  content: string;
+  encoding: 'utf8' | 'base64';
+}
