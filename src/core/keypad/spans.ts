@@ -1,5 +1,6 @@
 import { localize, type NumberStyle } from '../amount/style';
 import { tokenize, type Token } from '../formula/tokens';
+import { plainText } from '../link/text';
 import { openBrackets, partnerOf } from './structure';
 
 export type SpanKind =
@@ -65,7 +66,9 @@ export function formulaSpans(
   let waiting = caret;
   tokens.forEach((token, index) => {
     const shown =
-      token.kind === 'number' ? localize(token.text, style) : token.text;
+      token.kind === 'number'
+        ? localize(token.text, style)
+        : plainText(token.text);
     let kind: SpanKind = token.kind === 'reference' ? 'reference' : 'plain';
     if (token === faulty) {
       kind = 'error';
@@ -90,3 +93,9 @@ export function formulaSpans(
   }
   return spans;
 }
+
+/** A localized formula as one text that wraps between tokens only. */
+export const wrappable = (formula: string, style: NumberStyle): string =>
+  formulaSpans(formula, style)
+    .map(span => span.text)
+    .join('');

@@ -1,8 +1,8 @@
-import { MAX_LABEL } from '../link/payload';
+import { MAX_LABEL, MAX_NAME } from '../link/payload';
 import { clip } from '../link/text';
 import type { TapeEntry } from '../tape/tape';
 import { appendSum } from './lines';
-import { newLine, type Sheet } from './model';
+import { newLine, titleOf, type Sheet } from './model';
 
 export const blankSheet = (): Sheet => ({
   name: 'Replay',
@@ -38,3 +38,12 @@ export function tapeSheet(newestFirst: TapeEntry[]): Sheet {
     lines: lines.length > 1 ? appendSum(lines) : lines,
   };
 }
+
+const COPY = ' copy';
+
+/** The same lines under new ids, with nothing of where they came from. */
+export const copySheet = (sheet: Sheet): Sheet => ({
+  name: clip(titleOf(sheet), MAX_NAME - COPY.length) + COPY,
+  kind: sheet.kind,
+  lines: sheet.lines.map(({ label, formula }) => newLine(label, formula)),
+});

@@ -1,0 +1,26 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Entry } from '../core/keypad/entry';
+
+/** The Replay line whose formula is being written. */
+export interface LineInHand {
+  replayId: string;
+  lineId: string;
+  /** The caret. Its formula is behind the line's after an undo. */
+  entry: Entry;
+  /** Whether a text field stands in for the keypad. */
+  asText: boolean;
+}
+
+const initialState: { inHand: LineInHand | null } = { inHand: null };
+
+export const editorSlice = createSlice({
+  name: 'editor',
+  initialState,
+  reducers: {
+    lineTaken: (_, { payload }: PayloadAction<LineInHand | null>) => ({
+      inHand: payload,
+    }),
+  },
+});
+
+export const { lineTaken } = editorSlice.actions;

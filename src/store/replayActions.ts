@@ -1,0 +1,78 @@
+import { replayLink } from '../core/link/address';
+import { toCsv } from '../core/replay/csv';
+import { payloadOf } from '../core/replay/delivery';
+import type { Replay } from '../core/replay/model';
+import { fold } from '../core/words';
+import { linkBase } from '../services/linkBase';
+import { shareFiles } from '../services/share';
+import { selectCanSave, selectReplay } from './replaySelectors';
+import {
+  draftDiscarded,
+  draftSaved,
+  replyApplied,
+  revisionShared,
+  travelled,
+} from './replaysSlice';
+import type { Thunk } from './state';
+import { toasted } from './uiSlice';
+
+const NOT_STORED = 'Not stored yet: this device refused the write.';
+
+/** False if the free limit stands in the way. */
+export const saveReplay =
+  (id: string): Thunk<boolean> =>
+  (dispatch, getState, storage) => {
+    if (!selectCanSave(getState(), id)) {
+      return false;
+    }
+    dispatch(draftSaved(id));
+    storage
+      .flush()
+      .then(stored => dispatch(toasted(stored ? 'Saved' : NOT_STORED)));
+    return true;
+  };
+
+export const applyReply =
+  (replyId: string, before: Replay, after: Replay): Thunk =>
+  (dispatch, _, storage) => {
+    dispatch(replyApplied({ before, after }));
+    dispatch(draftDiscarded(replyId));
+    const undo = travelled({ id: after.id, way: 'undo' });
+    storage
+      .flush()
+      .then(stored => dispatch(toasted(stored ? 'Applied' : NOT_STORED, undo)));
+  };
+
+/** The link to a Replay as it stands, with its snapshot stored. Null if too big. */
+export const mintLink =
+  (id: string): Thunk<Promise<string | null>> =>
+  async (dispatch, getState, storage) => {
+    dispatch(revisionShared(id));
+    const replay = selectReplay(getState(), id);
+    await storage.flush();
+    try {
+      return replay ? replayLink(linkBase, payloadOf(replay)) : null;
+    } catch {
+      dispatch(
+        toasted(
+          'Too big for a link: a Replay holds 32 KiB. Shorten its formulas.',
+        ),
+      );
+      return null;
+    }
+  };
+
+/** Safe in a file name, and in the file: address that the share sheet is given. */
+const fileName = (replay: Replay) =>
+  fold(replay.name)
+    .match(/[a-z0-9]+/g)
+    ?.join('-') ?? 'replay';
+
+export const exportCsv =
+  (replay: Replay): Thunk<Promise<void>> =>
+  async dispatch => {
+    const name = `${fileName(replay)}.csv`;
+    await shareFiles([
+      { name, type: 'text/csv', content: toCsv(replay), encoding: 'utf8' },
+    ]).catch(() => dispatch(toasted('The file could not be shared')));
+  };

@@ -1,0 +1,100 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import {
+  FREE_REPLAYS,
+  newReplay,
+  type Draft,
+  type Replay,
+} from '../core/replay/model';
+import type { Pairing } from '../core/reply/sides';
+import { snapshotId, workingCopy } from './replaysSlice';
+import { selectIsPro } from './selectors';
+import type { State } from './state';
+
+const latestFirst = (a: Replay, b: Replay) =>
+  a.updatedAt < b.updatedAt ? 1 : -1;
+
+export const selectReplay = (state: State, id: string): Replay | undefined =>
+  workingCopy(state.replays, id);
+
+export const selectSaved = createSelector(
+  [(state: State) => state.replays.saved],
+  saved => Object.values(saved).sort(latestFirst),
+);
+
+/** Drafts that have no saved record: one's own, and the received one. */
+const selectLooseDrafts = createSelector(
+  [
+    (state: State) => state.replays.drafts,
+    (state: State) => state.replays.saved,
+  ],
+  (drafts, saved): Draft[] =>
+    Object.values(drafts).filter(({ replay }) => !saved[replay.id]),
+);
+
+export const selectLooseDraftIds = createSelector(
+  [selectLooseDrafts],
+  drafts => drafts.map(({ replay }) => replay.id),
+  {
+    memoize: lruMemoize,
+    memoizeOptions: { resultEqualityCheck: shallowEqual },
+  },
+);
+
+/** The drafts that must make way for this Replay: there is one of each origin. */
+export const selectRivalDrafts = (state: State, replay: Replay): Draft[] =>
+  selectReplay(state, replay.id)
+    ? []
+    : selectLooseDrafts(state).filter(
+        draft => draft.replay.origin === replay.origin,
+      );
+
+export const selectCanSave = (state: State, id: string): boolean =>
+  id in state.replays.saved ||
+  selectIsPro(state) ||
+  selectSaved(state).length < FREE_REPLAYS;
+
+/** The Replay that a link's id names: one's own, else a saved received one. */
+function findOriginal(
+  replays: State['replays'],
+  sourceId: string,
+  revision: number,
+) {
+  const isStored = [replays.saved, replays.drafts].some(records =>
+    Object.keys(records).includes(sourceId),
+  );
+  const stored = isStored ? workingCopy(replays, sourceId) : undefined;
+  if (stored) {
+    return stored;
+  }
+  const [latest] = Object.values(replays.snapshots)
+    .filter(snapshot => snapshot.replayId === sourceId)
+    .sort((a, b) => b.revision - a.revision);
+  if (latest) {
+    return { ...newReplay(latest.sheet, sourceId), revision: latest.revision };
+  }
+  const [copy] = Object.values(replays.saved)
+    .filter(
+      saved =>
+        saved.sourceId === sourceId &&
+        (saved.received?.revision ?? 0) <= revision,
+    )
+    .sort(latestFirst);
+  return copy && workingCopy(replays, copy.id);
+}
+
+/** For a received draft, the Replay on this device that APPLY would change. */
+export const selectPairing = createSelector(
+  [(state: State) => state.replays, (_: State, id: string) => id],
+  (replays, id): Pairing | null => {
+    const incoming = replays.saved[id] ? undefined : replays.drafts[id]?.replay;
+    if (!incoming?.received || incoming.sourceId === null) {
+      return null;
+    }
+    const { received: delivery, sourceId } = incoming;
+    const original = findOriginal(replays, sourceId, delivery.revision);
+    const snapshot =
+      replays.snapshots[snapshotId(sourceId, delivery.revision)]?.sheet ?? null;
+    return original ? { delivery, incoming, original, snapshot } : null;
+  },
+);

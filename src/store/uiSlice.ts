@@ -1,0 +1,92 @@
+import {
+  createSlice,
+  type PayloadAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { settingsChanged } from './settingsSlice';
+
+interface Toast {
+  text: string;
+  undo?: UnknownAction;
+}
+
+/** What follows the guide's opening offer. */
+type GuideStep = 'send' | 'share';
+
+interface Ui {
+  toast: Toast | null;
+  guideStep: GuideStep | null;
+  /** How many dialogs, sheets and menus are open. */
+  overlays: number;
+  /** Counts quick actions and links. Whatever is open closes when it changes. */
+  launches: number;
+  /** Whether whatever the app was opened for has been shown. */
+  routed: boolean;
+  /** Keys of records that storage has refused so far. */
+  unwritten: string[];
+  setAside: { total: number; unreported: number };
+}
+
+const initialState: Ui = {
+  toast: null,
+  guideStep: null,
+  overlays: 0,
+  launches: 0,
+  routed: false,
+  unwritten: [],
+  setAside: { total: 0, unreported: 0 },
+};
+
+export const uiSlice = createSlice({
+  name: 'ui',
+  initialState,
+  reducers: {
+    toasted: {
+      prepare: (text: string, undo?: UnknownAction) => ({
+        payload: { text, undo },
+      }),
+      reducer(ui, { payload }: PayloadAction<Toast>) {
+        ui.toast = payload;
+      },
+    },
+    toastEnded(ui) {
+      ui.toast = null;
+    },
+    guideMoved(ui, { payload }: PayloadAction<GuideStep | null>) {
+      ui.guideStep = payload;
+    },
+    overlaysChanged(ui, { payload }: PayloadAction<1 | -1>) {
+      ui.overlays += payload;
+    },
+    launched(ui) {
+      ui.launches += 1;
+      ui.guideStep = null;
+    },
+    launchRouted(ui) {
+      ui.routed = true;
+    },
+    writesFailed(ui, { payload }: PayloadAction<string[]>) {
+      ui.unwritten = payload;
+    },
+    setAsideChanged(ui, { payload }: PayloadAction<Partial<Ui['setAside']>>) {
+      Object.assign(ui.setAside, payload);
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(settingsChanged, (ui, { payload }) => {
+      if (payload.mode) {
+        ui.guideStep = null;
+      }
+    }),
+});
+
+export const {
+  toasted,
+  toastEnded,
+  guideMoved,
+  overlaysChanged,
+  launched,
+  launchRouted,
+  writesFailed,
+  setAsideChanged,
+} = uiSlice.actions;
