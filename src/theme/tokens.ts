@@ -17,7 +17,9 @@ export const font = {
   bold: 'Inter-Bold',
 } as const;
 
-export const iconSize = { sm: 16, md: 24, lg: 48 } as const;
+export const iconSize = { xs: 11, sm: 16, md: 24, lg: 48 } as const;
 export const stroke = { thin: 1, thick: 2, bar: 3 } as const;
 export const opacity = { pressed: 0.6, disabled: 0.4 } as const;
 export const touchTarget = 44;
+/** Letter spacing of upper-case labels. */
+export const tracking = 0.5;

@@ -1,0 +1,139 @@
+import { expect, test as base } from '@playwright/test';
+
+const KEY_NAMES = {
+  '+': 'plus',
+  '−': 'minus',
+  '×': 'times',
+  '÷': 'divided by',
+  '=': 'equals',
+  '%': 'percent',
+  '(': 'open bracket',
+  ')': 'close bracket',
+  '.': 'decimal mark',
+  '±': 'change sign',
+  '²': 'squared',
+  '^': 'to the power of',
+  '⌫': 'backspace',
+  '◀': 'move left',
+  '▶': 'move right',
+  C: 'all clear',
+};
+
+/** The app as a person uses it: by the names of its controls. */
+export function drive(page) {
+  const role = (kind, name) => page.getByRole(kind, { name, exact: true });
+  const seen = locator => locator.filter({ visible: true });
+  const app = {
+    page,
+    button: name => role('button', name),
+    field: name => page.getByLabel(name, { exact: true }),
+    text: words => seen(page.getByText(words, { exact: true })),
+    id: testId => seen(page.getByTestId(testId)),
+    result: page.getByTestId('result'),
+    toast: page.getByTestId('toast'),
+    line: number => app.id(`line-${number}`),
+    results: () => app.id('line-result'),
+    tab: name => role('tab', name).click(),
+    async press(...names) {
+      for (const name of names) {
+        await app.button(name).click();
+      }
+    },
+    keys: keys => app.press(...Array.from(keys, key => KEY_NAMES[key] ?? key)),
+    shows: text => expect(app.result).toHaveAttribute('aria-label', text),
+    /** The formula without its caret and line-break marks. */
+    formula: async () =>
+      (await app.id('formula').textContent()).replace(/[\u200b\u2060|]/g, ''),
+    /** A first launch, with the guide skipped. */
+    async start(mode = 'Basic', address = '/') {
+      await page.goto(address);
+      await app.press('Skip', mode);
+      return app;
+    },
+    async buy(...titles) {
+      await app.tab('Settings');
+      await app.press(/^Store/);
+      for (const title of titles) {
+        await app.press(`Buy ${title}, No charge`);
+        await expect(app.button(`Buy ${title}, No charge`)).toBeHidden();
+      }
+      await app.press('Back');
+      await app.tab('Calculator');
+    },
+    /** From the calculator to the editor of a bill with 20% tip for four. */
+    async sendBill(bill = '90') {
+      await app.press('Tip', '20%');
+      await page.keyboard.press('Escape');
+      await app.keys(bill);
+      while (Number(await app.id('People').textContent()) < 4) {
+        await app.press('More people');
+      }
+      await app.press('SEND');
+    },
+    async setFormula(number, keys) {
+      await app.press(new RegExp(`^Formula of L${number}:`));
+      await app.keys(`C${keys}`);
+      await app.press('Done');
+    },
+    /** Adds a line at the end. `formula` is typed as text. */
+    async addLine(label, formula) {
+      await app.press('Add line');
+      await app.typeFormula(formula);
+      await page
+        .getByLabel(/^Label of L/)
+        .last()
+        .fill(label);
+    },
+    async typeFormula(formula) {
+      await app.press('Type as text');
+      await page.getByLabel(/as text$/).fill(formula);
+      await page.keyboard.press('Enter');
+    },
+    async share(name = 'SHARE REPLAY') {
+      await app.press(name);
+      const link = await app.id('link').textContent();
+      await app.press('Done');
+      return link;
+    },
+    async paste(message) {
+      await app.tab('Replays');
+      await app.press('Paste a link');
+      await app.field('Link or message').fill(message);
+      await app.press('Open');
+    },
+    copyToClipboard: text =>
+      page.evaluate(value => navigator.clipboard.writeText(value), text),
+    clipboard: () => page.evaluate(() => navigator.clipboard.readText()),
+  };
+  return app;
+}
+
+const permissions = ['clipboard-read', 'clipboard-write'];
+
+/** `app` is this device; `device()` makes another. An uncaught error fails the test. */
+export const test = base.extend({
+  permissions,
+  async device({ browser, baseURL, viewport, locale }, use) {
+    const contexts = [];
+    await use(async (options = {}) => {
+      const context = await browser.newContext({
+        baseURL,
+        viewport,
+        locale,
+        permissions,
+        ...options,
+      });
+      contexts.push(context);
+      return drive(await context.newPage());
+    });
+    await Promise.all(contexts.map(context => context.close()));
+  },
+  async app({ page }, use) {
+    const errors = [];
+    page.on('pageerror', error => errors.push(error.message));
+    await use(drive(page));
+    expect(errors).toEqual([]);
+  },
+});
+
+export { expect };

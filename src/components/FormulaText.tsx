@@ -1,0 +1,37 @@
+import { memo } from 'react';
+import { Text, type TextProps } from 'react-native';
+import { formulaSpans, type Marks } from '../core/keypad/spans';
+import { numberStyle } from '../services/region';
+import { useStyles } from './styles/FormulaText.styles';
+
+/** Word joiners keep a line from breaking at the caret, inside a number. */
+const CARET = '\u2060|\u2060';
+
+interface Props extends Marks, Pick<TextProps, 'style' | 'testID'> {
+  formula: string;
+}
+
+/** A formula in local numbers, wrapping between tokens only. */
+export const FormulaText = memo(
+  ({ formula, caret, errorAt, style, testID }: Props) => {
+    const styles = useStyles();
+    return (
+      <Text
+        allowFontScaling={false}
+        style={[styles.formula, style]}
+        testID={testID}
+      >
+        {formulaSpans(formula, numberStyle, { caret, errorAt }).map(
+          ({ kind, text }, index) =>
+            kind === 'plain' ? (
+              text
+            ) : (
+              <Text key={index} testID={kind} style={styles[kind]}>
+                {kind === 'caret' ? CARET : text}
+              </Text>
+            ),
+        )}
+      </Text>
+    );
+  },
+);

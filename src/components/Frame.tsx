@@ -1,0 +1,62 @@
+import type { ComponentPropsWithRef, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { Appbar } from 'react-native-paper';
+import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+import { useTheme } from '../theme/theme';
+import { IconButton } from './Buttons';
+import { useStyles } from './styles/Frame.styles';
+import { Txt } from './Txt';
+
+interface Props {
+  title?: string;
+  /** Only a screen that covers the tabs has a way back. */
+  onBack?(): void;
+  actions?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A screen: safe areas, app bar, body and a footer bar for its main buttons. */
+export function Frame({ title, onBack, actions, footer, children }: Props) {
+  const styles = useStyles();
+  const { landscape } = useTheme();
+  const besideTabs: Edge = landscape ? 'bottom' : 'left';
+  const edges: Edge[] | undefined = onBack
+    ? undefined
+    : ['top', 'right', besideTabs];
+  return (
+    <SafeAreaView edges={edges} style={styles.frame}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {title && (
+          <Appbar style={styles.bar}>
+            {onBack && (
+              <IconButton icon="arrow-left" label="Back" onPress={onBack} />
+            )}
+            <Txt
+              role="heading"
+              aria-level={1}
+              variant="title"
+              style={[styles.title, !onBack && styles.inset]}
+            >
+              {title}
+            </Txt>
+            {actions}
+          </Appbar>
+        )}
+        <View style={styles.fill}>{children}</View>
+        {!!footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+/** A scrolling body with the screen's margins. */
+export function Page(props: ComponentPropsWithRef<typeof ScrollView>) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useStyles().page}
+      {...props}
+    />
+  );
+}

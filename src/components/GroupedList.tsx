@@ -1,0 +1,94 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { View } from 'react-native';
+import { Overline } from './Panel';
+import { useStyles } from './styles/Panel.styles';
+
+interface Group<T> {
+  title: string;
+  rows: T[];
+}
+
+type Item<T> = string | { row: T; first: boolean; last: boolean };
+
+export interface ListHandle {
+  toTop(): void;
+}
+
+interface Props<T> {
+  ref?: Ref<ListHandle>;
+  groups: Group<T>[];
+  idOf(row: T): string;
+  renderRow(row: T): ReactElement;
+  header?: ReactElement;
+  footer?: ReactElement;
+}
+
+/** Holding the visible rows in place would hide a new one at the top. */
+const NEW_ROWS_SHOW = { disabled: true };
+
+/** A long list as one card a group, under small upper-case titles. */
+export function GroupedList<T>({
+  ref,
+  groups,
+  idOf,
+  renderRow,
+  header,
+  footer,
+}: Props<T>) {
+  const styles = useStyles();
+  const list = useRef<FlashListRef<Item<T>>>(null);
+  useImperativeHandle(ref, () => ({
+    toTop: () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+  }));
+  const items = useMemo(
+    () =>
+      groups.flatMap(({ title, rows }): Item<T>[] =>
+        rows.length === 0
+          ? []
+          : [
+              title,
+              ...rows.map((row, index) => ({
+                row,
+                first: index === 0,
+                last: index === rows.length - 1,
+              })),
+            ],
+      ),
+    [groups],
+  );
+  return (
+    <FlashList
+      ref={list}
+      data={items}
+      keyExtractor={item => (typeof item === 'string' ? item : idOf(item.row))}
+      getItemType={item => typeof item}
+      maintainVisibleContentPosition={NEW_ROWS_SHOW}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <Overline>{item}</Overline>
+        ) : (
+          <View
+            style={[
+              styles.slice,
+              item.first && styles.first,
+              item.last && styles.last,
+            ]}
+          >
+            {renderRow(item.row)}
+          </View>
+        )
+      }
+    />
+  );
+}

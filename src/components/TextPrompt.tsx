@@ -1,0 +1,63 @@
+import { useRef, useState } from 'react';
+import { clip, plainText } from '../core/link/text';
+import { ButtonRow, TextButton } from './Buttons';
+import { Field } from './Field';
+import { Overlay } from './Overlay';
+
+interface Props {
+  title: string;
+  label: string;
+  initial: string;
+  /** In code points. */
+  limit: number;
+  onSave(text: string): void;
+  onClose(): void;
+}
+
+function Form({
+  label,
+  initial,
+  limit,
+  onType,
+  onDone,
+  onClose,
+}: Props & { onType(text: string): void; onDone(): void }) {
+  const [text, setText] = useState(initial);
+  return (
+    <>
+      <Field
+        autoFocus
+        label={label}
+        value={text}
+        hint={`${Array.from(text).length}/${limit}`}
+        returnKeyType="done"
+        onSubmitEditing={onDone}
+        onChangeText={typed => {
+          const kept = clip(plainText(typed), limit);
+          setText(kept);
+          onType(kept);
+        }}
+      />
+      <ButtonRow>
+        <TextButton look="outlined" label="Cancel" onPress={onClose} />
+        <TextButton label="Save" onPress={onDone} />
+      </ButtonRow>
+    </>
+  );
+}
+
+/** Asks for one line of text. Only Cancel discards it: any other way out saves. */
+export function TextPrompt(props: Props) {
+  const text = useRef(props.initial);
+  const done = () => {
+    if (text.current !== props.initial) {
+      props.onSave(text.current);
+    }
+    props.onClose();
+  };
+  return (
+    <Overlay form="dialog" title={props.title} onClose={done}>
+      <Form {...props} onType={typed => (text.current = typed)} onDone={done} />
+    </Overlay>
+  );
+}

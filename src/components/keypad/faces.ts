@@ -1,0 +1,37 @@
+import { isNumberKey, type Key } from '../../core/keypad/keys';
+import { speakSymbol } from '../../core/keypad/speech';
+import { numberStyle } from '../../services/region';
+import type { IconName } from '../Icon';
+
+/** How a key looks, and what a screen reader calls it. */
+export interface Face {
+  look: 'digit' | 'operator' | 'equals' | 'function' | 'tool';
+  label: string;
+  name: string;
+  icon?: IconName;
+}
+
+const SPECIAL: Partial<Record<Key, Partial<Face>>> = {
+  '.': { label: numberStyle.decimal, name: 'decimal mark' },
+  '=': { look: 'equals', name: 'equals' },
+  '±': { name: 'change sign' },
+  clear: { label: 'AC', name: 'all clear' },
+  backspace: { icon: 'backspace-outline' },
+  undo: { icon: 'undo' },
+  left: { icon: 'chevron-left', name: 'move left' },
+  right: { icon: 'chevron-right', name: 'move right' },
+  '²': { label: 'x²' },
+  '^': { label: 'xʸ' },
+  'e^': { label: 'eˣ', name: 'e to the power of' },
+  '1/x': { name: 'reciprocal' },
+  sinr: { label: 'sin' },
+  cosr: { label: 'cos' },
+  tanr: { label: 'tan' },
+};
+
+export const faceOf = (key: Key, look?: Face['look']): Face => ({
+  look: look ?? (isNumberKey(key) ? 'digit' : 'operator'),
+  label: key,
+  name: speakSymbol(key),
+  ...SPECIAL[key],
+});

@@ -1,0 +1,33 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { numberStyle } from '../../services/region';
+import { useTheme } from '../../theme/theme';
+import { GHOST_OPACITY, styles } from './Digits.styles';
+import { segmentsOf } from './segments';
+
+/** Seven-segment digits over their unlit segments. */
+export const Digits = memo(
+  ({ text, testID = 'result' }: { text: string; testID?: string }) => {
+    const { colors } = useTheme();
+    const { lit, ghost, viewBox } = segmentsOf(text, numberStyle);
+    return (
+      <View
+        testID={testID}
+        role="img"
+        aria-label={text || 'No result yet'}
+        style={styles.digits}
+      >
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox={viewBox}
+          preserveAspectRatio="none"
+        >
+          <Path d={ghost} fill={colors.lcdInk} fillOpacity={GHOST_OPACITY} />
+          <Path d={lit} fill={colors.lcdInk} />
+        </Svg>
+      </View>
+    );
+  },
+);

@@ -1,0 +1,24 @@
+import { themed } from '../../theme/theme';
+import { font, fontSize, radius } from '../../theme/tokens';
+
+export const useStyles = themed(({ colors, type }) => ({
+  formula: { ...type(fontSize.body), color: colors.text },
+  reference: {
+    fontFamily: font.semibold,
+    color: colors.accent,
+    backgroundColor: colors.tint,
+    borderRadius: radius.sm,
+  },
+  partner: { fontFamily: font.bold, color: colors.accent },
+  error: {
+    fontFamily: font.bold,
+    color: colors.error,
+    textDecorationLine: 'underline',
+  },
+  pending: {
+    color: colors.lcdMuted,
+    textDecorationLine: 'underline',
+    textDecorationStyle: 'dotted',
+  },
+  caret: { color: colors.accent },
+}));

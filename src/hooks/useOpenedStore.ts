@@ -1,0 +1,28 @@
+import { useEffect, useState } from 'react';
+import { ecbRates } from '../services/rateSource';
+import { openStore, type Store } from '../store/openStore';
+import { watchRates } from '../store/rateSchedule';
+
+/** The store once storage has been read, with the rates kept fresh. */
+export function useOpenedStore() {
+  const [state, setState] = useState<Store | 'opening' | 'failed'>('opening');
+  const [attempt, setAttempt] = useState(0);
+
+  useEffect(() => {
+    const stopping = openStore().then(
+      ({ store, close }) => {
+        setState(store);
+        return [close, watchRates(store, ecbRates)];
+      },
+      () => {
+        setState('failed');
+        return [];
+      },
+    );
+    return () => {
+      stopping.then(stops => stops.forEach(stop => stop()));
+    };
+  }, [attempt]);
+
+  return { state, retry: () => setAttempt(attempt + 1) };
+}

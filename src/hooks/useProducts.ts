@@ -1,0 +1,17 @@
+import { useEffect, useState } from 'react';
+import { billing, type Product } from '../services/billing';
+import { toasted } from '../store/uiSlice';
+import { useAppDispatch } from './useStore';
+
+export function useProducts(): Product[] {
+  const dispatch = useAppDispatch();
+  const [products, setProducts] = useState<Product[]>([]);
+  useEffect(() => {
+    billing
+      .getProducts()
+      .then(setProducts, () =>
+        dispatch(toasted('The store could not be reached')),
+      );
+  }, [dispatch]);
+  return products;
+}

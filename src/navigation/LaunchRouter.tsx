@@ -1,0 +1,48 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { Keyboard } from 'react-native';
+import type { LaunchIntent } from '../core/launch';
+import { useOpenReplay } from '../hooks/useOpenReplay';
+import { useAppDispatch } from '../hooks/useStore';
+import {
+  initialIntent,
+  onIntent,
+  registerQuickActions,
+} from '../services/launch';
+import { prepareQuickAction } from '../store/launchActions';
+import { launched, launchRouted } from '../store/uiSlice';
+
+/**
+ * The one router for quick actions and links, cold and warm. It is mounted only
+ * once storage is open and navigation is ready.
+ */
+export function LaunchRouter() {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { openLink } = useOpenReplay();
+
+  const route = useEffectEvent(async (intent: LaunchIntent) => {
+    Keyboard.dismiss();
+    dispatch(launched());
+    if (intent.kind === 'action') {
+      dispatch(prepareQuickAction(intent.action));
+      const screen = intent.action === 'tape' ? 'Tape' : 'Calculator';
+      navigation.dispatch(StackActions.popTo('Tabs', { screen }));
+      return;
+    }
+    const message = await openLink(intent.url);
+    if (message) {
+      navigation.navigate('LinkProblem', { message });
+    }
+  });
+
+  useEffect(() => {
+    registerQuickActions();
+    initialIntent()
+      .then(intent => intent && route(intent))
+      .then(() => dispatch(launchRouted()));
+    return onIntent(intent => route(intent));
+  }, [dispatch]);
+
+  return null;
+}

@@ -1,0 +1,48 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '../components/Icon';
+import { Tap } from '../components/Tap';
+import { Txt } from '../components/Txt';
+import { useTheme } from '../theme/theme';
+import type { TabRoutes } from './routes';
+import { useStyles } from './styles/TabBar.styles';
+
+const TABS: [name: keyof TabRoutes, idle: IconName, current: IconName][] = [
+  ['Calculator', 'calculator-variant-outline', 'calculator-variant'],
+  ['Tape', 'receipt-text-outline', 'receipt-text'],
+  ['Replays', 'link-box-variant-outline', 'link-box-variant'],
+  ['Settings', 'cog-outline', 'cog'],
+];
+
+/** Along the bottom, or a rail at the side in landscape. */
+export function TabBar({ state, navigation }: BottomTabBarProps) {
+  const styles = useStyles();
+  const { landscape } = useTheme();
+  return (
+    <SafeAreaView
+      role="tablist"
+      edges={['left', 'bottom', landscape ? 'top' : 'right']}
+      style={styles.bar}
+    >
+      {TABS.map(([name, idle, current]) => {
+        const chosen = state.routes[state.index]?.name === name;
+        const tone = chosen ? 'accent' : 'muted';
+        return (
+          <Tap
+            key={name}
+            role="tab"
+            aria-label={name}
+            aria-selected={chosen}
+            style={styles.tab}
+            onPress={() => navigation.navigate(name)}
+          >
+            <Icon name={chosen ? current : idle} tone={tone} />
+            <Txt tone={tone} style={chosen ? styles.chosenLabel : styles.label}>
+              {name}
+            </Txt>
+          </Tap>
+        );
+      })}
+    </SafeAreaView>
+  );
+}

@@ -1,0 +1,127 @@
+import { Field, FieldRow } from '../../../components/Field';
+import { Page } from '../../../components/Frame';
+import { Notice, Tag } from '../../../components/Notice';
+import { Panel } from '../../../components/Panel';
+import { Spread } from '../../../components/Row';
+import { Txt } from '../../../components/Txt';
+import { parseAmount } from '../../../core/amount/parse';
+import { localize } from '../../../core/amount/style';
+import { UNITS, type UnitId } from '../../../core/convert/units';
+import {
+  comparePrices,
+  type PriceComparison,
+} from '../../../core/money/compare';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import type { CompareForm } from '../../../repositories/calculator';
+import { numberStyle } from '../../../services/region';
+import { compareChanged } from '../../../store/formsSlice';
+import { ChoiceField, type Choice } from '../components/ChoiceField';
+
+type Item = CompareForm['A'];
+
+const SIDES = ['A', 'B'] as const;
+const EACH: Choice<'each'> = { id: 'each', symbol: 'each', name: 'Pieces' };
+const MEASURES: Choice<UnitId | 'each'>[] = [
+  EACH,
+  ...UNITS.filter(
+    ({ category }) => category !== 'temperature' && category !== 'speed',
+  ),
+];
+
+const measure = (id: string) =>
+  MEASURES.find(choice => choice.id === id) ?? EACH;
+
+function readPositive(text: string): string | null {
+  const amount = parseAmount(text, numberStyle.decimal);
+  return amount !== null && /^[0.]*[1-9]/.test(amount) ? amount : null;
+}
+
+function readItem({ price, quantity, unit }: Item) {
+  const [cost, amount] = [readPositive(price), readPositive(quantity)];
+  return cost && amount ? { price: cost, quantity: amount, unit } : null;
+}
+
+function verdictOf(comparison: PriceComparison | null): string {
+  switch (comparison?.kind) {
+    case 'better':
+      return `Save ${localize(comparison.saving, numberStyle)}% with product ${
+        SIDES[comparison.better]
+      }.`;
+    case 'same':
+      return 'Same price.';
+    case 'unitsDiffer':
+      return 'Units differ.';
+    case 'outOfRange':
+      return 'These numbers are too large or too small to compare.';
+    default:
+      return 'Enter a price and a quantity for both products.';
+  }
+}
+
+export function CompareMode() {
+  const dispatch = useAppDispatch();
+  const form = useAppSelector(state => state.forms.compare);
+  const [a, b] = [readItem(form.A), readItem(form.B)];
+  const comparison = a && b && comparePrices(a, b);
+  const verdict = verdictOf(comparison);
+  useAnnouncement(comparison && verdict);
+
+  return (
+    <Page>
+      <Notice icon="scale-balance" message={verdict} />
+      {SIDES.map((side, index) => {
+        const item = form[side];
+        const change = (patch: Partial<Item>) =>
+          dispatch(compareChanged({ [side]: { ...item, ...patch } }));
+        const isBetter =
+          comparison?.kind === 'better' && comparison.better === index;
+        const field = (name: 'price' | 'quantity', label: string) => (
+          <Field
+            label={label}
+            aria-label={`${label} of product ${side}`}
+            inputMode="decimal"
+            placeholder="Above 0"
+            value={item[name]}
+            hint={
+              item[name] && !readPositive(item[name])
+                ? 'Enter a number above 0.'
+                : null
+            }
+            onChangeText={text => change({ [name]: text })}
+          />
+        );
+        return (
+          <Panel
+            key={side}
+            padded
+            highlighted={isBetter}
+            title={`Product ${side}`}
+          >
+            <FieldRow>
+              {field('price', 'Price')}
+              {field('quantity', 'Quantity')}
+            </FieldRow>
+            <ChoiceField
+              label={`Unit of product ${side}`}
+              value={measure(item.unit)}
+              choices={MEASURES}
+              onChoose={unit => change({ unit })}
+            />
+            {comparison && 'costs' in comparison && (
+              <Spread>
+                <Txt variant="figure">
+                  {localize(comparison.costs[index] ?? '', numberStyle)}{' '}
+                  {comparison.unit === 'each'
+                    ? 'each'
+                    : `per ${measure(comparison.unit).symbol}`}
+                </Txt>
+                {isBetter && <Tag>Better deal</Tag>}
+              </Spread>
+            )}
+          </Panel>
+        );
+      })}
+    </Page>
+  );
+}

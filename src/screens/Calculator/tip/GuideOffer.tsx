@@ -1,0 +1,43 @@
+import { useIsFocused } from '@react-navigation/native';
+import { ButtonRow, TextButton } from '../../../components/Buttons';
+import { Overlay } from '../../../components/Overlay';
+import { Txt } from '../../../components/Txt';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import type { TipForm } from '../../../repositories/calculator';
+import { tipChanged } from '../../../store/formsSlice';
+import { settingsChanged } from '../../../store/settingsSlice';
+import { guideMoved } from '../../../store/uiSlice';
+
+const EXAMPLE: TipForm = { bill: '90', tipPercent: 20, people: 4 };
+
+/** The first step of the guide. It waits behind a link or a quick action. */
+export function GuideOffer() {
+  const dispatch = useAppDispatch();
+  const focused = useIsFocused();
+  const due = useAppSelector(
+    state => !state.settings.guideDone && state.ui.routed,
+  );
+  const skip = () => dispatch(settingsChanged({ guideDone: true }));
+  const begin = (form: Partial<TipForm>) => {
+    skip();
+    dispatch(tipChanged(form));
+    dispatch(guideMoved('send'));
+  };
+  return due && focused ? (
+    <Overlay title="Split a bill, send the proof" onClose={skip}>
+      <Txt>
+        Work out the tip and each share, then send it as a link. Friends see
+        every line recalculated on their own phone, with or without the app.
+      </Txt>
+      <ButtonRow>
+        <TextButton label="Try example" onPress={() => begin(EXAMPLE)} />
+        <TextButton
+          look="outlined"
+          label="Use my amount"
+          onPress={() => begin({})}
+        />
+      </ButtonRow>
+      <TextButton look="bare" label="Skip" onPress={skip} />
+    </Overlay>
+  ) : null;
+}

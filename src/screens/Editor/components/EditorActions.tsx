@@ -1,0 +1,162 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { IconButton } from '../../../components/Buttons';
+import { MenuSheet } from '../../../components/Overlay';
+import { TextPrompt } from '../../../components/TextPrompt';
+import { MAX_NAME } from '../../../core/link/payload';
+import { titleOf, type Replay } from '../../../core/replay/model';
+import { copySheet } from '../../../core/replay/seeds';
+import { useConfirm } from '../../../hooks/useConfirm';
+import { useOpenReplay } from '../../../hooks/useOpenReplay';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { exportCsv } from '../../../store/replayActions';
+import {
+  draftDiscarded,
+  replayDeleted,
+  replayRenamed,
+  travelled,
+} from '../../../store/replaysSlice';
+import { selectIsPro } from '../../../store/selectors';
+import { useSave } from '../useSave';
+
+interface Props {
+  replay: Replay;
+  /** The footer then holds APPLY in place of SAVE. */
+  reviewing: boolean;
+  onQrCode(): void;
+  onGone(): void;
+}
+
+/** The app bar's buttons and its menu. */
+export function EditorActions({ replay, reviewing, onQrCode, onGone }: Props) {
+  const { id } = replay;
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const save = useSave(id);
+  const { openNew } = useOpenReplay();
+  const [open, setOpen] = useState<'menu' | 'rename' | null>(null);
+  const isPro = useAppSelector(selectIsPro);
+  const isSaved = useAppSelector(state => id in state.replays.saved);
+  const hasDraft = useAppSelector(state => id in state.replays.drafts);
+  const canUndo = useAppSelector(
+    state => !!state.replays.history[id]?.undo.length,
+  );
+  const canRedo = useAppSelector(
+    state => !!state.replays.history[id]?.redo.length,
+  );
+
+  const pro = (run: () => void) => ({
+    detail: isPro ? undefined : 'With Replay Pro',
+    onPress: isPro
+      ? run
+      : () => navigation.navigate('Store', { product: 'replay_pro' }),
+  });
+
+  async function revert() {
+    const message = 'This goes back to the Replay as you last saved it.';
+    if (
+      await confirm({
+        title: 'Discard your edits?',
+        message,
+        yes: 'Discard',
+        destructive: true,
+      })
+    ) {
+      dispatch(draftDiscarded(id));
+    }
+  }
+
+  async function remove() {
+    const message =
+      'Links that you shared still open, but their replies can no longer be applied.';
+    if (
+      await confirm({
+        title: `Delete “${titleOf(replay)}”?`,
+        message,
+        yes: 'Delete',
+        destructive: true,
+      })
+    ) {
+      onGone();
+      dispatch(replayDeleted(id));
+    }
+  }
+
+  return (
+    <>
+      {(canUndo || canRedo) && (
+        <IconButton
+          icon="undo"
+          label="Undo"
+          disabled={!canUndo}
+          onPress={() => dispatch(travelled({ id, way: 'undo' }))}
+        />
+      )}
+      {canRedo ? (
+        <IconButton
+          icon="redo"
+          label="Redo"
+          onPress={() => dispatch(travelled({ id, way: 'redo' }))}
+        />
+      ) : null}
+      <IconButton
+        icon="dots-vertical"
+        label="More"
+        onPress={() => setOpen('menu')}
+      />
+      {open === 'menu' && (
+        <MenuSheet
+          title={titleOf(replay)}
+          onClose={() => setOpen(null)}
+          items={[
+            { icon: 'qrcode', title: 'Show QR code', onPress: onQrCode },
+            {
+              icon: 'pencil-outline',
+              title: 'Rename',
+              onPress: () => setOpen('rename'),
+            },
+            reviewing && {
+              icon: 'content-save-outline',
+              title: 'SAVE',
+              detail: 'As a Replay of its own',
+              onPress: save,
+            },
+            {
+              icon: 'content-copy',
+              title: 'DUPLICATE',
+              ...pro(() => openNew(copySheet(replay), true)),
+            },
+            {
+              icon: 'table-arrow-right',
+              title: 'EXPORT CSV',
+              ...pro(() => dispatch(exportCsv(replay))),
+            },
+            isSaved &&
+              hasDraft && {
+                icon: 'restore',
+                title: 'Discard edits',
+                onPress: revert,
+              },
+            {
+              icon: 'delete-outline',
+              tone: 'error',
+              title: 'Delete',
+              onPress: remove,
+            },
+          ]}
+        />
+      )}
+      {open === 'rename' && (
+        <TextPrompt
+          title="Rename"
+          label="Name"
+          initial={replay.name}
+          limit={MAX_NAME}
+          onSave={name => dispatch(replayRenamed({ id, name: name.trim() }))}
+          onClose={() => setOpen(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { TextButton } from '../../../components/Buttons';
+import { Overlay } from '../../../components/Overlay';
+import { Txt } from '../../../components/Txt';
+import { QR_CODE, useStyles } from '../styles/Editor.styles';
+
+/** A denser code is too fine for a camera to read off a phone's screen. */
+const LONGEST_QR_LINK = 1200;
+
+export interface ShownLink {
+  link: string;
+  qrCode: boolean;
+  copied: boolean;
+  /** Who can read it, and who can open it. */
+  remarks: string;
+}
+
+export function LinkSheet({
+  link,
+  qrCode,
+  copied,
+  remarks,
+  onClose,
+}: ShownLink & { onClose(): void }) {
+  const styles = useStyles();
+  const fits = link.length <= LONGEST_QR_LINK;
+  const linkTitle = copied ? 'Link copied' : 'Copy this link';
+  return (
+    <Overlay title={qrCode ? 'Scan to open' : linkTitle} onClose={onClose}>
+      {qrCode && fits && (
+        <View
+          accessible
+          role="img"
+          aria-label="QR code of the link"
+          style={styles.qrCode}
+        >
+          <QRCode value={link} ecl="L" {...QR_CODE} />
+        </View>
+      )}
+      {qrCode && !fits && (
+        <Txt>
+          This Replay is too long for a QR code. Share its link instead.
+        </Txt>
+      )}
+      {!qrCode && (
+        <Txt selectable testID="link" variant="small" style={styles.link}>
+          {link}
+        </Txt>
+      )}
+      {!!remarks && (
+        <Txt variant="small" tone="muted">
+          {remarks}
+        </Txt>
+      )}
+      <TextButton label="Done" onPress={onClose} />
+    </Overlay>
+  );
+}

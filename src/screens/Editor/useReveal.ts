@@ -1,0 +1,48 @@
+import { useCallback, useRef } from 'react';
+import type {
+  LayoutChangeEvent,
+  NativeScrollEvent,
+  NativeSyntheticEvent,
+  ScrollView,
+  View,
+} from 'react-native';
+
+/** Keeps one row in view, also when the keypad takes half of the list's height. */
+export function useReveal() {
+  const scroll = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const row = useRef<View | null>(null);
+  const window = useRef({ top: 0, height: 0 });
+
+  const reveal = useCallback(() => {
+    if (content.current) {
+      row.current?.measureLayout(content.current, (_x, top, _width, height) => {
+        const lowest = top + height - window.current.height;
+        const y = Math.min(top, Math.max(window.current.top, lowest));
+        scroll.current?.scrollTo({ y, animated: false });
+      });
+    }
+  }, []);
+
+  return {
+    content,
+    rowRef: useCallback(
+      (view: View | null) => {
+        row.current = view;
+        reveal();
+      },
+      [reveal],
+    ),
+    scrollProps: {
+      ref: scroll,
+      scrollEventThrottle: 32,
+      onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+        window.current.top = nativeEvent.contentOffset.y;
+      },
+      onLayout: ({ nativeEvent }: LayoutChangeEvent) => {
+        window.current.height = nativeEvent.layout.height;
+        reveal();
+      },
+    },
+  };
+}

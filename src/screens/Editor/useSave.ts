@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { useAppDispatch } from '../../hooks/useStore';
+import { putLineDown } from '../../store/editorActions';
+import { saveReplay } from '../../store/replayActions';
+
+/** SAVE, which opens the Store when the free Replays are used up. */
+export function useSave(id: string): () => void {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  return () => {
+    dispatch(putLineDown());
+    if (!dispatch(saveReplay(id))) {
+      navigation.navigate('Store', { product: 'replay_pro', thenSave: id });
+    }
+  };
+}

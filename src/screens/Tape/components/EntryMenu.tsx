@@ -1,0 +1,49 @@
+import { MenuSheet } from '../../../components/Overlay';
+import { localize } from '../../../core/amount/style';
+import type { TapeEntry } from '../../../core/tape/tape';
+import { numberStyle } from '../../../services/region';
+import { useTapeActions } from '../useTapeActions';
+
+interface Props {
+  entry: TapeEntry;
+  onNote(entry: TapeEntry): void;
+  onClose(): void;
+}
+
+export function EntryMenu({ entry, onNote, onClose }: Props) {
+  const { reuse, replay, remove } = useTapeActions();
+  return (
+    <MenuSheet
+      title={`= ${localize(entry.result, numberStyle)}`}
+      onClose={onClose}
+      items={[
+        {
+          icon: 'note-edit-outline',
+          title: entry.note ? 'Edit note' : 'Add note',
+          onPress: () => onNote(entry),
+        },
+        {
+          icon: 'function-variant',
+          title: 'Use formula',
+          onPress: () => reuse({ formula: entry.expression }),
+        },
+        {
+          icon: 'equal',
+          title: 'Use result',
+          onPress: () => reuse({ amount: entry.result }),
+        },
+        {
+          icon: 'link-variant',
+          title: 'REPLAY',
+          onPress: () => replay([entry]),
+        },
+        {
+          icon: 'delete-outline',
+          tone: 'error',
+          title: 'Delete',
+          onPress: () => remove([entry]),
+        },
+      ]}
+    />
+  );
+}

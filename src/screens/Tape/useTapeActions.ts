@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Input } from '../../core/keypad/keys';
+import { MAX_LINES } from '../../core/link/payload';
+import { tapeSheet } from '../../core/replay/seeds';
+import type { TapeEntry } from '../../core/tape/tape';
+import { counted } from '../../core/words';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useOpenReplay } from '../../hooks/useOpenReplay';
+import { useAppDispatch } from '../../hooks/useStore';
+import { sendToKeypad } from '../../store/calculatorActions';
+import { entriesDeleted, entriesRestored } from '../../store/tapeSlice';
+import { toasted } from '../../store/uiSlice';
+
+export function useTapeActions() {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const { openNew } = useOpenReplay();
+
+  function remove(entries: TapeEntry[]) {
+    dispatch(entriesDeleted(entries));
+    dispatch(
+      toasted(
+        `Deleted ${counted(entries.length, 'calculation')}`,
+        entriesRestored(entries),
+      ),
+    );
+  }
+
+  return {
+    remove,
+    async clear(entries: TapeEntry[]) {
+      const message = `This deletes ${counted(
+        entries.length,
+        'calculation',
+      )}, with any notes.`;
+      if (
+        await confirm({
+          title: 'Clear the tape?',
+          message,
+          yes: 'Clear',
+          destructive: true,
+        })
+      ) {
+        remove(entries);
+      }
+    },
+    reuse(input: Input) {
+      dispatch(sendToKeypad(input));
+      navigation.navigate('Tabs', { screen: 'Calculator' });
+    },
+    async replay(entries: TapeEntry[]): Promise<boolean> {
+      if (entries.length < MAX_LINES) {
+        return openNew(tapeSheet(entries));
+      }
+      dispatch(
+        toasted(`A Replay holds ${MAX_LINES - 1} calculations and their total`),
+      );
+      return false;
+    },
+  };
+}
