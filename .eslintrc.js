@@ -48,6 +48,7 @@ module.exports = {
     },
     {
       files: ['App.tsx', 'src/**', 'viewer/**'],
+      excludedFiles: ['*.web.ts', '*.web.tsx'],
       rules: {
         'no-restricted-globals': [
           'error',

@@ -10,6 +10,7 @@ const transformed = [
 ];
 
 module.exports = {
+  testTimeout: 120_000,
   projects: [
     {
       displayName: 'node',

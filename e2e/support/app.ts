@@ -113,9 +113,9 @@ const permissions = ['clipboard-read', 'clipboard-write'];
 /** `app` is this device; `device()` makes another. An uncaught error fails the test. */
 export const test = base.extend({
   permissions,
-  async device({ browser, baseURL, viewport, locale }, use) {
+  async device({ browser, baseURL, viewport, locale }, provide) {
     const contexts = [];
-    await use(async (options = {}) => {
+    await provide(async (options = {}) => {
       const context = await browser.newContext({
         baseURL,
         viewport,
@@ -128,10 +128,10 @@ export const test = base.extend({
     });
     await Promise.all(contexts.map(context => context.close()));
   },
-  async app({ page }, use) {
+  async app({ page }, provide) {
     const errors = [];
     page.on('pageerror', error => errors.push(error.message));
-    await use(drive(page));
+    await provide(drive(page));
     expect(errors).toEqual([]);
   },
 });

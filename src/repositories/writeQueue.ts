@@ -48,8 +48,11 @@ export function createWriteQueue(reports: Reports): WriteQueue {
 
   return {
     add(batch) {
-      Object.assign(pending, batch);
-      flush();
+      // Reporting a failure adds an empty batch, which must not retry at once.
+      if (Object.keys(batch).length > 0) {
+        Object.assign(pending, batch);
+        flush();
+      }
     },
     flush,
     stop() {

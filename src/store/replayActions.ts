@@ -43,23 +43,31 @@ export const applyReply =
       .then(stored => dispatch(toasted(stored ? 'Applied' : NOT_STORED, undo)));
   };
 
+function linkTo(replay: Replay | undefined): string | null {
+  try {
+    return replay ? replayLink(linkBase, payloadOf(replay)) : null;
+  } catch {
+    return null;
+  }
+}
+
 /** The link to a Replay as it stands, with its snapshot stored. Null if too big. */
 export const mintLink =
   (id: string): Thunk<Promise<string | null>> =>
   async (dispatch, getState, storage) => {
-    dispatch(revisionShared(id));
-    const replay = selectReplay(getState(), id);
-    await storage.flush();
-    try {
-      return replay ? replayLink(linkBase, payloadOf(replay)) : null;
-    } catch {
+    const linkNow = () => linkTo(selectReplay(getState(), id));
+    if (linkNow() === null) {
       dispatch(
         toasted(
-          'Too big for a link: a Replay holds 32 KiB. Shorten its formulas.',
+          'Too big for a link, which holds 32 KiB. Shorten the formulas.',
         ),
       );
       return null;
     }
+    dispatch(revisionShared(id));
+    const link = linkNow();
+    await storage.flush();
+    return link;
   };
 
 /** Safe in a file name, and in the file: address that the share sheet is given. */

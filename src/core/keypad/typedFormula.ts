@@ -6,19 +6,22 @@ import { tokenize } from '../formula/tokens';
 export const toTyped = (formula: string, { decimal }: NumberStyle): string =>
   formula.replace(/\./g, decimal);
 
+/** A reference, or digits with their marks and any groups of three. */
+const REFERENCE_OR_NUMBER = /l\d+|[\d.,]+(?:[\s'’]\d{3}(?!\d)[\d.,]*)*/gi;
+
 /** Reads a text field. Its amounts are read as paste reads them. */
 export function fromTyped(text: string, { decimal }: NumberStyle): string {
-  const foreign = tokenize(text).some(token => token.kind === 'invalid');
-  const amount =
-    foreign && !/[()]|[-−]\s*$/.test(text) && parseAmount(text, decimal);
+  // In a formula, brackets and a trailing minus do not make a number negative.
+  const isAmount =
+    tokenize(text).some(token => token.kind === 'invalid') &&
+    !/[()]|[-−]\s*$/.test(text);
+  const amount = isAmount && parseAmount(text, decimal);
   if (amount) {
     return asOperand(amount);
   }
-  return text.replace(/[\d.,]+/g, run => {
-    if (decimal === ',' && /^\d*,\d*$/.test(run)) {
-      return run.replace(',', '.');
-    }
-    const plain = decimal === '.' && !run.includes(',');
-    return plain || !/[.,]/.test(run) ? run : parseAmount(run, decimal) ?? run;
-  });
+  return text.replace(REFERENCE_OR_NUMBER, run =>
+    /^l?\d*$/i.test(run.replace(decimal, ''))
+      ? run.replace(decimal, '.')
+      : parseAmount(run, decimal) ?? run,
+  );
 }

@@ -27,6 +27,9 @@ export function mergeTerms(
     toRemove.length < theyRemoved.length &&
     toAdd.length > 0 &&
     without(iAdded, theyAdded).length > 0;
-  const terms = [...without(mine, toRemove), ...toAdd];
+  const terms =
+    mine.join() === base.join()
+      ? theirs
+      : [...without(mine, toRemove), ...toAdd];
   return bothReplaced || terms.length === 0 ? null : terms;
 }

@@ -20,11 +20,27 @@ const memory = <MemoryKeys key="memory" />;
 const angle = <AngleKey key="angle" />;
 
 const TOOLS: KeyRows = [[memory], ['undo', 'left', 'right', '±', 'backspace']];
-const LANDSCAPE_TOOLS: KeyRows = [[memory], ['left', 'right']];
+const SHORT_TOOLS: KeyRows = [[memory, 'left', 'right']];
+
+/** Function keys in a block to the left of the basic ones. */
+function WideKeys({ rows }: { rows: KeyRows }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.keyBlocks}>
+      <View
+        style={rows[0]?.length === 3 ? styles.threeColumns : styles.twoColumns}
+      >
+        <CalculatorKeys grows look="function" rows={rows} />
+      </View>
+      <View style={styles.fourColumns}>
+        <CalculatorKeys grows rows={BASIC} />
+      </View>
+    </View>
+  );
+}
 
 /** Basic and Scientific. Landscape always has the scientific keys. */
 export function FormulaMode({ scientific }: { scientific: boolean }) {
-  const styles = useStyles();
   const { landscape, compact } = useTheme();
   const radians = useAppSelector(state => state.settings.radians);
   const trig: Key[] = radians
@@ -33,33 +49,53 @@ export function FormulaMode({ scientific }: { scientific: boolean }) {
   const logs: Key[] = ['ln', 'log', 'e^'];
   const powers: Key[] = ['√', '²', '^'];
   const others: KeyRows[number] = ['1/x', 'π', angle];
-  const basicKeys = <CalculatorKeys grows rows={BASIC} />;
 
   if (landscape) {
     return (
       <ModeLayout
         display={<FormulaDisplay lines={3} />}
-        controls={<CalculatorKeys grows look="tool" rows={LANDSCAPE_TOOLS} />}
+        controls={
+          <CalculatorKeys
+            grows
+            look="tool"
+            rows={[[memory], ['left', 'right']]}
+          />
+        }
         keys={
-          <View style={styles.keyBlocks}>
-            <View style={styles.threeColumns}>
-              <CalculatorKeys
-                grows
-                look="function"
-                rows={[['undo', '±', 'backspace'], trig, logs, powers, others]}
-              />
-            </View>
-            <View style={styles.fourColumns}>{basicKeys}</View>
-          </View>
+          <WideKeys
+            rows={[['undo', '±', 'backspace'], trig, logs, powers, others]}
+          />
+        }
+      />
+    );
+  }
+  if (scientific && compact) {
+    return (
+      <ModeLayout
+        display={<FormulaDisplay lines={2} />}
+        controls={
+          <>
+            <CalculatorKeys look="tool" rows={SHORT_TOOLS} />
+            <CalculatorKeys look="function" rows={[[...trig, ...logs]]} />
+          </>
+        }
+        keys={
+          <WideKeys
+            rows={[
+              ['undo', 'backspace'],
+              ['√', '²'],
+              ['^', '1/x'],
+              ['π', angle],
+              ['±'],
+            ]}
+          />
         }
       />
     );
   }
   return (
     <ModeLayout
-      display={
-        <FormulaDisplay lines={3 - Number(scientific) - Number(compact)} />
-      }
+      display={<FormulaDisplay lines={scientific || compact ? 2 : 3} />}
       controls={
         <>
           <CalculatorKeys look="tool" rows={TOOLS} />
@@ -74,7 +110,7 @@ export function FormulaMode({ scientific }: { scientific: boolean }) {
           )}
         </>
       }
-      keys={basicKeys}
+      keys={<CalculatorKeys grows rows={BASIC} />}
     />
   );
 }

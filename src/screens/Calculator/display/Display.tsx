@@ -1,14 +1,13 @@
-import { useMemo, useRef, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   GestureDetector,
   useCompetingGestures,
-  usePanGesture,
 } from 'react-native-gesture-handler';
 import { Spread } from '../../../components/Row';
 import { Txt, type Tone } from '../../../components/Txt';
 import { useAppDispatch } from '../../../hooks/useStore';
-import { useTaps } from '../../../hooks/useTaps';
+import { useSidewaysDrag, useTaps } from '../../../hooks/useGestures';
 import {
   clearMemory,
   copyDisplay,
@@ -19,31 +18,14 @@ import { useStyles } from '../styles/Display.styles';
 import { KeyboardActions, type NamedAction } from './KeyboardActions';
 import { MemoryLights } from './MemoryLights';
 
-/** How far a finger moves for one step of the caret. */
-const DRAG_STEP = 14;
-
 /** Tap copies, double tap pastes, and a sideways drag moves the caret. */
 function useDisplayGestures() {
   const dispatch = useAppDispatch();
-  const steps = useRef(0);
   const taps = useTaps(
     () => dispatch(copyDisplay()),
     () => dispatch(pasteDisplay()),
   );
-  const drag = usePanGesture({
-    runOnJS: true,
-    disableReanimated: true,
-    activeOffsetX: [-DRAG_STEP, DRAG_STEP],
-    failOffsetY: [-DRAG_STEP, DRAG_STEP],
-    onBegin: () => (steps.current = 0),
-    onUpdate({ translationX }) {
-      const wanted = Math.trunc(translationX / DRAG_STEP);
-      while (steps.current !== wanted) {
-        dispatch(pressKey(wanted > steps.current ? 'right' : 'left'));
-        steps.current += Math.sign(wanted - steps.current);
-      }
-    },
-  });
+  const drag = useSidewaysDrag(way => dispatch(pressKey(way)));
   return useCompetingGestures(drag, taps);
 }
 

@@ -14,6 +14,7 @@ export const useStyles = themed(({ gutter, gap }) => ({
   wideSide: { flex: 1.25 },
   rightColumn: { paddingLeft: 0 },
   keyBlocks: { flexGrow: 1, flexDirection: 'row', gap },
+  twoColumns: { flex: 2 },
   threeColumns: { flex: 3 },
   fourColumns: { flex: 4 },
 }));

@@ -1,6 +1,5 @@
 import { useStore } from 'react-redux';
 import { ButtonRow, TextButton } from '../../../components/Buttons';
-import { GuideHint } from '../../../components/GuideHint';
 import { billSheet } from '../../../core/replay/seeds';
 import { useOpenReplay } from '../../../hooks/useOpenReplay';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -25,21 +24,15 @@ export function SendButton() {
   }
 
   return (
-    <>
+    <ButtonRow>
       {guided && (
-        <GuideHint
-          message={
-            hasBill ? 'SEND makes it a Replay.' : 'Type your bill, then SEND.'
-          }
+        <TextButton
+          look="bare"
+          label="Skip"
+          onPress={() => store.dispatch(guideMoved(null))}
         />
       )}
-      <ButtonRow>
-        <TextButton
-          label="SEND"
-          highlighted={guided && hasBill}
-          onPress={send}
-        />
-      </ButtonRow>
-    </>
+      <TextButton label="SEND" highlighted={guided && hasBill} onPress={send} />
+    </ButtonRow>
   );
 }

@@ -16,6 +16,10 @@ export function TipDisplay() {
   );
   const hasBill = useAppSelector(selectHasBill);
   const { tip, total } = useAppSelector(selectSplit);
+  const guided = useAppSelector(state => state.ui.guideStep === 'send');
+  const advice = guided
+    ? 'Now press SEND to make it a Replay.'
+    : 'Tap to copy, double-tap to paste.';
   return (
     <Display
       caption="Bill"
@@ -28,8 +32,11 @@ export function TipDisplay() {
             <Reading label="Total" value={localize(total, numberStyle)} />
           </Spread>
           {/* The line keeps its height, so the keys do not move under a finger. */}
-          <Txt variant="caption" tone="lcdMuted">
-            {hasBill ? 'Tap to copy, double-tap to paste.' : ENTER_BILL}
+          <Txt
+            variant={guided ? 'captionStrong' : 'caption'}
+            tone={guided ? 'accent' : 'lcdMuted'}
+          >
+            {hasBill ? advice : ENTER_BILL}
           </Txt>
         </>
       }

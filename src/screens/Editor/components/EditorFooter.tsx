@@ -1,7 +1,8 @@
-import { ButtonRow, TextButton } from '../../../components/Buttons';
-import { GuideHint } from '../../../components/GuideHint';
+import { ButtonRow, IconButton, TextButton } from '../../../components/Buttons';
+import { Notice } from '../../../components/Notice';
 import type { Replay } from '../../../core/replay/model';
-import { useAppSelector } from '../../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { guideMoved } from '../../../store/uiSlice';
 import { useSave } from '../useSave';
 
 interface Props {
@@ -11,6 +12,7 @@ interface Props {
 }
 
 export function EditorFooter({ replay, onApply, onShare }: Props) {
+  const dispatch = useAppDispatch();
   const save = useSave(replay.id);
   const guided = useAppSelector(state => state.ui.guideStep === 'share');
   const share = (
@@ -23,7 +25,20 @@ export function EditorFooter({ replay, onApply, onShare }: Props) {
   );
   return (
     <>
-      {guided && <GuideHint message="Now share it as a link." />}
+      {guided && (
+        <Notice
+          icon="gesture-tap"
+          message="Now share it as a link."
+          action={
+            <IconButton
+              icon="close"
+              tone="accent"
+              label="Skip"
+              onPress={() => dispatch(guideMoved(null))}
+            />
+          }
+        />
+      )}
       <ButtonRow>
         {!onApply && <TextButton look="outlined" label="SAVE" onPress={save} />}
         {share}

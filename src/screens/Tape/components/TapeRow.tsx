@@ -9,7 +9,7 @@ import { localize, localizeFormula } from '../../../core/amount/style';
 import { wrappable } from '../../../core/keypad/spans';
 import { speak } from '../../../core/keypad/speech';
 import type { TapeEntry } from '../../../core/tape/tape';
-import { useTaps } from '../../../hooks/useTaps';
+import { useTaps } from '../../../hooks/useGestures';
 import { formatTime, numberStyle } from '../../../services/region';
 import { useStyles } from '../styles/Tape.styles';
 

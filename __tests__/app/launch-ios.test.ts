@@ -1,0 +1,3 @@
+import { testLaunches } from './support/launchMatrix';
+
+testLaunches('ios');

@@ -1,0 +1,67 @@
+import { decodeLink } from '../../src/core';
+import { newReplay } from '../../src/core/replay/model';
+import { billSheet } from '../../src/core/replay/seeds';
+import { openStore } from '../../src/store/openStore';
+import { mintLink } from '../../src/store/replayActions';
+import {
+  draftDiscarded,
+  draftOpened,
+  draftSaved,
+  replayDeleted,
+  sheetEdited,
+  travelled,
+} from '../../src/store/replaysSlice';
+import { resetPhone, stored } from './support/phone';
+
+let dispatch;
+
+beforeEach(async () => {
+  resetPhone();
+  ({ dispatch } = (await openStore()).store);
+});
+
+function openBill() {
+  const replay = newReplay(billSheet('90', 20, 4));
+  dispatch(draftOpened({ replay, changed: false }));
+  return replay.id;
+}
+
+const share = async id => decodeLink(await dispatch(mintLink(id)))?.payload.r;
+const rename = (id, name) => dispatch(sheetEdited({ id, change: { name } }));
+
+test('the revision rises with each changed share, and never falls after undo or a discard', async () => {
+  const id = openBill();
+  dispatch(draftSaved(id));
+  expect([await share(id), await share(id)]).toEqual([1, 1]);
+  rename(id, 'Second');
+  expect(await share(id)).toBe(2);
+  dispatch(travelled({ id, way: 'undo' }));
+  expect(await share(id)).toBe(3);
+  rename(id, 'Fourth');
+  expect(await share(id)).toBe(4);
+  dispatch(draftDiscarded(id));
+  expect(await share(id)).toBe(5);
+});
+
+test('the last 50 shared revisions are kept, and go with their Replay', async () => {
+  const [first, second] = [openBill(), openBill()];
+  await share(first);
+  for (let count = 1; count <= 50; count++) {
+    rename(second, `Name ${count}`);
+    await share(second);
+  }
+  expect(stored('snapshot/').map(snapshot => snapshot.replayId)).toEqual(
+    Array(50).fill(second),
+  );
+  dispatch(replayDeleted(second));
+  await share(first);
+  expect(stored('snapshot/')).toMatchObject([{ replayId: first, revision: 2 }]);
+});
+
+test('a Replay too big for a link is refused, and pushes out no snapshot', async () => {
+  const id = openBill();
+  const lines = [{ id: 'aaaaaa', label: '', formula: '−'.repeat(11_000) }];
+  dispatch(sheetEdited({ id, change: { lines } }));
+  expect(await dispatch(mintLink(id))).toBeNull();
+  expect(stored('snapshot/')).toEqual([]);
+});

@@ -1,0 +1,204 @@
+import { screen } from '@testing-library/react-native';
+import * as v from 'valibot';
+import { payloadOf, receive } from '../../src/core/replay/delivery';
+import { changeLine } from '../../src/core/replay/lines';
+import { newReplay, sheetOf } from '../../src/core/replay/model';
+import { billSheet } from '../../src/core/replay/seeds';
+import { defineRepository } from '../../src/repositories/repository';
+import {
+  button,
+  goTo,
+  lineResults,
+  press,
+  restartApp,
+  settingsRecord,
+  settle,
+  shownResult,
+  startApp,
+} from './support/app';
+import { phone, record, resetPhone, stored } from './support/phone';
+
+let mockCrash = false;
+jest.mock('../../src/screens/Settings/SettingsScreen', () => {
+  const { SettingsScreen } = jest.requireActual(
+    '../../src/screens/Settings/SettingsScreen',
+  );
+  return {
+    SettingsScreen() {
+      if (mockCrash) {
+        throw new Error('A render error');
+      }
+      return SettingsScreen();
+    },
+  };
+});
+
+jest.useFakeTimers();
+
+const bill = { ...newReplay(billSheet('90', 20, 4)), revision: 1 };
+const received = receive(payloadOf(bill));
+const reply = {
+  ...received,
+  lines: changeLine(received.lines, '#1', { formula: '100' }),
+};
+const saved = { ...settingsRecord(), [`replay/${bill.id}`]: record(bill) };
+
+const failing =
+  (...operations) =>
+  operation => {
+    if (operations.includes(operation)) {
+      throw new Error('Storage refused');
+    }
+  };
+
+test.each(['getAllKeys', 'getMany'])(
+  'a failed %s is not a first launch, and writes nothing',
+  async operation => {
+    resetPhone(saved);
+    phone.fault = failing(operation);
+    await startApp();
+    expect(screen.getByText('Your data could not be read.')).toBeTruthy();
+    expect(phone.writes).toEqual([]);
+    phone.fault = failing();
+    await press('Try again');
+    await goTo('Replays');
+    expect(button(/Bill split/)).toBeTruthy();
+  },
+);
+
+test('a failed write is reported, never shown as saved, and retried', async () => {
+  resetPhone(settingsRecord({ mode: 'tip' }));
+  await startApp();
+  await press('9', 'SEND');
+  phone.fault = failing('setMany');
+  await press('SAVE');
+  expect(screen.queryByText('Saved')).toBeNull();
+  expect(screen.getByText(/not stored yet\. Keep the app open/)).toBeTruthy();
+  await press('Back');
+  await goTo('Replays');
+  expect(screen.getByText(/· Not stored yet ·/)).toBeTruthy();
+
+  phone.fault = failing();
+  await settle(3000);
+  expect([stored('replay/').length, stored('draft/').length]).toEqual([1, 0]);
+  expect(screen.queryByText(/not stored yet/i)).toBeNull();
+});
+
+test.each([
+  ['cut short', '{"version":1,"da'],
+  ['of the wrong shape', record({ lines: 7 })],
+  ['from a newer version', record(bill, 2)],
+])(
+  'a record %s is kept and reported once, and the rest load',
+  async (_, text) => {
+    resetPhone({
+      ...saved,
+      'replay/odd': text,
+      'settings/current': `${text} `,
+    });
+    await startApp();
+    expect(
+      screen.getByText(/^2 stored records could not be read/),
+    ).toBeTruthy();
+    expect(screen.queryByText('Try example')).toBeNull();
+    await press('Tip');
+    await restartApp();
+    expect(screen.queryByText(/could not be read/)).toBeNull();
+    expect(phone.disk.get('replay/odd')).toBe(text);
+    await goTo('Replays');
+    expect(button(/Bill split/)).toBeTruthy();
+    await goTo('Settings');
+    await press(/Export 2 unreadable records/);
+    expect(
+      Object.values(JSON.parse(phone.files['/cache/set-aside.json'])).sort(),
+    ).toEqual([text, `${text} `]);
+  },
+);
+
+describe('a kill at each write', () => {
+  const replyRecords = {
+    ...saved,
+    [`snapshot/${bill.id}.1`]: record({
+      replayId: bill.id,
+      revision: 1,
+      position: 1,
+      sheet: sheetOf(bill),
+    }),
+    [`draft/${reply.id}`]: record({ replay: reply, changed: true }),
+  };
+  const draftRecords = {
+    ...settingsRecord(),
+    [`draft/${bill.id}`]: record({ replay: bill, changed: true }),
+  };
+  const state = () => ({
+    saved: stored('replay/').map(replay => replay.lines[0].formula),
+    drafts: stored('draft/').length,
+  });
+
+  test.each([
+    ['SAVE', 0, draftRecords, { saved: [], drafts: 1 }],
+    ['SAVE', 1, draftRecords, { saved: ['90'], drafts: 0 }],
+    ['SAVE', 2, draftRecords, { saved: ['90'], drafts: 0 }],
+    ['APPLY', 0, replyRecords, { saved: ['90'], drafts: 1 }],
+    ['APPLY', 1, replyRecords, { saved: ['100'], drafts: 0 }],
+    ['APPLY', 2, replyRecords, { saved: ['100'], drafts: 0 }],
+  ])(
+    '%s, killed after %i, leaves the old state or the new',
+    async (action, allowed, records, expected) => {
+      resetPhone(records);
+      await startApp();
+      await goTo('Replays');
+      await press(/Not saved/);
+      const operations = [];
+      phone.fault = operation =>
+        operations.push(operation) > allowed && failing(operation)(operation);
+      await press(action);
+      expect(operations.slice(0, 2)).toEqual([
+        'setMany',
+        allowed > 0 ? 'removeMany' : 'setMany',
+      ]);
+      screen.unmount();
+      await settle();
+
+      phone.fault = failing();
+      await startApp();
+      await goTo('Replays');
+      expect(state()).toEqual(expected);
+      expect(screen.getAllByText('Bill split')).toHaveLength(
+        expected.saved.length + expected.drafts,
+      );
+    },
+  );
+});
+
+test('a double SAVE makes one record', async () => {
+  resetPhone(settingsRecord({ mode: 'tip' }));
+  await startApp();
+  await press('9', 'SEND', 'SAVE', 'SAVE');
+  expect(stored('replay/')).toHaveLength(1);
+  expect(lineResults()[0]).toBe('9');
+});
+
+test('a render error shows a way back, with what was typed', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  resetPhone(settingsRecord());
+  await startApp();
+  await press('4', '2');
+  mockCrash = true;
+  await goTo('Settings');
+  mockCrash = false;
+  await press('Back to the calculator');
+  expect(shownResult()).toBe('42');
+  logged.mockRestore();
+});
+
+test('a record goes through the migrations from its own version on', () => {
+  const repository = defineRepository('sample', v.string(), [
+    text => `${text}2`,
+    text => `${text}3`,
+  ]);
+  expect(
+    [1, 2, 3, 4].map(version => repository.decode(record('v', version))),
+  ).toEqual(['v23', 'v3', 'v', undefined]);
+  expect(repository.encode('v')).toBe(record('v', 3));
+});

@@ -1,0 +1,41 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../../../App';
+import { returningSettings } from '../../../src/store/settingsSlice';
+import { record } from './phone';
+
+export const settle = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export async function startApp() {
+  render(<App />);
+  await settle();
+  await settle();
+}
+
+export async function restartApp() {
+  screen.unmount();
+  await startApp();
+}
+
+export const button = name => screen.getByRole('button', { name });
+
+export async function press(...names) {
+  for (const name of names) {
+    fireEvent.press(button(name));
+    await settle();
+  }
+}
+
+export async function goTo(name) {
+  fireEvent.press(screen.getByRole('tab', { name }));
+  await settle();
+}
+
+export const shownResult = () =>
+  screen.getByTestId('result').props['aria-label'];
+
+export const lineResults = () =>
+  screen.getAllByTestId('line-result').map(text => text.props.children);
+
+export const settingsRecord = (change = {}) => ({
+  'settings/current': record({ ...returningSettings, ...change }),
+});

@@ -1,0 +1,77 @@
+import { expect, test } from './support/app';
+
+test.beforeEach(({ app }) => app.start());
+
+test('a refused or cancelled purchase changes nothing; a real one returns with the number', async ({
+  app,
+}) => {
+  await app.keys('2×5');
+  await app.press(
+    'Convert, locked',
+    'Unlock Converter',
+    'Fail',
+    'Buy Converter, No charge',
+  );
+  await expect(app.toast).toHaveText(
+    'The purchase was refused. Nothing changed.',
+  );
+  await app.press('Cancel', 'Buy Converter, No charge');
+  await expect(app.toast).toHaveText('Purchase cancelled. Nothing changed.');
+  await app.press('Succeed', 'Buy Converter, No charge');
+  await expect(app.id('converted')).toHaveText('11.42');
+  await expect(app.text('1 EUR = 1.1415 USD')).toBeVisible();
+});
+
+test('pickers search, swap and remember', async ({ app, page }) => {
+  await app.buy('Converter');
+  await app.press('Convert', /^To:/);
+  await page.getByRole('searchbox').fill('yen');
+  await app.press(/^JPY/, '1', '0');
+  await expect(app.id('converted')).toHaveText('1,853');
+
+  await app.press('Unit', /^From:/, /^°C/);
+  await app.keys('C12.5±');
+  await expect(app.id('converted')).toHaveText('9.5');
+  await app.press(/^Copy 9.5/);
+  await expect(app.toast).toHaveText('Copied 9.5');
+  await app.press('Swap');
+  await page.reload();
+  await expect(app.button(/^From: °F/)).toBeVisible();
+  await app.keys('C−500');
+  await expect(app.id('converted')).toHaveText(/absolute zero/i);
+  await app.press('Currency', /^From:/, 'JPY');
+  await expect(app.button(/^To: EUR/)).toBeVisible();
+});
+
+test('with no rates it says so, units still work, and Retry fetches them', async ({
+  app,
+  page,
+}) => {
+  await page.route('**/rates.xml', route =>
+    route.fulfill({ body: '<html>Hotel Wi-Fi</html>' }),
+  );
+  await app.buy('Converter');
+  await app.press('Convert', '8');
+  await expect(app.text('Rates unavailable — connect once.')).toBeVisible();
+  await app.press('Unit');
+  await expect(app.id('converted')).toHaveText('4.9709695379');
+  await page.unroute('**/rates.xml');
+  await app.press('Currency', 'Retry');
+  await expect(app.id('converted')).toHaveText('9.13');
+});
+
+test('a lost purchase locks the converter and takes back its theme', async ({
+  app,
+}) => {
+  await app.buy('Converter');
+  await app.tab('Settings');
+  await app.press(/^Themes/, 'Buy Midnight theme, No charge', 'Back');
+  await expect(app.text('Settings').first()).toHaveCSS(
+    'color',
+    'rgb(241, 243, 251)',
+  );
+  await app.press(/^Store/, 'Refund everything', 'Restore', 'Back');
+  await expect(app.button('Themes Indigo')).toBeVisible();
+  await app.tab('Calculator');
+  await expect(app.button('Convert, locked')).toBeVisible();
+});
