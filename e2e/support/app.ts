@@ -26,7 +26,7 @@ export function drive(page) {
   const app = {
     page,
     button: name => role('button', name),
-    field: name => page.getByLabel(name, { exact: true }),
+    field: name => seen(page.getByLabel(name, { exact: true })),
     text: words => seen(page.getByText(words, { exact: true })),
     id: testId => seen(page.getByTestId(testId)),
     result: page.getByTestId('result'),

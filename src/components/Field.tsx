@@ -3,6 +3,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { Searchbar } from 'react-native-paper';
 import { useTheme } from '../theme/theme';
 import { IconButton } from './Buttons';
+import { Icon } from './Icon';
 import { useStyles } from './styles/Field.styles';
 import { Txt } from './Txt';
 
@@ -64,6 +65,8 @@ export function FieldRow({ children }: { children: ReactNode }) {
   );
 }
 
+const magnifier = () => <Icon name="magnify" tone="muted" />;
+
 interface SearchProps {
   label: string;
   value: string;
@@ -84,6 +87,7 @@ export function SearchField({ label, value, onChange }: SearchProps) {
   return (
     <Searchbar
       role="searchbox"
+      icon={magnifier}
       aria-label={label}
       placeholder={textScale > 1 ? 'Search' : label}
       placeholderTextColor={colors.muted}

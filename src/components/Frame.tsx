@@ -7,6 +7,9 @@ import { IconButton } from './Buttons';
 import { useStyles } from './styles/Frame.styles';
 import { Txt } from './Txt';
 
+/** A longer title is set smaller, so that the bar leaves room for the screen. */
+const SHORT_TITLE = 20;
+
 interface Props {
   title?: string;
   /** Only a screen that covers the tabs has a way back. */
@@ -35,7 +38,7 @@ export function Frame({ title, onBack, actions, footer, children }: Props) {
             <Txt
               role="heading"
               aria-level={1}
-              variant="title"
+              variant={title.length > SHORT_TITLE ? 'longTitle' : 'title'}
               style={[styles.title, !onBack && styles.inset]}
             >
               {title}

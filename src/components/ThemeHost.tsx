@@ -5,15 +5,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { ThemeId } from '../core/products';
 import { useViewport } from '../hooks/useViewport';
 import { paperTheme } from '../theme/libraryThemes';
-import { createTheme, isCompact, palettes, ThemeContext } from '../theme/theme';
-import { Icon, type IconName } from './Icon';
+import { createTheme, palettes, ThemeContext } from '../theme/theme';
 import { columnOf } from './styles/Shell.styles';
-
-const paperSettings = {
-  icon: ({ name }: { name: string }) => (
-    <Icon name={name as IconName} tone="muted" />
-  ),
-};
 
 export function ThemeHost({
   themeId,
@@ -22,14 +15,12 @@ export function ThemeHost({
   themeId: ThemeId;
   children: ReactNode;
 }) {
-  const viewport = useViewport();
-  const { width, height, textScale } = viewport;
-  const [landscape, compact] = [width > height, isCompact(viewport)];
+  const { width, height, textScale } = useViewport();
   const colors = palettes[themeId];
   const reducedMotion = useReducedMotion();
   const theme = useMemo(
-    () => createTheme(colors, textScale, landscape, compact),
-    [colors, textScale, landscape, compact],
+    () => createTheme(colors, { width, height, textScale }),
+    [colors, width, height, textScale],
   );
   const paper = useMemo(
     () => paperTheme(colors, reducedMotion),
@@ -41,9 +32,7 @@ export function ThemeHost({
       <StatusBar barStyle={colors.dark ? 'light-content' : 'dark-content'} />
       <View style={around}>
         <View style={column}>
-          <PaperProvider theme={paper} settings={paperSettings}>
-            {children}
-          </PaperProvider>
+          <PaperProvider theme={paper}>{children}</PaperProvider>
         </View>
       </View>
     </ThemeContext>

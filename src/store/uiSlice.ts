@@ -67,6 +67,9 @@ export const uiSlice = createSlice({
     },
     writesFailed(ui, { payload }: PayloadAction<string[]>) {
       ui.unwritten = payload;
+      if (payload.length === 0) {
+        ui.toast = { text: 'Your changes are stored' };
+      }
     },
     setAsideChanged(ui, { payload }: PayloadAction<Partial<Ui['setAside']>>) {
       Object.assign(ui.setAside, payload);

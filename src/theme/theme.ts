@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import type { ThemeId } from '../core/products';
 import {
   amber,
@@ -11,7 +11,7 @@ import {
   rose,
   type Palette,
 } from './palettes';
-import { font, radius, space, stroke } from './tokens';
+import { font, fontSize as sizes, radius, space, stroke } from './tokens';
 
 export const palettes: Record<ThemeId, Palette> = {
   indigo,
@@ -33,13 +33,27 @@ const MAX_TEXT_SCALE = 2;
 const LINE_HEIGHT = 1.35;
 const ROOMY_HEIGHT = 740;
 
+/** The width of a bold digit, in font sizes, and the most that stands beside a number. */
+const DIGIT_WIDTH = 0.63;
+const BESIDE_A_NUMBER = 110;
+
+const longestNumber = (text: string) =>
+  Math.max(
+    0,
+    ...Array.from(
+      text.matchAll(/−?\d(?:E−?|[\d.,'’\u00a0\u202f])*/g),
+      ([run]) => run.length,
+    ),
+  );
+
 /** The palette and the few facts about the screen that styles depend on. */
 export function createTheme(
   colors: Palette,
-  textScale: number,
-  landscape: boolean,
-  compact: boolean,
+  { width, height, textScale }: Viewport,
 ) {
+  const landscape = width > height;
+  const compact = height < ROOMY_HEIGHT;
+  const column = (landscape ? width / 2 : width) - BESIDE_A_NUMBER;
   return {
     colors,
     landscape,
@@ -61,6 +75,16 @@ export function createTheme(
         lineHeight: Math.ceil(fontSize * LINE_HEIGHT),
       };
     },
+    /** Smaller type, where a number in the text would otherwise break across lines. */
+    fitNumbers(
+      text: string,
+      { fontSize = 0 }: TextStyle,
+    ): TextStyle | undefined {
+      const fitting = column / DIGIT_WIDTH / longestNumber(text);
+      return fitting < fontSize
+        ? { fontSize: Math.max(fitting, sizes.caption) }
+        : undefined;
+    },
     outline: {
       backgroundColor: colors.surface,
       borderColor: colors.border,
@@ -70,12 +94,12 @@ export function createTheme(
   };
 }
 
-export const isCompact = ({ height }: Viewport): boolean =>
-  height < ROOMY_HEIGHT;
+/** For what is drawn the same on every screen, such as a theme's preview. */
+export const PLAIN_PHONE: Viewport = { width: 390, height: 844, textScale: 1 };
 
 export type Theme = ReturnType<typeof createTheme>;
 
-export const ThemeContext = createContext(createTheme(indigo, 1, false, false));
+export const ThemeContext = createContext(createTheme(indigo, PLAIN_PHONE));
 
 export const useTheme = (): Theme => useContext(ThemeContext);
 

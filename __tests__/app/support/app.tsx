@@ -5,6 +5,11 @@ import { record } from './phone';
 
 export const settle = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
 
+export async function fromOutside(event) {
+  await act(async () => event());
+  await settle();
+}
+
 export async function startApp() {
   render(<App />);
   await settle();

@@ -67,10 +67,7 @@ export function testLaunches(platform) {
       await app.goTo('Replays');
       await app.press(/Rent/, 'More');
     }
-    await require('@testing-library/react-native').act(async () =>
-      launcher[`warm${method}`](argument),
-    );
-    await app.settle();
+    await app.fromOutside(() => launcher[`warm${method}`](argument));
   }
 
   const isChosen = name => app.button(name).props.accessibilityState.selected;
@@ -83,8 +80,7 @@ export function testLaunches(platform) {
     },
     async split() {
       expect(screen.getByText('Enter the bill amount.')).toBeTruthy();
-      launcher.pressKey('8');
-      await app.settle();
+      await app.fromOutside(() => launcher.pressKey('8'));
       expect(app.shownResult()).toBe('8');
     },
     async converter(state) {

@@ -19,7 +19,6 @@ export const useStyles = themed(({ colors, outline, type, textScale }) => {
     row: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      alignItems: 'flex-end',
       gap: space.sm,
     },
     field: { gap: space.xs },

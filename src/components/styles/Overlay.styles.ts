@@ -9,7 +9,7 @@ const topCorners = {
 
 export const useStyles = themed(({ colors }) => ({
   cover: { position: 'absolute', inset: 0 },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   middle: { alignItems: 'center', padding: space.md },
   bottom: {
     alignItems: 'center',

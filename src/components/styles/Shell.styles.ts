@@ -1,6 +1,6 @@
 import type { ViewStyle } from 'react-native';
 import type { Palette } from '../../theme/palettes';
-import { themed } from '../../theme/theme';
+import { PLAIN_PHONE, themed } from '../../theme/theme';
 import { space } from '../../theme/tokens';
 
 /** Clears the tab bar and a footer's buttons. */
@@ -30,7 +30,11 @@ export const useStyles = themed(() => ({
     pointerEvents: 'box-none',
   },
   seeThrough: { pointerEvents: 'none' },
-  toastPlace: { position: 'relative' },
+  toastPlace: {
+    position: 'relative',
+    alignSelf: 'center',
+    maxWidth: PLAIN_PHONE.width,
+  },
   toastContent: { marginVertical: space.xs, justifyContent: 'center' },
   toast: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   toastText: { flex: 1 },

@@ -8,9 +8,11 @@ const capitals: TextStyle = {
   letterSpacing: tracking,
 };
 const HEADING_CAP = 1.4;
+const LONG_HEADING_CAP = 1.15;
 
 export const useStyles = themed(({ type }) => ({
   title: type(fontSize.title, 'bold', HEADING_CAP),
+  longTitle: type(fontSize.body, 'bold', LONG_HEADING_CAP),
   body: type(fontSize.body),
   strong: type(fontSize.body, 'semibold'),
   small: type(fontSize.small),

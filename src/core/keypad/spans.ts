@@ -1,7 +1,7 @@
 import { localize, type NumberStyle } from '../amount/style';
 import { tokenize, type Token } from '../formula/tokens';
 import { plainText } from '../link/text';
-import { openBrackets, partnerOf } from './structure';
+import { isSign, openBrackets, partnerOf } from './structure';
 
 export type SpanKind =
   | 'plain'
@@ -23,6 +23,13 @@ export interface Marks {
 
 /** A zero-width space: the only place where a line may break. */
 const BREAK = '\u200b';
+
+/** Whether a token stays on the line of the one before it: `19%`, `sin(`, `−3`. */
+const clings = (tokens: Token[], index: number) =>
+  index === 0 ||
+  tokens[index]?.kind === 'postfix' ||
+  tokens[index - 1]?.kind === 'function' ||
+  isSign(tokens, index - 1);
 
 function bracketPair(tokens: Token[], caret: number): number[] {
   const index = [
@@ -75,7 +82,7 @@ export function formulaSpans(
     } else if (pair.includes(index)) {
       kind = 'partner';
     }
-    add('plain', index > 0 ? BREAK : '');
+    add('plain', clings(tokens, index) ? '' : BREAK);
     let split = 0;
     if (waiting !== undefined && waiting < token.end) {
       split = shownOffset(shown, waiting - token.start, style);

@@ -37,6 +37,9 @@ export const TapeRow = memo(
       result,
       numberStyle,
     )}`;
+    const formula = (
+      expression.length > ONE_LINE ? wrappable : localizeFormula
+    )(expression, numberStyle);
     const time = formatTime(createdAt);
     return (
       <View testID="tape-row" style={[styles.row, selected && styles.selected]}>
@@ -61,11 +64,8 @@ export const TapeRow = memo(
             onAccessibilityAction={() => onNote(entry)}
             style={styles.body}
           >
-            <Txt style={styles.right}>
-              {(expression.length > ONE_LINE ? wrappable : localizeFormula)(
-                expression,
-                numberStyle,
-              )}
+            <Txt fits={formula} style={styles.right}>
+              {formula}
               {' = '}
               <Txt variant="figure">{localize(result, numberStyle)}</Txt>
             </Txt>

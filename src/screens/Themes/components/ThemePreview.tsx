@@ -5,7 +5,12 @@ import { Txt } from '../../../components/Txt';
 import { localize } from '../../../core/amount/style';
 import type { ThemeId } from '../../../core/products';
 import { numberStyle } from '../../../services/region';
-import { createTheme, palettes, ThemeContext } from '../../../theme/theme';
+import {
+  createTheme,
+  palettes,
+  PLAIN_PHONE,
+  ThemeContext,
+} from '../../../theme/theme';
 import { useStyles } from '../styles/Themes.styles';
 
 function Sample() {
@@ -43,7 +48,7 @@ function Sample() {
 
 export function ThemePreview({ themeId }: { themeId: ThemeId }) {
   const theme = useMemo(
-    () => createTheme(palettes[themeId], 1, false, true),
+    () => createTheme(palettes[themeId], PLAIN_PHONE),
     [themeId],
   );
   return (

@@ -1,4 +1,4 @@
-import { themed } from '../../../theme/theme';
+import { PLAIN_PHONE, themed } from '../../../theme/theme';
 import { radius, space } from '../../../theme/tokens';
 
 export const useStyles = themed(({ colors, outline }) => ({
@@ -6,6 +6,7 @@ export const useStyles = themed(({ colors, outline }) => ({
     ...outline,
     backgroundColor: colors.ground,
     padding: space.sm,
+    maxWidth: PLAIN_PHONE.width,
     gap: space.sm,
   },
   lcd: {

@@ -3,6 +3,7 @@ import { Platform, View } from 'react-native';
 import { IconButton } from '../../../components/Buttons';
 import { Field, FieldRow } from '../../../components/Field';
 import { Segments } from '../../../components/Segments';
+import { Txt } from '../../../components/Txt';
 import {
   fieldProblem,
   type Extra,
@@ -104,12 +105,17 @@ export function ExtraFields({
         value={extra.text}
         onChangeText={text => onChange({ ...extra, text })}
       />
-      <Segments
-        name={`${label} as`}
-        segments={MEASURES}
-        value={extra.isPercent}
-        onChange={isPercent => onChange({ ...extra, isPercent })}
-      />
+      <View style={styles.stack}>
+        <Txt variant="overline" tone="muted">
+          Given as
+        </Txt>
+        <Segments
+          name={`${label} as`}
+          segments={MEASURES}
+          value={extra.isPercent}
+          onChange={isPercent => onChange({ ...extra, isPercent })}
+        />
+      </View>
     </FieldRow>
   );
 }
