@@ -37,10 +37,6 @@ module.exports = {
       parser: '@typescript-eslint/parser',
       env: { node: true },
     },
-    {
-      files: ['*.mts'],
-      rules: { 'no-undef': 'off', 'no-unused-vars': 'off' },
-    },
     { files: ['__tests__/**'], env: { jest: true, node: true } },
     {
       files: ['*.ts', '*.tsx'],

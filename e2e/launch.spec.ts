@@ -14,6 +14,7 @@ const LANDINGS = {
     await expect(app.text('Enter the bill amount.')).toBeVisible();
     await app.keys('8');
     await app.shows('8');
+    await expect(app.button('Undo')).toBeHidden();
   },
   async '/?action=converter'(app, state) {
     if (state !== 'the converter owned') {

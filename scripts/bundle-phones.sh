@@ -1,11 +1,10 @@
 #!/usr/bin/env bash
 # Bundles the app for both phones as a release build does, and compiles each
 # bundle to Hermes bytecode. Catches imports and syntax that only the browser
-# build accepts. Usage: scripts/bundle-phones.sh [entry file]
+# build accepts.
 set -euo pipefail
 cd "$(dirname "$0")/.."
 
-entry=${1:-index.js}
 case "$(uname -s)" in
   Darwin) host=osx-bin ;;
   *) host=linux64-bin ;;
@@ -17,7 +16,7 @@ for platform in ios android; do
   rm -rf "$out"
   mkdir -p "$out"
   npx react-native bundle --platform "$platform" --dev false --minify false \
-    --entry-file "$entry" --bundle-output "$out/main.js" --assets-dest "$out"
+    --entry-file index.js --bundle-output "$out/main.js" --assets-dest "$out"
   "$hermesc" -O -w -emit-binary -out "$out/main.hbc" "$out/main.js"
   echo "$platform: $(($(wc -c <"$out/main.hbc") / 1024)) KiB of bytecode in $out/main.hbc"
 done

@@ -12,11 +12,22 @@ const faces = Object.entries({
   [font.semibold]: semibold,
   [font.bold]: bold,
   MaterialDesignIcons: icons,
-}).map(([family, url]) => new FontFace(family, `url(${url})`));
+});
 
-faces.forEach(face => document.fonts.add(face));
+// As CSS rules, because the tape's image is drawn from a copy of the page,
+// and FontFace objects are not copied with it.
+const rules = document.createElement('style');
+rules.textContent = faces
+  .map(
+    ([family, url]) => `@font-face{font-family:"${family}";src:url("${url}")}`,
+  )
+  .join('');
+document.head.append(rules);
+
 AppRegistry.registerComponent(name, () => App);
-Promise.allSettled(faces.map(face => face.load())).then(() =>
+Promise.allSettled(
+  faces.map(([family]) => document.fonts.load(`1em "${family}"`)),
+).then(() =>
   AppRegistry.runApplication(name, {
     rootTag: document.getElementById('root'),
   }),

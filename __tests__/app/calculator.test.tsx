@@ -15,16 +15,16 @@ const mockRenders = { key: 0, tapeRow: 0, digits: 0 };
 
 // Each of these is called once for each render of the part that it counts.
 jest.mock('../../src/components/keypad/styles/Keys.styles', () => {
-  const { useStyles } = jest.requireActual(
+  const { useStyles: actual } = jest.requireActual(
     '../../src/components/keypad/styles/Keys.styles',
   );
-  return { useStyles: () => ++mockRenders.key && useStyles() };
+  return { useStyles: () => ++mockRenders.key && actual() };
 });
 jest.mock('../../src/screens/Tape/styles/Tape.styles', () => {
-  const { useStyles } = jest.requireActual(
+  const { useStyles: actual } = jest.requireActual(
     '../../src/screens/Tape/styles/Tape.styles',
   );
-  return { useStyles: () => ++mockRenders.tapeRow && useStyles() };
+  return { useStyles: () => ++mockRenders.tapeRow && actual() };
 });
 jest.mock('../../src/components/lcd/segments', () => {
   const actual = jest.requireActual('../../src/components/lcd/segments');

@@ -1,7 +1,4 @@
-import { parseAmount } from '../../src/core/amount/parse';
-import { calculate } from '../../src/core/formula/calculate';
-import { splitBill } from '../../src/core/money/split';
-import { recalculate } from '../../src/core/replay/recalculate';
+import { calculate, parseAmount, recalculate, splitBill } from '../../src/core';
 import amounts from '../cases/amounts.json';
 import formulas from '../cases/formulas.json';
 import replays from '../cases/replays.json';

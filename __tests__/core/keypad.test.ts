@@ -231,6 +231,7 @@ describe('the shown formula', () => {
     expect(shown('((1)+2', { caret: 4 })).toBe(
       '(<partner (>1<partner )><caret >+2<pending )>',
     );
+    expect(shown('2 3 + L1 4')).toBe('2 3+<reference L1> 4');
     expect(shown('1÷0', { errorAt: 1 })).toBe('1<error ÷>0');
   });
 

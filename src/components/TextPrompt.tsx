@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
-import { clip, plainText } from '../core/link/text';
+import { clip } from '../core/link/text';
+import { oneLine } from '../core/words';
 import { ButtonRow, TextButton } from './Buttons';
 import { Field } from './Field';
 import { Overlay } from './Overlay';
@@ -33,7 +34,7 @@ function Form({
         returnKeyType="done"
         onSubmitEditing={onDone}
         onChangeText={typed => {
-          const kept = clip(plainText(typed), limit);
+          const kept = clip(oneLine(typed), limit);
           setText(kept);
           onType(kept);
         }}

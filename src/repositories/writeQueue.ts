@@ -8,7 +8,7 @@ interface Reports {
   onUnwritten(keys: string[]): void;
 }
 
-export interface WriteQueue {
+interface WriteQueue {
   /** Changes added in one turn of the event loop are written as one batch. */
   add(batch: Batch): void;
   /** Whether everything added so far is on the device. */

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { tokenize } from '../core/formula/tokens';
+import { newRecordId } from '../core/ids';
 import { edit } from '../core/keypad/edit';
 import { entryOf, type Entry } from '../core/keypad/entry';
 import type { Input } from '../core/keypad/keys';
@@ -56,7 +57,7 @@ export const writeFormula =
       const { replayId, lineId } = inHand;
       const { formula } = entry;
       // Clearing is a step of its own, so that undo brings back what it removed.
-      const run = formula ? `formula ${lineId}` : undefined;
+      const run = formula ? inHand.run : undefined;
       dispatch(
         editLines(
           replayId,
@@ -88,7 +89,15 @@ export const takeLine =
       phase: lone ? 'finished' : 'editing',
     };
     dispatch(putLineDown());
-    dispatch(lineTaken({ replayId, lineId: id, entry, asText: false }));
+    dispatch(
+      lineTaken({
+        replayId,
+        lineId: id,
+        entry,
+        run: newRecordId(),
+        asText: false,
+      }),
+    );
   };
 
 export const pressFormulaKey =

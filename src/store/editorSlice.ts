@@ -7,6 +7,8 @@ export interface LineInHand {
   lineId: string;
   /** The caret. Its formula is behind the line's after an undo. */
   entry: Entry;
+  /** Names this spell of editing, which is one step for undo. */
+  run: string;
   /** Whether a text field stands in for the keypad. */
   asText: boolean;
 }

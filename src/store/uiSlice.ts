@@ -1,8 +1,13 @@
 import {
   createSlice,
+  isAnyOf,
   type PayloadAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import { lineTaken } from './editorSlice';
+import { memoriesChanged, tipChanged, unevenChanged } from './formsSlice';
+import { keyPressed } from './keypadSlice';
+import { sheetEdited, travelled } from './replaysSlice';
 import { settingsChanged } from './settingsSlice';
 
 interface Toast {
@@ -36,6 +41,17 @@ const initialState: Ui = {
   unwritten: [],
   setAside: { total: 0, unreported: 0 },
 };
+
+const isTyping = (action: UnknownAction) =>
+  isAnyOf(
+    keyPressed,
+    memoriesChanged,
+    tipChanged,
+    unevenChanged,
+    sheetEdited,
+    travelled,
+  )(action) ||
+  (lineTaken.match(action) && action.payload !== null);
 
 export const uiSlice = createSlice({
   name: 'ui',
@@ -76,11 +92,18 @@ export const uiSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(settingsChanged, (ui, { payload }) => {
-      if (payload.mode) {
-        ui.guideStep = null;
-      }
-    }),
+    builder
+      .addCase(settingsChanged, (ui, { payload }) => {
+        if (payload.mode) {
+          ui.guideStep = null;
+        }
+      })
+      // After more typing, the toast's Undo would take that typing with it.
+      .addMatcher(isTyping, ui => {
+        if (ui.toast?.undo) {
+          ui.toast = null;
+        }
+      }),
 });
 
 export const {

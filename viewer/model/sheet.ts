@@ -30,7 +30,7 @@ export interface Row {
   problem: string;
 }
 
-export interface Sheet {
+interface Sheet {
   lines: Line[];
   rowsFor(edits: Edits): Row[];
 }

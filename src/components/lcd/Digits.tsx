@@ -6,6 +6,8 @@ import { useTheme } from '../../theme/theme';
 import { GHOST_OPACITY, styles } from './Digits.styles';
 import { segmentsOf } from './segments';
 
+const Ghost = memo(Path);
+
 /** Seven-segment digits over their unlit segments. */
 export const Digits = memo(
   ({ text, testID = 'result' }: { text: string; testID?: string }) => {
@@ -24,7 +26,7 @@ export const Digits = memo(
           viewBox={viewBox}
           preserveAspectRatio="none"
         >
-          <Path d={ghost} fill={colors.lcdInk} fillOpacity={GHOST_OPACITY} />
+          <Ghost d={ghost} fill={colors.lcdInk} fillOpacity={GHOST_OPACITY} />
           <Path d={lit} fill={colors.lcdInk} />
         </Svg>
       </View>

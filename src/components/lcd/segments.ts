@@ -90,6 +90,16 @@ function draw(shapes: string, left: number, scale: number): string {
   }).join('');
 }
 
+/** There are few places and glyphs, and every key press draws most of them again. */
+const drawn = new Map<string, string>();
+
+function drawOnce(shapes: string, left: number, scale: number): string {
+  const key = `${shapes} ${left} ${scale}`;
+  const path = drawn.get(key) ?? draw(shapes, left, scale);
+  drawn.set(key, path);
+  return path;
+}
+
 interface Cell {
   shapes: string;
   scale: number;
@@ -123,8 +133,8 @@ export function segmentsOf(text: string, style: NumberStyle) {
   }));
   let [lit, ghost, left] = ['', '', MARGIN];
   for (const { shapes, scale } of [...blanks, ...used]) {
-    lit += draw(shapes, left, scale);
-    ghost += draw('abcdefg', left, scale);
+    lit += drawOnce(shapes, left, scale);
+    ghost += drawOnce('abcdefg', left, scale);
     left += PITCH * scale;
   }
   return { lit, ghost, viewBox: `0 0 ${left} ${HEIGHT}` };

@@ -4,7 +4,7 @@ import { formatValue } from '../number/format';
 import { findUnit, inUnit, UNIT_TABLE } from './unitTable';
 import type { UnitCategory, UnitId } from './unitTable';
 
-export type { UnitCategory, UnitId };
+export type { UnitId };
 
 export const UNITS: readonly {
   id: UnitId;

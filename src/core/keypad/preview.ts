@@ -7,7 +7,7 @@ export const FORMULA_FULL = `A formula holds ${
   MAX_FORMULA_LENGTH / 1000
 } thousand characters and ${MAX_COSTLY_STEPS} functions or powers`;
 
-export interface Preview {
+interface Preview {
   /** The finished part of the formula; "0" before there is one. */
   formula: string;
   /** Its result, or null while it has none. */

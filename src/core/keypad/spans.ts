@@ -1,9 +1,9 @@
 import { localize, type NumberStyle } from '../amount/style';
 import { tokenize, type Token } from '../formula/tokens';
 import { plainText } from '../link/text';
-import { isSign, openBrackets, partnerOf } from './structure';
+import { isSign, isWord, openBrackets, partnerOf } from './structure';
 
-export type SpanKind =
+type SpanKind =
   | 'plain'
   | 'reference'
   | 'partner'
@@ -11,7 +11,7 @@ export type SpanKind =
   | 'pending'
   | 'caret';
 
-export interface Span {
+interface Span {
   kind: SpanKind;
   text: string;
 }
@@ -22,7 +22,7 @@ export interface Marks {
 }
 
 /** A zero-width space: the only place where a line may break. */
-const BREAK = '\u200b';
+export const BREAK = '\u200b';
 
 /** Whether a token stays on the line of the one before it: `19%`, `sin(`, `−3`. */
 const clings = (tokens: Token[], index: number) =>
@@ -83,6 +83,11 @@ export function formulaSpans(
       kind = 'partner';
     }
     add('plain', clings(tokens, index) ? '' : BREAK);
+    // `L1 2` must not read as `L12`.
+    const previous = tokens[index - 1];
+    const apart =
+      isWord(previous) && isWord(token) && previous?.end !== token.start;
+    add('plain', apart ? ' ' : '');
     let split = 0;
     if (waiting !== undefined && waiting < token.end) {
       split = shownOffset(shown, waiting - token.start, style);

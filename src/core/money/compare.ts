@@ -13,7 +13,7 @@ import {
 } from '../number/ratio';
 import { admitExact, signOf } from '../number/value';
 
-export interface PricedItem {
+interface PricedItem {
   price: string;
   quantity: string;
   unit: UnitId | 'each';

@@ -10,7 +10,7 @@ import {
   type Ratio,
 } from '../number/ratio';
 
-export interface Split {
+interface Split {
   tip: string;
   total: string;
   perPerson: string;

@@ -22,10 +22,7 @@ export interface BoundLine {
   formula: BoundFormula;
 }
 
-export function bindFormula(
-  formula: string,
-  lines: { id: string }[],
-): BoundFormula {
+function bindFormula(formula: string, lines: { id: string }[]): BoundFormula {
   const tokens = tokenize(formula);
   const parts: BoundFormula['parts'] = [];
   const uses: string[] = [];

@@ -3,6 +3,7 @@ import { calculate } from '../formula/calculate';
 import { fromTyped } from '../keypad/typedFormula';
 import { MAX_LABEL } from '../link/payload';
 import { clip } from '../link/text';
+import { oneLine } from '../words';
 import { sumOfLines } from './binding';
 import { newLine, type Sheet } from './model';
 
@@ -77,7 +78,7 @@ export function unevenSheet(form: UnevenForm, style: NumberStyle): Sheet {
   const factor = count + 5;
   const orders = sumOfLines(range(1, count));
   const people = form.people.map(({ name, order }, index) => ({
-    name: name.trim() || `Person ${index + 1}`,
+    name: oneLine(name).trim() || `Person ${index + 1}`,
     order: readField(order, style),
   }));
   const shares = people.map(({ name }, index) => {

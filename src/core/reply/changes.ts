@@ -1,7 +1,7 @@
 import { localizeFormula, type NumberStyle } from '../amount/style';
 import { bind, byId, sameLine, type BoundLine } from '../replay/binding';
-import { formulasOf, nameLine, type Sheet } from '../replay/model';
-import { presentLines } from '../replay/present';
+import { nameLine, type Sheet } from '../replay/model';
+import { presentSheet } from '../replay/presentSheet';
 import { movedIds } from './order';
 
 export interface DescribedLine extends BoundLine {
@@ -15,7 +15,7 @@ export function describeLines(
   sheet: Sheet,
   style: NumberStyle,
 ): DescribedLine[] {
-  const shown = presentLines(sheet.kind, formulasOf(sheet), style);
+  const shown = presentSheet(sheet, style);
   const titles = new Map(
     sheet.lines.map(({ id, label }, index) => [id, label || `L${index + 1}`]),
   );

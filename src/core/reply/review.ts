@@ -19,7 +19,7 @@ export interface Contrast {
   theirs: string;
 }
 
-export interface Review {
+interface Review {
   /** Against the revision that the reply started from, else the original. */
   changes: Changes;
   hasBase: boolean;

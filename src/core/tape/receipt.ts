@@ -1,13 +1,13 @@
-import { localize, localizeFormula, type NumberStyle } from '../amount/style';
+import { localize, type NumberStyle } from '../amount/style';
 import { formatDay } from '../calendar';
-import { tokenize } from '../formula/tokens';
+import { BREAK, wrappable } from '../keypad/spans';
 import { groupByDay, type TapeEntry } from './tape';
 
 const COLUMNS = 30;
 /** A very tall view comes out blank on iOS, so a page has a bounded height. */
 const ROWS_PER_PAGE = 48;
 
-export interface ReceiptRow {
+interface ReceiptRow {
   kind: 'day' | 'note' | 'formula' | 'result';
   text: string;
 }
@@ -16,8 +16,7 @@ export interface ReceiptRow {
 function wrap(expression: string, style: NumberStyle): string[] {
   const rows: string[] = [];
   let row = '';
-  for (const token of tokenize(expression)) {
-    const text = localizeFormula(token.text, style);
+  for (const text of wrappable(expression, style).split(BREAK)) {
     if (row && row.length + text.length > COLUMNS) {
       rows.push(row);
       row = '';

@@ -54,7 +54,7 @@ export function searchTape(
       );
 }
 
-export interface TapeDay {
+interface TapeDay {
   day: string;
   entries: TapeEntry[];
 }

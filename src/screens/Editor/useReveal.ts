@@ -7,12 +7,15 @@ import type {
   View,
 } from 'react-native';
 
+/** Rows differ in height, so their places are estimates. */
+const MARGIN = 100;
+
 /** Keeps one row in view, also when the keypad takes half of the list's height. */
 export function useReveal() {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const row = useRef<View | null>(null);
-  const window = useRef({ top: 0, height: 0 });
+  const window = useRef({ top: 0, height: 0, whole: 0 });
 
   const reveal = useCallback(() => {
     if (content.current) {
@@ -26,6 +29,12 @@ export function useReveal() {
 
   return {
     content,
+    /** Whether the row at this share of the list is on screen, or nearly so. */
+    isNear(share: number): boolean {
+      const { top, height, whole } = window.current;
+      const y = share * whole;
+      return y > top - height / 2 - MARGIN && y < top + height * 1.5 + MARGIN;
+    },
     rowRef: useCallback(
       (view: View | null) => {
         row.current = view;
@@ -38,6 +47,9 @@ export function useReveal() {
       scrollEventThrottle: 32,
       onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
         window.current.top = nativeEvent.contentOffset.y;
+      },
+      onContentSizeChange: (_: number, whole: number) => {
+        window.current.whole = whole;
       },
       onLayout: ({ nativeEvent }: LayoutChangeEvent) => {
         window.current.height = nativeEvent.layout.height;

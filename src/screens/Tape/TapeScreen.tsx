@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Blank } from '../../components/Blank';
 import { IconButton } from '../../components/Buttons';
 import { SearchField } from '../../components/Field';
-import { Frame, Page } from '../../components/Frame';
+import { Frame } from '../../components/Frame';
 import { GroupedList, type ListHandle } from '../../components/GroupedList';
 import { TextPrompt } from '../../components/TextPrompt';
 import { nameDay } from '../../core/calendar';
@@ -13,7 +13,11 @@ import {
   searchTape,
   type TapeEntry,
 } from '../../core/tape/tape';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFrontSelector,
+} from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { numberStyle } from '../../services/region';
 import { selectTape } from '../../store/selectors';
@@ -25,12 +29,24 @@ import { TapeRow } from './components/TapeRow';
 import { useStyles } from './styles/Tape.styles';
 import { useTapeActions } from './useTapeActions';
 
+const NO_ENTRIES = {
+  icon: 'receipt-text-outline',
+  title: 'No calculations yet.',
+  advice: 'Each = on the calculator prints its formula here.',
+} as const;
+
+const NO_MATCH = {
+  icon: 'magnify',
+  title: 'Nothing matches.',
+  advice: 'Search for part of a formula, a result or a note.',
+} as const;
+
 export function TapeScreen() {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { remove, clear } = useTapeActions();
   const today = useToday();
-  const tape = useAppSelector(selectTape);
+  const tape = useFrontSelector(selectTape);
   const launches = useAppSelector(state => state.ui.launches);
   const list = useRef<ListHandle>(null);
   const [query, setQuery] = useState('');
@@ -111,38 +127,25 @@ export function TapeScreen() {
           />
         </View>
       )}
-      {found.length > 0 ? (
-        <GroupedList
-          ref={list}
-          groups={groups}
-          idOf={entry => entry.id}
-          renderRow={entry => (
-            <TapeRow
-              entry={entry}
-              selected={picked.includes(entry.id)}
-              onToggle={toggle}
-              onNote={setNoting}
-              onMenu={setInMenu}
-            />
-          )}
-        />
-      ) : (
-        <Page>
-          {tape.length === 0 ? (
-            <Blank
-              icon="receipt-text-outline"
-              title="No calculations yet."
-              advice="Each = on the calculator prints its formula here."
-            />
-          ) : (
-            <Blank
-              icon="magnify"
-              title="Nothing matches."
-              advice="Search for part of a formula, a result or a note."
-            />
-          )}
-        </Page>
-      )}
+      <GroupedList
+        ref={list}
+        groups={groups}
+        footer={
+          found.length > 0 ? undefined : (
+            <Blank {...(tape.length > 0 ? NO_MATCH : NO_ENTRIES)} />
+          )
+        }
+        idOf={entry => entry.id}
+        renderRow={entry => (
+          <TapeRow
+            entry={entry}
+            selected={picked.includes(entry.id)}
+            onToggle={toggle}
+            onNote={setNoting}
+            onMenu={setInMenu}
+          />
+        )}
+      />
       {inMenu && (
         <EntryMenu
           entry={inMenu}

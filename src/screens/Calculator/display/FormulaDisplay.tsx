@@ -8,7 +8,7 @@ import { numberStyle } from '../../../services/region';
 import { selectPreview } from '../../../store/selectors';
 import { useFormulaStyle, useStyles } from '../styles/Display.styles';
 import { Digits } from '../../../components/lcd/Digits';
-import { Display } from './Display';
+import { Display, Readout } from './Display';
 
 interface Props {
   lines: number;
@@ -17,7 +17,7 @@ interface Props {
 }
 
 /** The only part of the screen that a key press renders again. */
-export function FormulaDisplay({ lines, caption, sub }: Props) {
+function FormulaReadout({ lines }: Props) {
   const styles = useStyles();
   const textStyle = useFormulaStyle();
   const entry = useAppSelector(state => state.keypad.entry);
@@ -29,29 +29,28 @@ export function FormulaDisplay({ lines, caption, sub }: Props) {
     message,
   ];
   return (
-    <Display
-      caption={caption}
-      words={words.filter(Boolean).join(', ')}
-      sub={sub}
-      main={
-        <>
-          <FormulaWindow
-            testID="formula"
-            entry={entry}
-            errorAt={errorAt}
-            lines={lines}
-            textStyle={textStyle}
-          />
-          <Digits
-            text={value === null ? failure : localize(value, numberStyle)}
-          />
-          {message && (
-            <Txt variant="captionStrong" tone="error" style={styles.cause}>
-              {message}
-            </Txt>
-          )}
-        </>
-      }
-    />
+    <Readout words={words.filter(Boolean).join(', ')}>
+      <FormulaWindow
+        testID="formula"
+        entry={entry}
+        errorAt={errorAt}
+        lines={lines}
+        textStyle={textStyle}
+      />
+      <Digits text={value === null ? failure : localize(value, numberStyle)} />
+      {message && (
+        <Txt variant="captionStrong" tone="error" style={styles.cause}>
+          {message}
+        </Txt>
+      )}
+    </Readout>
+  );
+}
+
+export function FormulaDisplay({ lines, ...frame }: Props) {
+  return (
+    <Display {...frame}>
+      <FormulaReadout lines={lines} />
+    </Display>
   );
 }

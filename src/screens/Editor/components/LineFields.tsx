@@ -8,9 +8,10 @@ import { Tap } from '../../../components/Tap';
 import { Txt } from '../../../components/Txt';
 import { speak } from '../../../core/keypad/speech';
 import { MAX_LABEL } from '../../../core/link/payload';
-import { clip, plainText } from '../../../core/link/text';
+import { clip } from '../../../core/link/text';
 import { changeLine } from '../../../core/replay/lines';
 import type { Line } from '../../../core/replay/model';
+import { oneLine } from '../../../core/words';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { numberStyle } from '../../../services/region';
 import {
@@ -19,6 +20,7 @@ import {
   putLineDown,
   takeLine,
 } from '../../../store/editorActions';
+import { toasted } from '../../../store/uiSlice';
 import { useStyles } from '../styles/Line.styles';
 
 interface LineProps {
@@ -36,7 +38,10 @@ export const LineLabel = memo(
     const styles = useStyles();
     const dispatch = useAppDispatch();
     const relabel = (text: string) => {
-      const label = clip(plainText(text), MAX_LABEL);
+      const label = clip(oneLine(text), MAX_LABEL);
+      if (label !== oneLine(text)) {
+        dispatch(toasted(`A label holds ${MAX_LABEL} characters`));
+      }
       dispatch(
         editLines(
           replayId,

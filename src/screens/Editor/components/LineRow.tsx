@@ -136,6 +136,8 @@ const sameProps = (a: Props, b: Props) =>
   a.index === b.index &&
   a.role === b.role &&
   a.wantsOperand === b.wantsOperand &&
-  JSON.stringify([a.shown, a.change]) === JSON.stringify([b.shown, b.change]);
+  ((a.shown === b.shown && a.change === b.change) ||
+    JSON.stringify([a.shown, a.change]) ===
+      JSON.stringify([b.shown, b.change]));
 
 export const LineRow = memo(Row, sameProps);

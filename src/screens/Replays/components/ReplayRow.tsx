@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { Row } from '../../../components/Row';
 import { Txt } from '../../../components/Txt';
 import { localDay, nameDay } from '../../../core/calendar';
-import { formulasOf, titleOf, type Replay } from '../../../core/replay/model';
-import { presentLines } from '../../../core/replay/present';
+import { titleOf, type Replay } from '../../../core/replay/model';
+import { presentSheet } from '../../../core/replay/presentSheet';
 import { counted } from '../../../core/words';
-import { useAppSelector } from '../../../hooks/useStore';
+import { useFrontSelector } from '../../../hooks/useStore';
 import {
   draftRepository,
   replayRepository,
@@ -30,15 +30,14 @@ function statusOf({ replays, ui }: State, id: string): string | null {
   return replays.drafts[id] ? 'Unsaved edits' : null;
 }
 
-/** The last line, unless the total says more, as when each person has a share. */
+/** The share of an even split, else the total, else the last line. */
 function headlineOf(replay: Replay) {
   const labels = replay.lines.map(line => line.label);
-  const total = labels.lastIndexOf('Total');
   const index =
-    total >= 0 && !labels.includes('Per person') ? total : labels.length - 1;
-  const shown = presentLines(replay.kind, formulasOf(replay), numberStyle)[
-    index
-  ];
+    ['Per person', 'Total']
+      .map(label => labels.lastIndexOf(label))
+      .find(at => at >= 0) ?? labels.length - 1;
+  const shown = presentSheet(replay, numberStyle)[index];
   return { label: labels[index], result: shown?.result };
 }
 
@@ -52,8 +51,8 @@ export function ReplayRow({
   onOpen(id: string): void;
 }) {
   const styles = useStyles();
-  const replay = useAppSelector(state => selectReplay(state, id));
-  const status = useAppSelector(state => statusOf(state, id));
+  const replay = useFrontSelector(state => selectReplay(state, id));
+  const status = useFrontSelector(state => statusOf(state, id));
   const headline = useMemo(() => replay && headlineOf(replay), [replay]);
   if (!replay) {
     return null;

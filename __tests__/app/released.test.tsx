@@ -1,0 +1,83 @@
+import { screen } from '@testing-library/react-native';
+import links from '../fixtures/released-1/links.json';
+import records from '../fixtures/released-1/storage.json';
+import {
+  button,
+  goTo,
+  lineResults,
+  press,
+  settingsRecord,
+  shownResult,
+  startApp,
+} from './support/app';
+import { phone, resetPhone } from './support/phone';
+
+// Version 1 of the app wrote these fixtures. They never change: every later
+// version has to open them.
+
+jest.useFakeTimers();
+
+async function paste(link) {
+  phone.clipboard = link;
+  await goTo('Replays');
+  await press('Paste a link', 'From clipboard');
+}
+
+test('stored data of version 1 opens whole', async () => {
+  resetPhone(records);
+  await startApp();
+  expect(screen.queryByText(/could not be read/)).toBeNull();
+  expect(shownResult()).toBe('15');
+  await press('all clear', /^MR/);
+  expect(shownResult()).toBe('20');
+  await press('Convert');
+  expect(screen.getByTestId('converted')).toHaveTextContent('22.83');
+  await press('Tip');
+  expect(screen.getByTestId('Per person')).toHaveTextContent('25.91');
+  await press('Compare');
+  expect(screen.getByLabelText('Price of product A')).toHaveDisplayValue(
+    '2.00',
+  );
+
+  await goTo('Tape');
+  expect(screen.getAllByTestId('tape-row')).toHaveLength(3);
+  expect(screen.getByText('Jacket, sale')).toBeTruthy();
+  await goTo('Settings');
+  expect(button(/Midnight/)).toBeTruthy();
+  await goTo('Replays');
+  expect(button(/Not saved/)).toHaveTextContent(/42/);
+  expect(button(/Received/)).toHaveTextContent(/12Per person/);
+  expect(button('Café dinner')).toHaveTextContent(/Unsaved edits.*26\.72/);
+  await press('Split unevenly');
+  expect(screen.getByLabelText('Ordered by person 1')).toHaveDisplayValue(
+    '12+4',
+  );
+});
+
+test('a reply of version 1 applies to the stored original', async () => {
+  resetPhone(records);
+  await startApp();
+  await paste(links.corrected);
+  await press('APPLY');
+  expect(lineResults()).toEqual([
+    '86.35',
+    '17.27',
+    '135.62',
+    '5',
+    '27.12',
+    '32',
+  ]);
+});
+
+test.each([
+  ['shared', ['86.35', '17.27', '103.62', '4', '25.91']],
+  ['added', ['86.35', '17.27', '133.62', '4', '33.41', '30']],
+])(
+  'the %s link of version 1 opens on another device',
+  async (name, results) => {
+    resetPhone(settingsRecord());
+    await startApp();
+    await paste(links[name]);
+    expect(lineResults()).toEqual(results);
+  },
+);
