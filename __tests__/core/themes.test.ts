@@ -26,6 +26,7 @@ const GROUNDS_OF = {
   error: [...GROUNDS, 'lcd'],
   lcdInk: ['lcd'],
   lcdMuted: ['lcd', 'ground'],
+  ground: ['text', 'error'],
   onAccent: ['accent'],
 };
 

@@ -33,6 +33,9 @@ interface Props<T> {
 /** Holding the visible rows in place would hide a new one at the top. */
 const NEW_ROWS_SHOW = { disabled: true };
 
+/** A search draws its rows afresh, so few are drawn beyond the screen. In points. */
+const ROWS_AHEAD = 80;
+
 /** A long list as one card a group, under small upper-case titles. */
 export function GroupedList<T>({
   ref,
@@ -66,6 +69,8 @@ export function GroupedList<T>({
   return (
     <FlashList
       ref={list}
+      testID="list"
+      drawDistance={ROWS_AHEAD}
       data={items}
       keyExtractor={item => (typeof item === 'string' ? item : idOf(item.row))}
       getItemType={item => typeof item}

@@ -10,10 +10,11 @@ export const useStyles = themed(({ colors, type }) => ({
     borderRadius: radius.sm,
   },
   partner: { fontFamily: font.bold, color: colors.accent },
+  // Underlined, ÷ and + would read as ±.
   error: {
-    fontFamily: font.bold,
-    color: colors.error,
-    textDecorationLine: 'underline',
+    color: colors.ground,
+    backgroundColor: colors.error,
+    borderRadius: radius.sm,
   },
   pending: {
     color: colors.lcdMuted,

@@ -27,7 +27,7 @@ const plus = () => <Icon name="plus" tone="onAccent" />;
 export function ReplaysScreen() {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { show, openNew, openLink } = useOpenReplay();
+  const { openNew, openLink } = useOpenReplay();
   const today = useToday();
   const saved = useFrontSelector(selectSaved);
   const drafts = useFrontSelector(selectLooseDraftIds);
@@ -111,7 +111,7 @@ export function ReplaysScreen() {
             )}
           </View>
         }
-        renderRow={id => <ReplayRow id={id} today={today} onOpen={show} />}
+        renderRow={id => <ReplayRow id={id} today={today} />}
       />
       <FAB
         icon={plus}

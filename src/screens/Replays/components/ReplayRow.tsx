@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { Row } from '../../../components/Row';
 import { Txt } from '../../../components/Txt';
@@ -41,41 +42,36 @@ function headlineOf(replay: Replay) {
   return { label: labels[index], result: shown?.result };
 }
 
-export function ReplayRow({
-  id,
-  today,
-  onOpen,
-}: {
-  id: string;
-  today: string;
-  onOpen(id: string): void;
-}) {
-  const styles = useStyles();
-  const replay = useFrontSelector(state => selectReplay(state, id));
-  const status = useFrontSelector(state => statusOf(state, id));
-  const headline = useMemo(() => replay && headlineOf(replay), [replay]);
-  if (!replay) {
-    return null;
-  }
-  const facts = [
-    nameDay(localDay(replay.createdAt), today),
-    status,
-    replay.received && 'Received',
-    counted(replay.lines.length, 'line'),
-  ];
-  return (
-    <Row
-      title={titleOf(replay)}
-      detail={facts.filter(Boolean).join(' · ')}
-      onPress={() => onOpen(id)}
-      end={
-        <View style={styles.headline}>
-          <Txt variant="figure">{headline?.result}</Txt>
-          <Txt variant="caption" tone="muted">
-            {headline?.label}
-          </Txt>
-        </View>
-      }
-    />
-  );
-}
+export const ReplayRow = memo(
+  ({ id, today }: { id: string; today: string }) => {
+    const navigation = useNavigation();
+    const styles = useStyles();
+    const replay = useFrontSelector(state => selectReplay(state, id));
+    const status = useFrontSelector(state => statusOf(state, id));
+    const headline = useMemo(() => replay && headlineOf(replay), [replay]);
+    if (!replay) {
+      return null;
+    }
+    const facts = [
+      nameDay(localDay(replay.createdAt), today),
+      status,
+      replay.received && 'Received',
+      counted(replay.lines.length, 'line'),
+    ];
+    return (
+      <Row
+        title={titleOf(replay)}
+        detail={facts.filter(Boolean).join(' · ')}
+        onPress={() => navigation.navigate('Editor', { id })}
+        end={
+          <View style={styles.headline}>
+            <Txt variant="figure">{headline?.result}</Txt>
+            <Txt variant="caption" tone="muted">
+              {headline?.label}
+            </Txt>
+          </View>
+        }
+      />
+    );
+  },
+);
