@@ -121,3 +121,14 @@ test('a keyboard alone reaches the display’s actions and sheets, and results a
   await page.keyboard.press('Escape');
   await expect(app.button('OTHER')).toBeFocused();
 });
+
+test('the Tab key never enters a tab that is out of sight', async ({
+  app,
+  page,
+}) => {
+  await app.start();
+  await app.tab('Settings');
+  await app.button(/^Themes/).focus();
+  await page.keyboard.press('Shift+Tab');
+  await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+});

@@ -60,3 +60,25 @@ test('a long tape is shared as several images', async ({ app, page }) => {
     expect(bytes.length).toBeGreaterThan(5000);
   }
 });
+
+test('a finger scrolls the tape from a row, and selects nothing', async ({
+  device,
+}) => {
+  const app = await (await device({ hasTouch: true })).start();
+  await typeEntries(app.page, 40);
+  await app.tab('Tape');
+  await expect(app.text('40+0 = 40')).toBeInViewport();
+  const devtools = await app.page.context().newCDPSession(app.page);
+  const touch = (type, ...heights) =>
+    devtools.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: heights.map(y => ({ x: 200, y })),
+    });
+  await touch('touchStart', 700);
+  for (let y = 680; y >= 300; y -= 20) {
+    await touch('touchMove', y);
+  }
+  await touch('touchEnd');
+  await expect(app.text('40+0 = 40')).not.toBeInViewport();
+  await expect(app.button('Subtotal')).toBeHidden();
+});

@@ -2,9 +2,10 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
+import { Reachable } from '../components/Reachable';
 import { CalculatorScreen } from '../screens/Calculator/CalculatorScreen';
 import { EditorScreen } from '../screens/Editor/EditorScreen';
 import { LinkProblemScreen } from '../screens/LinkProblem/LinkProblemScreen';
@@ -27,6 +28,15 @@ const TapeStack = createNativeStackNavigator<{ Entries: undefined }>();
 const ownHeader = { headerShown: false };
 const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
+/** A tab that is not chosen stays mounted behind the one that is. */
+function TabScene({ children }: { children: ReactNode }) {
+  return <Reachable when={useIsFocused()}>{children}</Reachable>;
+}
+
+const tabLayout = ({ children }: { children: ReactNode }) => (
+  <TabScene>{children}</TabScene>
+);
+
 function TapeTab() {
   return (
     <TapeStack.Navigator screenOptions={ownHeader}>
@@ -40,6 +50,7 @@ function Tabs() {
   return (
     <Tab.Navigator
       tabBar={tabBar}
+      screenLayout={tabLayout}
       screenOptions={{ ...ownHeader, tabBarPosition }}
     >
       <Tab.Screen name="Calculator" component={CalculatorScreen} />

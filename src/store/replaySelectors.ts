@@ -60,10 +60,7 @@ function findOriginal(
   sourceId: string,
   revision: number,
 ) {
-  const isStored = [replays.saved, replays.drafts].some(records =>
-    Object.keys(records).includes(sourceId),
-  );
-  const stored = isStored ? workingCopy(replays, sourceId) : undefined;
+  const stored = workingCopy(replays, sourceId);
   if (stored) {
     return stored;
   }
