@@ -3,7 +3,7 @@ import { UNITS } from '../core/convert/units';
 import { isBill } from '../core/keypad/bill';
 import { PHASES } from '../core/keypad/entry';
 import type { Keypad } from '../core/keypad/keypad';
-import { MAX_PEOPLE } from '../core/replay/uneven';
+import { MAX_PEOPLE } from '../core/money/split';
 import type { TapeEntry } from '../core/tape/tape';
 import {
   count,

@@ -10,6 +10,8 @@ import {
   type Ratio,
 } from '../number/ratio';
 
+export const MAX_PEOPLE = 20;
+
 interface Split {
   tip: string;
   total: string;

@@ -1,6 +1,6 @@
 import { localize, localizeFormula, type NumberStyle } from '../amount/style';
 import { referenceOf, type Token } from '../formula/tokens';
-import { remainderNote } from '../money/split';
+import { MAX_PEOPLE, remainderNote } from '../money/split';
 import { fitsFixed, formatMoney, formatValue } from '../number/format';
 import { roundToDecimals } from '../number/ratio';
 import { trusted, wholeOf, type Value } from '../number/value';
@@ -30,7 +30,6 @@ interface Figure {
 }
 
 const MIN_PEOPLE = 2n;
-const MAX_PEOPLE = 20n;
 
 const valueOf = (line: SolvedLine | undefined): Value | null =>
   line?.outcome.ok ? line.outcome.value : null;
@@ -63,7 +62,7 @@ function shareNote(line: SolvedLine, lines: SolvedLine[]): string | null {
     return null;
   }
   const people = wholeOf(divisor) ?? 0n;
-  return people >= MIN_PEOPLE && people <= MAX_PEOPLE
+  return people >= MIN_PEOPLE && people <= BigInt(MAX_PEOPLE)
     ? remainderNote(trusted(total), Number(people))
     : null;
 }

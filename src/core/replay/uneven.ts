@@ -7,8 +7,6 @@ import { oneLine } from '../words';
 import { sumOfLines } from './binding';
 import { newLine, type Sheet } from './model';
 
-export const MAX_PEOPLE = 20;
-
 export interface Extra {
   text: string;
   isPercent: boolean;

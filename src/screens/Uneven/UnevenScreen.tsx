@@ -2,10 +2,10 @@ import { ButtonRow, TextButton } from '../../components/Buttons';
 import { Frame, Page } from '../../components/Frame';
 import { Panel } from '../../components/Panel';
 import { Txt } from '../../components/Txt';
+import { MAX_PEOPLE } from '../../core/money/split';
 import {
   blankUnevenForm,
   formProblem,
-  MAX_PEOPLE,
   unevenSheet,
 } from '../../core/replay/uneven';
 import { useOpenReplay } from '../../hooks/useOpenReplay';

@@ -3,7 +3,7 @@ import { IconButton } from '../../../components/Buttons';
 import { Spread } from '../../../components/Row';
 import { Txt } from '../../../components/Txt';
 import { localize, localizeFormula } from '../../../core/amount/style';
-import { MAX_PEOPLE } from '../../../core/replay/uneven';
+import { MAX_PEOPLE } from '../../../core/money/split';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { numberStyle } from '../../../services/region';
