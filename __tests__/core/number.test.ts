@@ -53,6 +53,20 @@ describe.each([
     ],
   ],
   [
+    'exact arguments',
+    [
+      ['ln(1+1E−60)', '1E-60'],
+      ['ln(1−1E−290)', '-1E-290'],
+      ['log(1+1÷7E42)', '6.20420688433E-44'],
+      ['sin(180+1E−60)', '-1.74532925199E-62'],
+      ['cos(90+1÷3E70)', '-5.81776417331E-73'],
+      ['tan(90−1E−60)', '5.72957795131E61'],
+      ['cos(1E200+170)', '0'],
+      [`sinr(${PI})`, '5.82097494459E-51'],
+      ['(1+1÷3E40)^1E14−1', '3.33333333333E-27'],
+    ],
+  ],
+  [
     'display',
     [
       ['1.000000000005', '1.00000000001'],
@@ -174,6 +188,40 @@ test('functions agree with a calculation to 130 digits', () => {
       },
     ),
     { seed, numRuns: 100 },
+  );
+});
+
+test('an exact argument keeps every digit that the result hangs on', () => {
+  const Widest = Decimal.clone({ precision: 400 });
+  const pi = Widest.acos(-1);
+  const radians = x => x.times(pi).div(180);
+  const rightAngles = count => pi.times(count).div(2).toFixed(200);
+  // Each function, with the places where it magnifies its argument's last digits.
+  const cases = [
+    ['ln(#)', () => 1, x => x.ln()],
+    ['log(#)', () => 1, x => x.log()],
+    ['sin(#)', n => 180 * n, x => radians(x).sin()],
+    ['cos(#)', n => 180 * n + 90, x => radians(x).cos()],
+    ['tan(#)', n => 90 * n, x => radians(x).sin().div(radians(x).cos())],
+    ['sinr(#)', n => rightAngles(2 * n), x => x.sin()],
+    ['cosr(#)', n => rightAngles(2 * n + 1), x => x.cos()],
+    ['tanr(#)', rightAngles, x => x.sin().div(x.cos())],
+    ['√(#)', n => n * n + 2, x => x.sqrt()],
+    ['(#)^0.3', n => n * n + 2, x => x.pow('0.3')],
+  ];
+  fc.assert(
+    fc.property(
+      fc.constantFrom(...cases),
+      fc.integer({ min: -99999, max: 99999 }),
+      fc.constantFrom('3', '-7', '13', '-64'),
+      fc.integer({ min: 1, max: 190 }),
+      ([form, near, reference], n, divisor, depth) => {
+        const offset = `${divisor}E${depth}`;
+        const x = new Widest(near(n)).plus(Widest.div(1, offset));
+        expectDigits(form.replace('#', `${near(n)}+1÷${offset}`), reference(x));
+      },
+    ),
+    { seed, numRuns: 120 },
   );
 });
 

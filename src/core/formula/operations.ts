@@ -8,16 +8,14 @@ import {
   subtract,
 } from '../number/arithmetic';
 import { power } from '../number/power';
+import { commonLog, naturalLog, squareRoot } from '../number/scientific';
 import {
-  commonLog,
   cosine,
   fromDegrees,
   fromRadians,
-  naturalLog,
   sine,
-  squareRoot,
   tangent,
-} from '../number/scientific';
+} from '../number/trigonometry';
 import type { Value } from '../number/value';
 
 /** How tightly a step binds: a higher one runs first. */

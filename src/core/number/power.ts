@@ -5,6 +5,7 @@ import {
   admitExact,
   admitNonZero,
   EXACT_BITS,
+  INEXACT_DIGITS,
   isExact,
   signOf,
   toInexact,
@@ -14,7 +15,12 @@ import {
 } from './value';
 
 const ONE = wholeRatio(1);
-const EXPONENT_BOUND = powerOfTen(15);
+const EXPONENT_DIGITS = 15;
+const EXPONENT_BOUND = powerOfTen(EXPONENT_DIGITS);
+
+/** A power multiplies the rounding of its operands by up to its exponent. */
+const widened = (value: Value) =>
+  toInexact(value, INEXACT_DIGITS + EXPONENT_DIGITS);
 
 /** Whether the longer term, raised to `count`, can be under the exact bound. */
 function mayStayExact({ num, den }: Ratio, count: bigint): boolean {
@@ -66,9 +72,9 @@ export function power(base: Value, exponent: Value): Value {
     throw new NoAnswer('Exponent is too large');
   }
   if (whole === null) {
-    return admitNonZero(toInexact(base).pow(toInexact(exponent)));
+    return admitNonZero(widened(base).pow(widened(exponent)));
   }
   const exact =
     isExact(base) && isExact(exponent) ? exactPower(base, whole) : null;
-  return exact ?? admitNonZero(toInexact(base).pow(whole.toString()));
+  return exact ?? admitNonZero(widened(base).pow(whole.toString()));
 }

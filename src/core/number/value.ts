@@ -47,15 +47,17 @@ export function signOf(value: Value): number {
   return value.isZero() ? 0 : value.s;
 }
 
-export function toInexact(value: Value): Decimal {
+/** More `digits` are for a function that would magnify the rounding of its argument. */
+export function toInexact(value: Value, digits = INEXACT_DIGITS): Decimal {
   if (!isExact(value)) {
     return value;
   }
   if (value.num === 0n) {
     return new Inexact(0);
   }
-  const { digits, exponent } = roundToDigits(value, INEXACT_DIGITS);
-  return new Inexact(`${value.num < 0n ? '-' : ''}0.${digits}e${exponent + 1}`);
+  const rounded = roundToDigits(value, digits);
+  const sign = value.num < 0n ? '-' : '';
+  return new Inexact(`${sign}0.${rounded.digits}e${rounded.exponent + 1}`);
 }
 
 /** The digits of a value that may be shown or decided on. */
