@@ -3,7 +3,7 @@ import { calculate } from '../../src/core';
 import { editBill } from '../../src/core/keypad/bill';
 import { entryOf } from '../../src/core/keypad/entry';
 import { emptyKeypad, press } from '../../src/core/keypad/keypad';
-import { FORMULA_FULL, preview } from '../../src/core/keypad/preview';
+import { preview } from '../../src/core/keypad/preview';
 import { formulaSpans } from '../../src/core/keypad/spans';
 import { speak } from '../../src/core/keypad/speech';
 import { fromTyped, toTyped } from '../../src/core/keypad/typedFormula';
@@ -20,6 +20,11 @@ const NAMED = {
   S: 'sin',
   R: '1/x',
   E: 'e^',
+  K: 'cos',
+  P: 'M+',
+  N: 'M−',
+  M: 'MR',
+  X: 'MC',
 };
 
 const inputsOf = script =>
@@ -32,7 +37,7 @@ const inputsOf = script =>
     );
 const run = (script, from = emptyKeypad) =>
   inputsOf(script).reduce(press, from);
-const holding = formula => ({ entry: entryOf(formula), past: [] });
+const holding = formula => ({ ...emptyKeypad, entry: entryOf(formula) });
 
 describe('keys', () => {
   test.each([
@@ -55,7 +60,7 @@ describe('keys', () => {
     ['1±2.5', '−12.5', '-12.5'],
     ['5+3±±', '5+3', '8'],
     ['2×(1+2)±', '2×−(1+2)', '-6'],
-    ['4R', '1÷4', '0.25'],
+    ['4R', '(1÷4)', '0.25'],
     ['8÷4R', '8÷(1÷4)', '32'],
     ['12+34◀◀◀5', '125+34', '159'],
     ['(2)◀◀◀3', '3×(2)', '6'],
@@ -88,13 +93,13 @@ describe('keys', () => {
   });
 
   test.each([
-    [['2+', { amount: '-3' }], '2+(−3)'],
-    [['2+45◀', { amount: '7' }], '2+7'],
-    [['5±', { amount: '7' }], '7'],
-    [['(1+2)', { amount: '7' }], '(1+2)×7'],
-    [['1+1=', { amount: '1.5E20' }, '3'], '1.5E20×3'],
-    [[{ amount: '-3' }, '±'], '3'],
-    [['2×', { formula: '1+2' }], '2×(1+2)'],
+    [['2+', { paste: '-3' }], '2+(−3)'],
+    [['2+45◀', { paste: '7' }], '2+7'],
+    [['5±', { paste: '7' }], '7'],
+    [['(1+2)', { paste: '7' }], '(1+2)×7'],
+    [['1+1=', { paste: '1.5E20' }, '3'], '3'],
+    [[{ paste: '-3' }, '±'], '3'],
+    [['2×', { useFormula: '1+2' }], '2×(1+2)'],
     [[{ line: 1 }, { line: 2 }, '3'], 'L1+L2×3'],
   ])('%j enters whole operands as %s', (script, formula) => {
     expect(run(script).entry.formula).toBe(formula);
@@ -117,14 +122,74 @@ describe('keys', () => {
 
   test('at a limit a key is refused with the reason, and backspace still works', () => {
     const full = holding(`${'1+'.repeat(4999)}11`);
-    expect(preview(run('1', full).entry)).toMatchObject({
-      value: '5010',
-      message: FORMULA_FULL,
-    });
-    expect(preview(run('1⌫', full).entry)).toMatchObject({
-      value: '5000',
-      message: null,
-    });
+    const outcome = ({ entry }) => [preview(entry).value, entry.problem];
+    expect(outcome(run('1', full))).toEqual(['5010', 'full']);
+    expect(outcome(run('1⌫', full))).toEqual(['5000', undefined]);
+  });
+});
+
+describe('what the hand expects', () => {
+  const use = { useResult: '15.5' };
+  test.each([
+    ['120P80P30NM', '170', '170'],
+    ['3×4P5×6PM', '42', '42'],
+    ['10÷3=PPPM', '10', '10'],
+    ['10÷3PM×3', '(10÷3)×3', '10'],
+    ['2√PM²−2', '√(2)²−2', '0'],
+    ['10%P200+M', '200+0.1', '200.1'],
+    ['8P5PUM', '8', '8'],
+    ['8PXUM', '8', '8'],
+    ['8P1+M3', '1+3', '4'],
+    ['8N5×−MM', '5×−(−8)', '40'],
+    ['8PM±3', '3', '3'],
+    [[{ paste: '45.9' }, '7'], '7', '7'],
+    ['100+20=−÷4=', '(100+20)÷4', '30'],
+    ['100+20=−⌫÷4=', '(100+20)÷4', '30'],
+    ['100+20=−4⌫÷4=', '(100+20)÷4', '30'],
+    ['2×3=×^2=', '(2×3)^2', '36'],
+    ['2+3=×²=', '(2+3)²', '25'],
+    ['3±×^2=', '(−3)^2', '9'],
+    ['(1+2+)×3', '(1+2)×3', '9'],
+    ['S30=K60=', 'cos(60)', '0.5'],
+    ['9√=', '√(9)', '3'],
+    ['30S=', 'sin(30)', '0.5'],
+    ['2√9=', '2×√(9)', '6'],
+    ['7+9√−1=', '7+√(9)−1', '9'],
+    ['(7+9)√√=', '√(√(7+9))', '2'],
+    ['2S±30=', '2×sin(−30)', '-1'],
+    ['30S⌫K', 'cos(30)', '0.866025403784'],
+    ['2+3=±²=', '(−(2+3))²', '25'],
+    ['E1)²=', '(e^(1))²', '7.38905609893'],
+    ['E1)%', '(e^(1))%', '0.0271828182846'],
+    ['4R%', '(1÷4)%', '0.0025'],
+    ['3±R²', '(1÷−3)²', '0.111111111111'],
+    ['34±⌫²', '(−3)²', '9'],
+    ['(−3)±5', '(3)×5', '15'],
+    ['5+R=', '5', '5'],
+    ['5=±3', '3', '3'],
+    ['5=²3', '3', '3'],
+    [['12+30', use], '15.5', '15.5'],
+    [['12+30', use, 'U'], '12+30', '42'],
+    [['12+', use], '12+15.5', '27.5'],
+    [['12+◀◀', use], '12+15.5', '27.5'],
+    [['(1+2)', { useFormula: '3+4' }], '3+4', '7'],
+    [['2√', { useFormula: '4+5' }], '2×√((4+5)', '6'],
+  ])('%j writes %s', (script, formula, value) => {
+    const { entry } = run(script);
+    expect([entry.formula, preview(entry).value]).toEqual([formula, value]);
+  });
+
+  test('a memory stays short enough to recall, however much is added to it', () => {
+    const roots = Array.from({ length: 120 }, (_, n) => `${n + 2}√P`).join('');
+    const sum = Array.from({ length: 120 }, (_, n) => Math.sqrt(n + 2)).reduce(
+      (a, b) => a + b,
+    );
+    expect(preview(run(`${roots}M+M−M`).entry).value).toBe(sum.toPrecision(12));
+  });
+
+  test('a memory refuses a sum that is out of range, and keeps its value', () => {
+    const full = run([{ paste: '9E299' }, 'P']);
+    expect(run('P', full).memories).toBe(full.memories);
   });
 });
 
@@ -142,7 +207,7 @@ describe('the preview', () => {
   test('= names the cause, and the formula stays editable', () => {
     expect(preview(run('1÷0=').entry)).toMatchObject({
       errorAt: 1,
-      message: "Can't divide by zero",
+      cause: "Can't divide by zero",
     });
     expect(preview(run('1÷0=.5').entry).value).toBe('2');
   });
@@ -151,7 +216,7 @@ describe('the preview', () => {
     expect(preview(run('9^9^9').entry).errorAt).not.toBeNull();
     expect(run('9^9^9=+2=').entry).toMatchObject({
       formula: '9^9^9+2',
-      phase: 'failed',
+      problem: 'failed',
     });
   });
 });
@@ -161,16 +226,16 @@ describe('any sequence of keys', () => {
     {
       weight: 12,
       arbitrary: fc.constantFrom(
-        ...inputsOf('0123456789..+−×÷^%²(())π±===⌫⌦◀◀▶USRE√'),
+        ...inputsOf('0123456789..+−×÷^%²(())π±===⌫⌦◀◀▶USRE√PNMX'),
       ),
     },
     {
       weight: 1,
       arbitrary: fc.constantFrom(
         'clear',
-        { amount: '-2.5' },
-        { amount: '1E-7' },
-        { formula: '1+2' },
+        { paste: '-2.5' },
+        { paste: '1E-7' },
+        { useFormula: '1+2' },
       ),
     },
   );
@@ -209,11 +274,10 @@ describe('any sequence of keys', () => {
       }
     }));
 
-  test('can be undone to an empty display', () =>
+  test('can be undone to an empty display and empty memories', () =>
     check(inputs => {
-      expect(
-        run('U'.repeat(40), inputs.reduce(press, emptyKeypad)).entry.formula,
-      ).toBe('');
+      const undone = run('U'.repeat(40), inputs.reduce(press, emptyKeypad));
+      expect([undone.entry.formula, undone.memories.values]).toEqual(['', {}]);
     }));
 });
 

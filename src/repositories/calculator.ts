@@ -1,37 +1,9 @@
 import * as v from 'valibot';
 import { UNITS } from '../core/convert/units';
 import { isBill } from '../core/keypad/bill';
-import { PHASES } from '../core/keypad/entry';
-import type { Keypad } from '../core/keypad/keypad';
 import { MAX_PEOPLE } from '../core/money/split';
 import type { TapeEntry } from '../core/tape/tape';
-import {
-  count,
-  decimal,
-  defineRepository,
-  moment,
-  type Repository,
-} from './repository';
-
-/** The keypad is written at every key, so only its latest undo steps are. */
-const STORED_UNDO_STEPS = 10;
-
-const entry = v.object({
-  formula: v.string(),
-  caret: count,
-  phase: v.picklist(PHASES),
-});
-
-const keypads = defineRepository<Keypad>(
-  'keypad',
-  v.object({ entry, past: v.array(entry) }),
-);
-
-export const keypadRepository: Repository<Keypad> = {
-  ...keypads,
-  encode: keypad =>
-    keypads.encode({ ...keypad, past: keypad.past.slice(-STORED_UNDO_STEPS) }),
-};
+import { count, decimal, defineRepository, moment } from './repository';
 
 export const tapeRepository = defineRepository<TapeEntry>(
   'tape',
@@ -44,16 +16,6 @@ export const tapeRepository = defineRepository<TapeEntry>(
     note: v.nullable(v.string()),
   }),
 );
-
-export const MEMORY_SLOTS = ['M1', 'M2', 'M3'] as const;
-
-const memories = v.object({
-  selected: v.picklist(MEMORY_SLOTS),
-  values: v.record(v.picklist(MEMORY_SLOTS), decimal),
-});
-
-export type Memories = v.InferOutput<typeof memories>;
-export const memoryRepository = defineRepository('memories', memories);
 
 const tip = v.object({
   bill: v.pipe(v.string(), v.check(isBill)),

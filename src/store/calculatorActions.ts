@@ -1,13 +1,19 @@
-import { asOperand, parseAmount } from '../core/amount/parse';
+import { parseAmount } from '../core/amount/parse';
 import { localize, ungrouped } from '../core/amount/style';
 import { calculate } from '../core/formula/calculate';
 import { BILL_RULE, editBill, isBill } from '../core/keypad/bill';
+import {
+  selectedMemory,
+  type Keypad,
+  type MemoryKey,
+} from '../core/keypad/keypad';
 import type { Input } from '../core/keypad/keys';
+import { FORMULA_FULL } from '../core/keypad/preview';
 import { speak } from '../core/keypad/speech';
 import { announce } from '../services/announce';
 import { readClipboard, writeClipboard } from '../services/clipboard';
 import { numberStyle } from '../services/region';
-import { memoriesChanged, tipChanged } from './formsSlice';
+import { tipChanged } from './formsSlice';
 import { keyPressed } from './keypadSlice';
 import { selectHasConverter, selectPreview } from './selectors';
 import { settingsChanged } from './settingsSlice';
@@ -23,24 +29,33 @@ const shownValue = (state: State) =>
     ? state.forms.tip.bill.replace(/\.$/, '')
     : selectPreview(state).value;
 
+/** Presses a key of the formula keypad, and prints to the tape what it finishes. */
+const pressAndPrint =
+  (input: Input | MemoryKey): Thunk =>
+  (dispatch, getState) => {
+    const before = getState().keypad.entry;
+    dispatch(keyPressed(input));
+    const { phase, problem } = getState().keypad.entry;
+    const { formula, value, cause } = selectPreview(getState());
+    const finishes = input === '=' || input === 'M+' || input === 'M−';
+    if (problem === 'full') {
+      dispatch(toasted(FORMULA_FULL));
+    } else if (problem === 'failed' && finishes) {
+      announce(`Error. ${cause}`);
+    } else if (finishes && value && phase !== before.phase) {
+      dispatch(calculationTaped(formula, value));
+      announce(`Equals ${speak(value, numberStyle)}`);
+    }
+  };
+
 export const pressKey =
   (input: Input): Thunk =>
   (dispatch, getState) => {
-    const before = getState();
-    if (inTipMode(before)) {
-      dispatch(tipChanged({ bill: editBill(before.forms.tip.bill, input) }));
-      return;
-    }
-    dispatch(keyPressed(input));
-    if (input !== '=' || before.keypad.entry.phase === 'finished') {
-      return;
-    }
-    const { formula, value, message } = selectPreview(getState());
-    if (value !== null && getState().keypad.entry.phase === 'finished') {
-      dispatch(calculationTaped(formula, value));
-      announce(`Equals ${speak(value, numberStyle)}`);
-    } else if (message) {
-      announce(`Error. ${message}`);
+    const state = getState();
+    if (inTipMode(state)) {
+      dispatch(tipChanged({ bill: editBill(state.forms.tip.bill, input) }));
+    } else {
+      dispatch(pressAndPrint(input));
     }
   };
 
@@ -55,7 +70,7 @@ export const sendToKeypad =
     ) {
       dispatch(settingsChanged({ mode: 'basic' }));
     }
-    dispatch(keyPressed(input));
+    dispatch(pressAndPrint(input));
   };
 
 export const copyAmount =
@@ -85,49 +100,38 @@ export const pasteDisplay =
     } else if (inTipMode(getState()) && !isBill(amount)) {
       dispatch(toasted(BILL_RULE));
     } else {
-      dispatch(pressKey({ amount }));
+      dispatch(pressKey({ paste: amount }));
       dispatch(toasted(`Pasted ${localize(amount, numberStyle)}`));
     }
   };
 
-export const addToMemory =
-  (operator: '+' | '−'): Thunk =>
+function describeMemory(keypad: Keypad): string {
+  const { selected } = keypad.memories;
+  const memory = calculate(selectedMemory(keypad) ?? '');
+  return memory.ok && memory.text
+    ? `${selected} = ${localize(memory.text, numberStyle)}`
+    : `${selected} is empty`;
+}
+
+export const pressMemoryKey =
+  (key: MemoryKey): Thunk =>
   (dispatch, getState) => {
-    const value = shownValue(getState());
-    const { selected, values } = getState().forms.memories;
-    if (value === null) {
-      dispatch(toasted('No result to store'));
-      return;
-    }
-    const sum = calculate(
-      asOperand(values[selected] ?? '0') + operator + asOperand(value),
-    );
-    if (sum.ok) {
+    const before = getState().keypad;
+    dispatch(pressAndPrint(key));
+    const after = getState().keypad;
+    const { selected } = after.memories;
+    const changed = after.memories.values !== before.memories.values;
+    if (key === 'MC' && changed) {
+      dispatch(toasted(`${selected} cleared`));
+    } else if ((key === 'M+' || key === 'M−') && !changed) {
       dispatch(
-        memoriesChanged({ values: { ...values, [selected]: sum.text } }),
+        toasted(
+          after.entry.problem
+            ? 'No result to store'
+            : `${selected} cannot hold that sum`,
+        ),
       );
+    } else if (key !== 'MR' || !selectedMemory(after)) {
+      dispatch(toasted(describeMemory(after)));
     }
-    dispatch(
-      toasted(
-        sum.ok ? `${selected} = ${localize(sum.text, numberStyle)}` : sum.cause,
-      ),
-    );
   };
-
-export const recallMemory = (): Thunk => (dispatch, getState) => {
-  const { selected, values } = getState().forms.memories;
-  const amount = values[selected];
-  if (amount === undefined) {
-    dispatch(toasted(`${selected} is empty`));
-  } else {
-    dispatch(pressKey({ amount }));
-  }
-};
-
-export const clearMemory = (): Thunk => (dispatch, getState) => {
-  const { selected, values } = getState().forms.memories;
-  const rest = { ...values };
-  delete rest[selected];
-  dispatch(memoriesChanged({ values: rest }));
-  dispatch(toasted(`${selected} cleared`, memoriesChanged({ values })));
-};

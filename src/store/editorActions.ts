@@ -111,7 +111,7 @@ export const pressFormulaKey =
     } else {
       const entry = edit(inHand.entry, input);
       dispatch(writeFormula(entry, false));
-      if (entry.phase === 'full') {
+      if (entry.problem === 'full') {
         dispatch(toasted(FORMULA_FULL));
       }
     }

@@ -1,16 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { blankUnevenForm, type UnevenForm } from '../core/replay/uneven';
-import type {
-  CompareForm,
-  Memories,
-  TipForm,
-} from '../repositories/calculator';
+import type { CompareForm, TipForm } from '../repositories/calculator';
 
 interface Forms {
   tip: TipForm;
   compare: CompareForm;
   uneven: UnevenForm;
-  memories: Memories;
 }
 
 const blankItem = { price: '', quantity: '', unit: 'each' } as const;
@@ -19,7 +14,6 @@ const initialState: Forms = {
   tip: { bill: '0', tipPercent: 18, people: 2 },
   compare: { A: blankItem, B: blankItem },
   uneven: blankUnevenForm,
-  memories: { selected: 'M1', values: {} },
 };
 
 const patch =
@@ -36,9 +30,7 @@ export const formsSlice = createSlice({
     tipChanged: patch('tip'),
     compareChanged: patch('compare'),
     unevenChanged: patch('uneven'),
-    memoriesChanged: patch('memories'),
   },
 });
 
-export const { tipChanged, compareChanged, unevenChanged, memoriesChanged } =
-  formsSlice.actions;
+export const { tipChanged, compareChanged, unevenChanged } = formsSlice.actions;

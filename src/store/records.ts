@@ -1,11 +1,10 @@
 import {
   compareRepository,
-  keypadRepository,
-  memoryRepository,
   tapeRepository,
   tipRepository,
 } from '../repositories/calculator';
 import type { Batch } from '../repositories/database';
+import { keypadRepository, memoryRepository } from '../repositories/keypad';
 import { entitlementRepository } from '../repositories/purchases';
 import { rateRepository } from '../repositories/rates';
 import {
@@ -106,7 +105,7 @@ const shared = [
   many(replayRepository, ...field('replays', 'saved')),
   many(draftRepository, ...field('replays', 'drafts')),
   many(snapshotRepository, ...field('replays', 'snapshots')),
-  one(memoryRepository, ...field('forms', 'memories')),
+  one(memoryRepository, ...field('keypad', 'memories')),
   one(entitlementRepository, ...field('purchases', 'owned')),
   one(rateRepository, ...field('rates', 'set')),
 ];
@@ -114,7 +113,11 @@ const shared = [
 const all = [
   ...shared,
   one(settingsRepository, ...slice('settings')),
-  one(keypadRepository, ...slice('keypad')),
+  one(
+    keypadRepository,
+    state => state.keypad,
+    (state, keypad) => ({ ...state, keypad: { ...state.keypad, ...keypad } }),
+  ),
   one(tipRepository, ...field('forms', 'tip')),
   one(compareRepository, ...field('forms', 'compare')),
   one(unevenRepository, ...field('forms', 'uneven')),

@@ -5,7 +5,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { lineTaken } from './editorSlice';
-import { memoriesChanged, tipChanged, unevenChanged } from './formsSlice';
+import { tipChanged, unevenChanged } from './formsSlice';
 import { keyPressed } from './keypadSlice';
 import { sheetEdited, travelled } from './replaysSlice';
 import { settingsChanged } from './settingsSlice';
@@ -45,7 +45,6 @@ const initialState: Ui = {
 const isTyping = (action: UnknownAction) =>
   isAnyOf(
     keyPressed,
-    memoriesChanged,
     tipChanged,
     unevenChanged,
     sheetEdited,

@@ -19,8 +19,8 @@ export function editBill(bill: string, input: Input): string {
   let next = bill;
   if (isNumberKey(input)) {
     next = bill === '0' && input !== '.' ? input : bill + input;
-  } else if (typeof input === 'object' && 'amount' in input) {
-    next = input.amount;
+  } else if (typeof input === 'object' && 'paste' in input) {
+    next = input.paste;
   }
   return isBill(next) ? next : bill;
 }

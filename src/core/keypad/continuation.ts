@@ -1,8 +1,8 @@
 import { asOperand } from '../amount/parse';
 import { calculate } from '../formula/calculate';
 import { MAX_FORMULA_LENGTH, withinLimits } from '../formula/limits';
-import type { Input } from './keys';
-import { asOneOperand, isOneOperand, isSum } from './structure';
+import type { FunctionKey, Operator } from './keys';
+import { applyFunction, asOneOperand, isOneOperand, isSum } from './structure';
 
 /** Room left for the operand that follows a continued formula. */
 const HEADROOM = 40;
@@ -14,52 +14,38 @@ function negate(formula: string): string {
     : `−${asOneOperand(formula)}`;
 }
 
-function extend(formula: string, input: Input): string | null {
-  switch (input) {
+type ContinuingKey = Operator | FunctionKey | '²' | '%' | '±' | '1/x';
+
+function extend(formula: string, key: ContinuingKey): string {
+  switch (key) {
     case '+':
     case '−':
-      return formula + input;
+      return formula + key;
     case '×':
     case '÷':
-      return (isSum(formula) ? `(${formula})` : formula) + input;
+      return (isSum(formula) ? `(${formula})` : formula) + key;
     case '^':
     case '²':
     case '%':
-      return asOneOperand(formula) + input;
+      return asOneOperand(formula) + key;
     case '±':
       return negate(formula);
     case '1/x':
       return `1÷${asOneOperand(formula)}`;
-    case 'sin':
-    case 'cos':
-    case 'tan':
-    case 'sinr':
-    case 'cosr':
-    case 'tanr':
-    case 'ln':
-    case 'log':
-    case '√':
-    case 'e^':
-      return /^\(.*\)$/.test(formula) && isOneOperand(formula)
-        ? input + formula
-        : `${input}(${formula})`;
     default:
-      return null;
+      return applyFunction(key, formula);
   }
 }
 
 /**
- * What a key makes of a finished formula, or null if it does not continue it.
- * Near a limit it continues from the shown result instead.
+ * What a key makes of a finished formula. Near a limit it continues from the
+ * shown result instead.
  */
-export function continueFrom(formula: string, input: Input): string | null {
-  const longer = extend(formula, input);
-  if (
-    longer === null ||
-    (longer.length <= MAX_FORMULA_LENGTH - HEADROOM && withinLimits(longer))
-  ) {
+export function continueFrom(formula: string, key: ContinuingKey): string {
+  const longer = extend(formula, key);
+  if (longer.length <= MAX_FORMULA_LENGTH - HEADROOM && withinLimits(longer)) {
     return longer;
   }
   const result = calculate(formula);
-  return result.ok ? extend(asOperand(result.text), input) : longer;
+  return result.ok ? extend(asOperand(result.text), key) : longer;
 }

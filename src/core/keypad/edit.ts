@@ -1,92 +1,43 @@
 import { asOperand } from '../amount/parse';
 import { calculate } from '../formula/calculate';
 import { withinLimits } from '../formula/limits';
-import { continueFrom } from './continuation';
+import { backspace, finishedFormula } from './correction';
 import { cut, entryOf, stopAfter, stopBefore, type Entry } from './entry';
-import { isNumberKey, isOperator, type Input } from './keys';
-import {
-  bracketSigned,
-  invertOperand,
-  replaceOperand,
-  toggleSign,
-} from './operand';
-import { asOneOperand, complete } from './structure';
-import {
-  typeClose,
-  typeDigit,
-  typeOperand,
-  typeOperator,
-  typePostfix,
-} from './typing';
-
-type Edit = Exclude<Input, 'undo'>;
+import { insertFormula, insertResult, paste, placeForOperand } from './insert';
+import type { Input } from './keys';
+import { typeOperand } from './typing';
+import { write } from './write';
 
 function finish(entry: Entry): Entry {
-  const formula = complete(entry.formula);
+  const formula = finishedFormula(entry);
   if (formula === '' || entry.phase === 'finished') {
     return entry;
   }
   return calculate(formula).ok
     ? { ...entryOf(formula), phase: 'finished' }
-    : { ...entry, phase: 'failed' };
+    : { ...entry, opened: undefined, problem: 'failed' };
 }
 
 function insert(entry: Entry, input: Extract<Input, object>): Entry {
+  if ('caret' in input) {
+    const { caret, select: selected } = input;
+    return { ...entryOf(entry.formula), caret, selected };
+  }
   if ('line' in input) {
-    return typeOperand(entry, `L${input.line}`, '+');
+    return typeOperand(placeForOperand(entry), `L${input.line}`, '+');
   }
-  if ('amount' in input) {
-    return replaceOperand(entry, asOperand(input.amount));
+  if ('useResult' in input) {
+    return insertResult(entry, input.useResult);
   }
-  return entry.formula === ''
-    ? entryOf(input.formula)
-    : replaceOperand(entry, asOneOperand(input.formula));
+  if ('useFormula' in input) {
+    return insertFormula(entry, input.useFormula);
+  }
+  return paste(entry, 'paste' in input ? asOperand(input.paste) : input.recall);
 }
 
-function write(entry: Entry, input: Edit): Entry {
-  if (typeof input === 'object') {
-    return insert(entry, input);
-  }
-  const negated = entry.phase === 'negated';
-  if (isNumberKey(input)) {
-    return {
-      ...typeDigit(entry, input),
-      phase: negated ? 'negated' : 'editing',
-    };
-  }
-  const base =
-    negated && (input === '^' || input === '²') ? bracketSigned(entry) : entry;
-  if (isOperator(input)) {
-    return typeOperator(base, input);
-  }
-  switch (input) {
-    case '%':
-    case '²':
-      return typePostfix(base, input);
-    case '(':
-    case 'π':
-      return typeOperand(entry, input);
-    case ')':
-      return typeClose(entry);
-    case '±':
-      return toggleSign(entry);
-    case '1/x':
-      return invertOperand(entry);
-    default:
-      return typeOperand(entry, `${input}(`);
-  }
-}
-
-function writeAfterResult(entry: Entry, input: Edit): Entry {
-  const continued = continueFrom(entry.formula, input);
-  if (continued !== null) {
-    return entryOf(continued);
-  }
-  return input === ')' ? entry : write(entryOf(''), input);
-}
-
-/** The one place where a key changes a formula, on the keypad or in a Replay. */
-export function edit(entry: Entry, input: Edit): Entry {
+/** The one place where a key changes a formula: on the keypad, the tape or a Replay. */
+export function edit(current: Entry, input: Exclude<Input, 'undo'>): Entry {
+  const entry = current.problem ? { ...current, problem: undefined } : current;
   const { formula, caret } = entry;
   switch (input) {
     case '=':
@@ -94,17 +45,15 @@ export function edit(entry: Entry, input: Edit): Entry {
     case 'clear':
       return entryOf('');
     case 'left':
-      return { formula, caret: stopBefore(entry), phase: 'editing' };
+      return { ...entryOf(formula), caret: stopBefore(entry) };
     case 'right':
-      return { formula, caret: stopAfter(entry), phase: 'editing' };
+      return { ...entryOf(formula), caret: stopAfter(entry) };
     case 'backspace':
-      return cut(formula, stopBefore(entry), caret);
+      return backspace(entry);
     case 'delete':
       return cut(formula, caret, stopAfter(entry));
   }
   const next =
-    entry.phase === 'finished'
-      ? writeAfterResult(entry, input)
-      : write(entry, input);
-  return withinLimits(next.formula) ? next : { ...entry, phase: 'full' };
+    typeof input === 'object' ? insert(entry, input) : write(entry, input);
+  return withinLimits(next.formula) ? next : { ...entry, problem: 'full' };
 }

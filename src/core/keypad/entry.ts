@@ -1,31 +1,50 @@
+import * as v from 'valibot';
 import { tokenize, type Token } from '../formula/tokens';
 import { isDigitRun, isWord } from './structure';
 
-/**
- * - `negated`: ± gave the number in hand its sign, so a power takes it along.
- * - `finished`, `failed`: = was pressed.
- * - `full`: the last key was refused at a limit.
- */
-export const PHASES = [
-  'editing',
-  'negated',
-  'finished',
-  'failed',
-  'full',
-] as const;
+const position = v.object({
+  formula: v.string(),
+  /** An index into the formula's text. */
+  caret: v.pipe(v.number(), v.safeInteger(), v.minValue(0)),
+  /**
+   * - `negated`: ± gave the operand at the caret its sign, so they go together.
+   * - `finished`: = was pressed.
+   * - `result`: keys such as ± or x² have since acted on the whole result.
+   */
+  phase: v.picklist(['editing', 'negated', 'finished', 'result']),
+});
 
-/** A formula being typed. The caret is an index into its text. */
-export interface Entry {
-  formula: string;
-  caret: number;
-  phase: (typeof PHASES)[number];
-}
+const state = v.object({
+  ...position.entries,
+  /** The operand before the caret arrived whole, so a digit replaces it. */
+  selected: v.optional(v.boolean()),
+  /**
+   * A function key has taken the operand before it. This is the formula with
+   * that function still open, for when a number comes next after all.
+   */
+  opened: v.optional(position),
+});
+
+export const entrySchema = v.object({
+  ...state.entries,
+  /** What the last operator or function key was pressed on, for correcting it. */
+  before: v.optional(state),
+  /** `failed`: = found no result. `full`: the last key was refused at a limit. */
+  problem: v.optional(v.picklist(['failed', 'full'])),
+});
+
+/** A formula being typed. */
+export type Entry = v.InferOutput<typeof entrySchema>;
 
 export const entryOf = (formula: string, after = ''): Entry => ({
   formula: formula + after,
   caret: formula.length,
   phase: 'editing',
 });
+
+/** Whether the whole formula stands for its value, so that a digit starts afresh. */
+export const isResult = ({ phase }: Entry): boolean =>
+  phase === 'finished' || phase === 'result';
 
 interface Surroundings {
   before: string;
@@ -44,7 +63,7 @@ export function aroundCaret({ formula, caret }: Entry): Surroundings {
 }
 
 /** Where the caret may stand: never inside a name, or `sin` and its bracket. */
-function caretStops(formula: string): number[] {
+export function caretStops(formula: string): number[] {
   return tokenize(formula).flatMap((token, index, tokens) => {
     if (isDigitRun(token)) {
       return Array.from(token.text, (_, offset) => token.start + offset + 1);

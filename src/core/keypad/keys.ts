@@ -12,7 +12,7 @@ export type FunctionKey =
   | '√'
   | 'e^';
 
-export type Key =
+export type WritingKey =
   | Digit
   | Operator
   | FunctionKey
@@ -23,7 +23,10 @@ export type Key =
   | ')'
   | 'π'
   | '1/x'
-  | '±'
+  | '±';
+
+export type Key =
+  | WritingKey
   | '='
   | 'clear'
   | 'backspace'
@@ -32,12 +35,20 @@ export type Key =
   | 'right'
   | 'undo';
 
-/** A key, or an operand that arrives whole: pasted, recalled or tapped. */
+/** A key, or what arrives whole. */
 export type Input =
   | Key
-  | { amount: string }
-  | { formula: string }
-  | { line: number };
+  /** An amount that goes over the number at the caret. */
+  | { paste: string }
+  /** The same, for a memory's formula. */
+  | { recall: string }
+  /** From the tape: fills a missing operand, or else replaces the formula. */
+  | { useResult: string }
+  | { useFormula: string }
+  /** A reference to a line of a Replay. */
+  | { line: number }
+  /** Puts the caret at an index, and may select the operand that ends there. */
+  | { caret: number; select?: boolean };
 
 export const isNumberKey = (input: Input): input is Digit | '.' =>
   input === '.' || DIGITS.some(digit => digit === input);

@@ -23,7 +23,7 @@ export const isDigitRun = (token: Maybe): token is Token & { kind: 'number' } =>
 export const isSign = (tokens: Token[], index: number): boolean =>
   tokens[index]?.text === '−' && !endsOperand(tokens[index - 1]);
 
-const depthStep = (token: Maybe) =>
+export const depthStep = (token: Maybe): number =>
   Number(token?.kind === 'open') - Number(token?.kind === 'close');
 
 export const openBrackets = (tokens: Token[]): number =>
@@ -61,18 +61,28 @@ export const isOneOperand = (formula: string): boolean =>
 export const asOneOperand = (formula: string): string =>
   isOneOperand(formula) ? formula : `(${formula})`;
 
+/** `√` and `1+2` make `√(1+2)`. */
+export const applyFunction = (name: string, argument: string): string =>
+  /^\(.*\)$/.test(argument) && isOneOperand(argument)
+    ? name + argument
+    : `${name}(${argument})`;
+
+/** Whether this token is a + or − between two operands. */
+export const addsTerm = (tokens: Token[], index: number): boolean =>
+  (tokens[index]?.text === '+' || tokens[index]?.text === '−') &&
+  endsOperand(tokens[index - 1]);
+
 /** Whether a + or − outside all brackets splits the formula. */
 export function isSum(formula: string): boolean {
   const tokens = tokenize(formula);
   let depth = 0;
   return tokens.some((token, index) => {
     depth += depthStep(token);
-    const adds = token.text === '+' || token.text === '−';
-    return depth === 0 && adds && endsOperand(tokens[index - 1]);
+    return depth === 0 && addsTerm(tokens, index);
   });
 }
 
-const awaitsOperand = (token: Maybe) =>
+export const awaitsOperand = (token: Maybe): boolean =>
   token?.kind === 'operator' ||
   token?.kind === 'open' ||
   token?.kind === 'function';

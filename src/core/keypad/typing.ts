@@ -33,34 +33,25 @@ export function typeDigit(entry: Entry, key: string): Entry {
   return entryOf(kept + lead + text, trail + after);
 }
 
+/** Where an operand is due, only a minus is written: it is that operand's sign. */
 export function typeOperator(entry: Entry, operator: Operator): Entry {
-  const { before, after, left } = aroundCaret(entry);
+  const { before, after, left, previous } = aroundCaret(entry);
   if (operator === '−') {
     return isSign(left, left.length - 1) ? entry : entryOf(`${before}−`, after);
   }
-  while (left[left.length - 1]?.kind === 'operator') {
-    left.pop();
-  }
-  const last = left[left.length - 1];
-  if (!last) {
+  if (!previous) {
     return entryOf(`0${operator}`, after);
   }
-  const kept = before.slice(0, last.end);
-  return entryOf(endsOperand(last) ? kept + operator : kept, after);
-}
-
-export function typePostfix(entry: Entry, mark: string): Entry {
-  const { before, after, previous, next } = aroundCaret(entry);
-  return endsOperand(previous)
-    ? entryOf(before + mark, startsOperand(next) ? `×${after}` : after)
-    : entry;
+  return endsOperand(previous) ? entryOf(before + operator, after) : entry;
 }
 
 export function typeClose(entry: Entry): Entry {
-  const { before, after, left, next } = aroundCaret(entry);
+  const { before, after, left, previous, next } = aroundCaret(entry);
   const unclosed = openBrackets(tokenize(entry.formula)) > 0;
   if (!unclosed && next?.kind === 'close') {
     return entryOf(`${before})`, after.slice(next.end));
   }
-  return unclosed && openBrackets(left) > 0 ? typePostfix(entry, ')') : entry;
+  return unclosed && openBrackets(left) > 0 && endsOperand(previous)
+    ? entryOf(`${before})`, startsOperand(next) ? `×${after}` : after)
+    : entry;
 }

@@ -15,7 +15,7 @@ export type Value = Ratio | Decimal;
 export const INEXACT_DIGITS = 50;
 
 /** The last ten digits of an inexact value absorb rounding error. */
-const TRUSTED_DIGITS = 40;
+export const TRUSTED_DIGITS = 40;
 
 /** An inexact result this many decimal places below its inputs is zero. */
 export const NOISE_DEPTH = 35;

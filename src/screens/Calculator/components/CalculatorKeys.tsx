@@ -1,16 +1,10 @@
 import { useCallback, type ComponentProps } from 'react';
 import { KeyCap } from '../../../components/keypad/KeyCap';
 import { KeyGrid } from '../../../components/keypad/KeyGrid';
+import { slotAfter } from '../../../core/keypad/keypad';
 import type { Key } from '../../../core/keypad/keys';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { MEMORY_SLOTS } from '../../../repositories/calculator';
-import {
-  addToMemory,
-  clearMemory,
-  pressKey,
-  recallMemory,
-} from '../../../store/calculatorActions';
-import { memoriesChanged } from '../../../store/formsSlice';
+import { pressKey, pressMemoryKey } from '../../../store/calculatorActions';
 import { settingsChanged } from '../../../store/settingsSlice';
 
 export function CalculatorKeys(
@@ -37,22 +31,21 @@ export function AngleKey() {
 /** The first key chooses the slot. A long press on any of them clears it. */
 export function MemoryKeys() {
   const dispatch = useAppDispatch();
-  const slot = useAppSelector(state => state.forms.memories.selected);
-  const selected =
-    MEMORY_SLOTS[MEMORY_SLOTS.indexOf(slot) + 1] ?? MEMORY_SLOTS[0];
+  const slot = useAppSelector(state => state.keypad.memories.selected);
+  const selected = slotAfter(slot);
   const keys: [label: string, name: string, run: () => void][] = [
     [
       `${slot} ›`,
       `Memory ${slot}, switch to ${selected}`,
-      () => dispatch(memoriesChanged({ selected })),
+      () => dispatch(pressMemoryKey('nextMemory')),
     ],
-    ['M+', 'M+, add to memory', () => dispatch(addToMemory('+'))],
-    ['M−', 'M−, subtract from memory', () => dispatch(addToMemory('−'))],
-    ['MR', 'MR, recall memory', () => dispatch(recallMemory())],
+    ['M+', 'M+, add to memory', () => dispatch(pressMemoryKey('M+'))],
+    ['M−', 'M−, subtract from memory', () => dispatch(pressMemoryKey('M−'))],
+    ['MR', 'MR, recall memory', () => dispatch(pressMemoryKey('MR'))],
   ];
   const longPress = {
     label: `Clear ${slot}`,
-    run: () => dispatch(clearMemory()),
+    run: () => dispatch(pressMemoryKey('MC')),
   };
   return keys.map(([label, name, run], index) => (
     <KeyCap

@@ -4,7 +4,7 @@ import { Tap } from '../../../components/Tap';
 import { Txt } from '../../../components/Txt';
 import { useAppDispatch } from '../../../hooks/useStore';
 import {
-  clearMemory,
+  pressMemoryKey,
   copyDisplay,
   pasteDisplay,
 } from '../../../store/calculatorActions';
@@ -19,7 +19,7 @@ export const DISPLAY_ACTIONS: {
 }[] = [
   { name: 'copy', label: 'Copy result', thunk: copyDisplay },
   { name: 'paste', label: 'Paste', thunk: pasteDisplay },
-  { name: 'forget', label: 'Clear memory', thunk: clearMemory },
+  { name: 'forget', label: 'Clear memory', thunk: () => pressMemoryKey('MC') },
 ];
 
 /** A browser has no accessibility actions, so they are buttons that show on focus. */

@@ -21,7 +21,7 @@ function FormulaReadout({ lines }: Props) {
   const styles = useStyles();
   const textStyle = useFormulaStyle();
   const entry = useAppSelector(state => state.keypad.entry);
-  const { value, errorAt, message } = useAppSelector(selectPreview);
+  const { value, errorAt, cause: message } = useAppSelector(selectPreview);
   const failure = errorAt === null ? '' : 'Error';
   const words = [
     speak(entry.formula, numberStyle),

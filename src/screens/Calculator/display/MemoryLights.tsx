@@ -2,13 +2,13 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { Txt } from '../../../components/Txt';
 import { useAppSelector } from '../../../hooks/useStore';
-import { MEMORY_SLOTS } from '../../../repositories/calculator';
+import { MEMORY_SLOTS } from '../../../core/keypad/memory';
 import { useStyles } from '../styles/Display.styles';
 
 /** A filled light holds a value; the underlined slot is the selected one. */
 export const MemoryLights = memo(() => {
   const styles = useStyles();
-  const { selected, values } = useAppSelector(state => state.forms.memories);
+  const { selected, values } = useAppSelector(state => state.keypad.memories);
   return (
     <View style={styles.lights}>
       {MEMORY_SLOTS.map(slot => (

@@ -25,12 +25,12 @@ export function EntryMenu({ entry, onNote, onClose }: Props) {
         {
           icon: 'function-variant',
           title: 'Use formula',
-          onPress: () => reuse({ formula: entry.expression }),
+          onPress: () => reuse({ useFormula: entry.expression }),
         },
         {
           icon: 'equal',
           title: 'Use result',
-          onPress: () => reuse({ amount: entry.result }),
+          onPress: () => reuse({ useResult: entry.result }),
         },
         {
           icon: 'link-variant',

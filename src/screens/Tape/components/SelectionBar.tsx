@@ -23,7 +23,7 @@ export function SelectionBar({
 
   function use() {
     if (sum?.ok) {
-      reuse({ amount: sum.text });
+      reuse({ useResult: sum.text });
       onDone();
     }
   }
