@@ -27,7 +27,9 @@ function inspecting(page, title, faultsOf) {
 for (const [width, height] of [
   [320, 568],
   [390, 844],
+  [568, 320],
   [844, 390],
+  [1024, 768],
 ]) {
   for (const scale of [1, 2]) {
     test(`nothing is clipped at ${width}×${height} with ${
@@ -75,6 +77,7 @@ test('the layout check notices each kind of fault', async ({ page }) => {
     <div style="width: 20px; overflow-wrap: anywhere">123456</div>
     <div>under</div><div style="margin-top: -16px">over</div>
     <button>small</button>
+    <div data-testid="toast" style="position: relative; top: -16px; height: 16px"></div>
     <div style="height: 10px; overflow: auto"><div>far</div></div>`);
   expect((await page.evaluate(layoutFaults)).sort()).toEqual([
     'broken across lines: 123456',
@@ -82,6 +85,7 @@ test('the layout check notices each kind of fault', async ({ page }) => {
     'out of reach: far',
     'overlap: over / under',
     'under 44: small',
+    'under a message: small',
   ]);
 });
 

@@ -1,10 +1,11 @@
 import { formatDay, nameDay } from '../../src/core/calendar';
 import { receiptPages } from '../../src/core/tape/receipt';
+import { searchTape } from '../../src/core/tape/search';
 import {
+  describeEntry,
   groupByDay,
   newestFirst,
-  searchTape,
-  sumOf,
+  subtotalOf,
 } from '../../src/core/tape/tape';
 
 const ENGLISH = { decimal: '.', group: ',' };
@@ -41,6 +42,14 @@ test.each([
   ['taxi ', [1]],
   ['', [3, 2, 1]],
   ['rent', []],
+  ['vat 2469', [3]],
+  ['2469  café', [3]],
+  ['vat 14', []],
+  ['1.50', [2]],
+  ['€1,50', [2]],
+  ['14.00', [1]],
+  ['4.00', []],
+  ['1234.50*2', [3]],
 ])('searching "%s"', (query, positions) => {
   expect(searchTape(tape, query, ENGLISH).map(found => found.position)).toEqual(
     positions,
@@ -64,7 +73,33 @@ test('entries keep insertion order when the clock goes back, and group by local 
 });
 
 test('a subtotal adds the shown results', () => {
-  expect(sumOf(['10', '5.5', '-1E-7']).text).toBe('15.4999999');
+  expect(subtotalOf(['10', '5.5', '-1E-7'].map(n => entry(1, n, n))).text).toBe(
+    '15.4999999',
+  );
+});
+
+test.each([
+  ['78.25', '78.25', '78.25'],
+  ['12.50', '12.5', '12.50'],
+  ['(−1200)', '-1200', '−1,200'],
+  ['1.0000000000001', '1', '1.0000000000001 = 1'],
+  ['2+3', '5', '2+3 = 5'],
+  ['1+2+3+4+5+6+7', '28', '1+2+3+4+5+6… = 28'],
+])('%s with the result %s reads %s', (expression, result, words) => {
+  const described = describeEntry(entry(1, expression, result), ENGLISH);
+  expect(described.replace(/\u200b/g, '')).toBe(words);
+});
+
+test('the receipt of a selection ends in its subtotal, and shows a bare number once', () => {
+  const entries = [entry(2, '78.25', '78.25'), entry(1, '1000×2', '2000')];
+  const [page] = receiptPages(entries, ENGLISH, true);
+  expect(page.map(row => row.text)).toEqual([
+    '6 Jan 2027',
+    '1,000×2',
+    '= 2,000',
+    '78.25',
+    'Subtotal of 2: 2,078.25',
+  ]);
 });
 
 test('a receipt holds every row, on pages of bounded height', () => {

@@ -41,9 +41,8 @@ export function drive(page) {
     },
     keys: keys => app.press(...Array.from(keys, key => KEY_NAMES[key] ?? key)),
     shows: text => expect(app.result).toHaveAttribute('aria-label', text),
-    /** The formula without its caret and line-break marks. */
-    formula: async () =>
-      (await app.id('formula').textContent()).replace(/[\u200b\u2060|]/g, ''),
+    /** The formula as the display shows it. */
+    formula: async () => app.id('formula').textContent(),
     /** A first launch, with the guide skipped. */
     async start(mode = 'Basic', address = '/') {
       await page.goto(address);

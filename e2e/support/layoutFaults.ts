@@ -81,22 +81,37 @@ export function layoutFaults() {
     return { element, left: box.left, right: box.right, top, bottom };
   }
 
-  // The add button and a toast float over content that can scroll clear of them.
+  // The add button floats over content that can scroll clear of it. A message
+  // may cover the display's text, but never a control.
   const floats = ({ element }) =>
     element.closest('[data-testid=fab], [data-testid=toast]');
   const parts = [...controls, ...texts]
     .map(shownPart)
     .filter(part => !floats(part));
+  const overlap = (a, b) => {
+    const across = Math.min(a.right, b.right) - Math.max(a.left, b.left);
+    const down = Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
+    return (
+      across > SLACK &&
+      down > SLACK &&
+      !a.element.contains(b.element) &&
+      !b.element.contains(a.element)
+    );
+  };
+  for (const element of document.querySelectorAll('[data-testid=toast]')) {
+    const message = shownPart({
+      element,
+      box: element.getBoundingClientRect(),
+    });
+    for (const control of isShown(element) ? controls.map(shownPart) : []) {
+      if (overlap(message, control)) {
+        faults.push(`under a message: ${nameOf(control.element)}`);
+      }
+    }
+  }
   parts.forEach((a, index) => {
     for (const b of parts.slice(0, index)) {
-      const across = Math.min(a.right, b.right) - Math.max(a.left, b.left);
-      const down = Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
-      if (
-        across > SLACK &&
-        down > SLACK &&
-        !a.element.contains(b.element) &&
-        !b.element.contains(a.element)
-      ) {
+      if (overlap(a, b)) {
         faults.push(`overlap: ${nameOf(a.element)} / ${nameOf(b.element)}`);
       }
     }

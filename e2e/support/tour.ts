@@ -64,7 +64,9 @@ export async function tour(
   await type('-123456789.123*987654321.987/7\n');
   await type('(12.5*58+1234.56+3*(18.90+4.25)-120)+19%+1234567.891*(2');
   await stop('basic');
-  await app.press('Scientific');
+  await app.press(/^\d+ terms/);
+  await stop('terms');
+  await app.press('Done', 'Scientific');
   await type('/0\n');
   await stop('scientific');
   await app.press('backspace', '7', 'equals', 'Compare');
@@ -101,6 +103,13 @@ export async function tour(
   await page.getByRole('checkbox').first().click();
   await app.press('Subtotal');
   await stop('tape');
+  await app
+    .button(/^More for/)
+    .first()
+    .click();
+  await app.press('Correct');
+  await stop('tape correction');
+  await app.press('Cancel');
 
   const l = [
     [LABEL, '123456789.12'],

@@ -25,6 +25,8 @@ interface TextButtonProps extends ButtonProps {
   /** The accessible name, where the label alone would be ambiguous. */
   name?: string;
   highlighted?: boolean;
+  /** For a button that stays on. */
+  selected?: boolean;
 }
 
 export function TextButton({
@@ -38,7 +40,7 @@ export function TextButton({
   return (
     <Tap
       aria-label={name ?? label}
-      style={[styles.button, styles[look]]}
+      style={[styles.button, styles[look], rest.selected && styles.selected]}
       {...rest}
     >
       {highlighted && <Spotlight />}

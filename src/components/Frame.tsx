@@ -4,7 +4,9 @@ import { Appbar } from 'react-native-paper';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/theme';
 import { IconButton } from './Buttons';
+import { StorageNotice } from './StorageNotice';
 import { useStyles } from './styles/Frame.styles';
+import { Toast } from './Toast';
 import { Txt } from './Txt';
 
 /** A longer title is set smaller, so that the bar leaves room for the screen. */
@@ -16,20 +18,39 @@ interface Props {
   onBack?(): void;
   actions?: ReactNode;
   footer?: ReactNode;
+  /** A keypad that stays put: below the body, or beside it in landscape. */
+  dock?: ReactNode;
+  /** The body takes a tablet's whole width, and places messages itself. */
+  bare?: boolean;
+  /** It stands inside another screen, which has the safe areas and messages. */
+  pane?: boolean;
   children: ReactNode;
 }
 
 /** A screen: safe areas, app bar, body and a footer bar for its main buttons. */
-export function Frame({ title, onBack, actions, footer, children }: Props) {
+export function Frame({
+  title,
+  onBack,
+  actions,
+  footer,
+  dock,
+  bare,
+  pane,
+  children,
+}: Props) {
   const styles = useStyles();
   const { landscape } = useTheme();
+  const showsMessages = !bare && !pane;
   const besideTabs: Edge = landscape ? 'bottom' : 'left';
   const edges: Edge[] | undefined = onBack
     ? undefined
     : ['top', 'right', besideTabs];
   return (
-    <SafeAreaView edges={edges} style={styles.frame}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <SafeAreaView edges={pane ? [] : edges} style={styles.frame}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.fill, !bare && styles.column]}
+      >
         {title && (
           <Appbar style={styles.bar}>
             {onBack && (
@@ -37,7 +58,7 @@ export function Frame({ title, onBack, actions, footer, children }: Props) {
             )}
             <Txt
               role="heading"
-              aria-level={1}
+              aria-level={pane ? 2 : 1}
               variant={title.length > SHORT_TITLE ? 'longTitle' : 'title'}
               style={[styles.title, !onBack && styles.inset]}
             >
@@ -46,7 +67,14 @@ export function Frame({ title, onBack, actions, footer, children }: Props) {
             {actions}
           </Appbar>
         )}
-        <View style={styles.fill}>{children}</View>
+        <View style={styles.docked}>
+          <View style={styles.body}>
+            {showsMessages && <StorageNotice style={styles.notice} />}
+            <View style={styles.fill}>{children}</View>
+            {showsMessages && <Toast />}
+          </View>
+          {dock}
+        </View>
         {!!footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </SafeAreaView>

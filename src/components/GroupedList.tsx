@@ -11,14 +11,16 @@ import { Overline } from './Panel';
 import { useStyles } from './styles/Panel.styles';
 
 interface Group<T> {
-  title: string;
+  title?: string;
   rows: T[];
 }
 
-type Item<T> = string | { row: T; first: boolean; last: boolean };
+type Item<T> = Required<Group<T>> | { row: T; first: boolean; last: boolean };
 
 export interface ListHandle {
   toTop(): void;
+  /** Scrolls the row with this id, if any, to the top. */
+  reveal(id: string | undefined): void;
 }
 
 interface Props<T> {
@@ -26,6 +28,7 @@ interface Props<T> {
   groups: Group<T>[];
   idOf(row: T): string;
   renderRow(row: T): ReactElement;
+  renderTitle?(title: string, rows: T[]): ReactElement;
   header?: ReactElement;
   footer?: ReactElement;
 }
@@ -42,6 +45,7 @@ export function GroupedList<T>({
   groups,
   idOf,
   renderRow,
+  renderTitle = title => <Overline>{title}</Overline>,
   header,
   footer,
 }: Props<T>) {
@@ -49,6 +53,14 @@ export function GroupedList<T>({
   const list = useRef<FlashListRef<Item<T>>>(null);
   useImperativeHandle(ref, () => ({
     toTop: () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    reveal(id) {
+      const index = items.findIndex(
+        item => 'row' in item && idOf(item.row) === id,
+      );
+      if (index >= 0) {
+        list.current?.scrollToIndex({ index, animated: false });
+      }
+    },
   }));
   const items = useMemo(
     () =>
@@ -56,7 +68,7 @@ export function GroupedList<T>({
         rows.length === 0
           ? []
           : [
-              title,
+              ...(title ? [{ title, rows }] : []),
               ...rows.map((row, index) => ({
                 row,
                 first: index === 0,
@@ -72,16 +84,16 @@ export function GroupedList<T>({
       testID="list"
       drawDistance={ROWS_AHEAD}
       data={items}
-      keyExtractor={item => (typeof item === 'string' ? item : idOf(item.row))}
-      getItemType={item => typeof item}
+      keyExtractor={item => ('row' in item ? idOf(item.row) : item.title)}
+      getItemType={item => ('row' in item ? 'row' : 'title')}
       maintainVisibleContentPosition={NEW_ROWS_SHOW}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       renderItem={({ item }) =>
-        typeof item === 'string' ? (
-          <Overline>{item}</Overline>
+        'title' in item ? (
+          renderTitle(item.title, item.rows)
         ) : (
           <View
             style={[

@@ -4,33 +4,32 @@ import { useAppSelector } from '../hooks/useStore';
 import { selectThemeId } from '../store/selectors';
 import { ConfirmHost } from './ConfirmHost';
 import { CrashGuard } from './CrashGuard';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Reachable } from './Reachable';
-import { StorageNotice } from './StorageNotice';
 import { ThemeHost } from './ThemeHost';
-import { ToastHost } from './ToastHost';
 
 function Backdrop({ children }: { children: ReactNode }) {
   const covered = useAppSelector(state => state.ui.overlays > 0);
   return (
     <Reachable role="main" when={!covered}>
-      <StorageNotice />
       {children}
     </Reachable>
   );
 }
 
-/** What stands around every screen: theme, overlays, messages, a crash guard. */
+/** What stands around every screen: theme, overlays and guards. */
 export function Shell({ children }: { children: ReactNode }) {
   return (
     <ThemeHost themeId={useAppSelector(selectThemeId)}>
-      <CrashGuard>
-        <Portal.Host>
-          <ConfirmHost>
-            <Backdrop>{children}</Backdrop>
-          </ConfirmHost>
-        </Portal.Host>
-      </CrashGuard>
-      <ToastHost />
+      <DoubleTapGuard>
+        <CrashGuard>
+          <Portal.Host>
+            <ConfirmHost>
+              <Backdrop>{children}</Backdrop>
+            </ConfirmHost>
+          </Portal.Host>
+        </CrashGuard>
+      </DoubleTapGuard>
     </ThemeHost>
   );
 }

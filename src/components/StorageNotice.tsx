@@ -1,21 +1,23 @@
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useIsFocused } from '@react-navigation/native';
+import { View, type ViewStyle } from 'react-native';
 import { counted } from '../core/words';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { setAsideChanged } from '../store/uiSlice';
 import { IconButton } from './Buttons';
 import { Notice } from './Notice';
 
-/** Stands above every screen while storage has something to report. */
-export function StorageNotice() {
+/** Stands on the screen in front while storage has something to report. */
+export function StorageNotice({ style }: { style?: ViewStyle }) {
+  const focused = useIsFocused();
   const dispatch = useAppDispatch();
   const failing = useAppSelector(state => state.ui.unwritten.length > 0);
   const unreadable = useAppSelector(state => state.ui.setAside.unreported);
-  if (!failing && unreadable === 0) {
+  if (!focused || (!failing && unreadable === 0)) {
     return null;
   }
   const dismiss = () => dispatch(setAsideChanged({ unreported: 0 }));
   return (
-    <SafeAreaView role="alert" edges={['top', 'left', 'right']}>
+    <View role="alert" style={style}>
       {failing ? (
         <Notice
           tone="changed"
@@ -40,6 +42,6 @@ export function StorageNotice() {
           }
         />
       )}
-    </SafeAreaView>
+    </View>
   );
 }

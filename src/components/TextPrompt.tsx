@@ -4,9 +4,12 @@ import { oneLine } from '../core/words';
 import { ButtonRow, TextButton } from './Buttons';
 import { Field } from './Field';
 import { Overlay } from './Overlay';
+import { Txt } from './Txt';
 
 interface Props {
   title: string;
+  /** What the text is about. */
+  subject?: string;
   label: string;
   initial: string;
   /** In code points. */
@@ -58,6 +61,11 @@ export function TextPrompt(props: Props) {
   };
   return (
     <Overlay form="dialog" title={props.title} onClose={done}>
+      {props.subject && (
+        <Txt variant="small" tone="muted" fits={props.subject}>
+          {props.subject}
+        </Txt>
+      )}
       <Form {...props} onType={typed => (text.current = typed)} onDone={done} />
     </Overlay>
   );

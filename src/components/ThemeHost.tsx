@@ -1,12 +1,11 @@
 import { useMemo, type ReactNode } from 'react';
-import { StatusBar, View } from 'react-native';
+import { StatusBar } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { ThemeId } from '../core/products';
 import { useViewport } from '../hooks/useViewport';
 import { paperTheme } from '../theme/libraryThemes';
 import { createTheme, palettes, ThemeContext } from '../theme/theme';
-import { columnOf } from './styles/Shell.styles';
 
 export function ThemeHost({
   themeId,
@@ -26,15 +25,10 @@ export function ThemeHost({
     () => paperTheme(colors, reducedMotion),
     [colors, reducedMotion],
   );
-  const { around, column } = columnOf(colors, width);
   return (
     <ThemeContext value={theme}>
       <StatusBar barStyle={colors.dark ? 'light-content' : 'dark-content'} />
-      <View style={around}>
-        <View style={column}>
-          <PaperProvider theme={paper}>{children}</PaperProvider>
-        </View>
-      </View>
+      <PaperProvider theme={paper}>{children}</PaperProvider>
     </ThemeContext>
   );
 }

@@ -1,11 +1,13 @@
 import { useRef } from 'react';
 import {
   useExclusiveGestures,
+  useLongPressGesture,
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
 
 const BETWEEN_TAPS_MS = 300;
+const HOLD_MS = 400;
 const SLIP = 12;
 const DRAG_STEP = 14;
 
@@ -34,6 +36,12 @@ export function useTaps(onTap: () => void, onDoubleTap: () => void) {
   );
   return useExclusiveGestures(double, single);
 }
+
+/** Reports where in its view a finger has come to rest. */
+export const useHold = (onHold: (point: { x: number; y: number }) => void) =>
+  useLongPressGesture(
+    onJsThread({ minDuration: HOLD_MS, maxDistance: SLIP, onActivate: onHold }),
+  );
 
 /** Reports a sideways drag step by step. */
 export function useSidewaysDrag(onStep: (way: 'left' | 'right') => void) {

@@ -13,6 +13,7 @@ import { ReplaysScreen } from '../screens/Replays/ReplaysScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { StoreScreen } from '../screens/Store/StoreScreen';
 import { TapeScreen } from '../screens/Tape/TapeScreen';
+import { TermsScreen } from '../screens/Terms/TermsScreen';
 import { ThemesScreen } from '../screens/Themes/ThemesScreen';
 import { UnevenScreen } from '../screens/Uneven/UnevenScreen';
 import { navigationTheme } from '../theme/libraryThemes';
@@ -74,6 +75,7 @@ export function Navigator() {
       <Stack.Navigator screenOptions={ownHeader}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Editor" component={EditorScreen} />
+        <Stack.Screen name="Terms" component={TermsScreen} />
         <Stack.Screen name="Uneven" component={UnevenScreen} />
         <Stack.Screen name="LinkProblem" component={LinkProblemScreen} />
         <Stack.Screen name="Themes" component={ThemesScreen} />

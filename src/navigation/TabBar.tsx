@@ -14,10 +14,14 @@ const TABS: [name: keyof TabRoutes, idle: IconName, current: IconName][] = [
   ['Settings', 'cog-outline', 'cog'],
 ];
 
+/** On a narrower screen the keys need the room of the rail's labels. */
+const NARROWEST_WITH_LABELS = 720;
+
 /** Along the bottom, or a rail at the side in landscape. */
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const styles = useStyles();
-  const { landscape } = useTheme();
+  const { landscape, viewport } = useTheme();
+  const labelled = !landscape || viewport.width >= NARROWEST_WITH_LABELS;
   return (
     <SafeAreaView
       role="tablist"
@@ -37,9 +41,14 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
             onPress={() => navigation.navigate(name)}
           >
             <Icon name={chosen ? current : idle} tone={tone} />
-            <Txt tone={tone} style={chosen ? styles.chosenLabel : styles.label}>
-              {name}
-            </Txt>
+            {labelled && (
+              <Txt
+                tone={tone}
+                style={chosen ? styles.chosenLabel : styles.label}
+              >
+                {name}
+              </Txt>
+            )}
           </Tap>
         );
       })}

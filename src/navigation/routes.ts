@@ -12,6 +12,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Editor: { id: string };
+  Terms: undefined;
   Uneven: undefined;
   LinkProblem: { message: string };
   Themes: undefined;

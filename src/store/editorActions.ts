@@ -1,8 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { tokenize } from '../core/formula/tokens';
 import { newRecordId } from '../core/ids';
 import { edit } from '../core/keypad/edit';
-import { entryOf, type Entry } from '../core/keypad/entry';
+import { entryOf, entryToEdit, type Entry } from '../core/keypad/entry';
 import type { Input } from '../core/keypad/keys';
 import { FORMULA_FULL } from '../core/keypad/preview';
 import { complete } from '../core/keypad/structure';
@@ -78,22 +77,15 @@ export const putLineDown = (): Thunk => (dispatch, getState) => {
   dispatch(lineTaken(null));
 };
 
-/** A lone number starts out selected, so that a digit replaces it. */
 export const takeLine =
   (replayId: string, { id, formula }: Line): Thunk =>
   dispatch => {
-    const tokens = tokenize(formula);
-    const lone = tokens.length === 1 && tokens[0]?.kind === 'number';
-    const entry: Entry = {
-      ...entryOf(formula),
-      phase: lone ? 'finished' : 'editing',
-    };
     dispatch(putLineDown());
     dispatch(
       lineTaken({
         replayId,
         lineId: id,
-        entry,
+        entry: entryToEdit(formula),
         run: newRecordId(),
         asText: false,
       }),

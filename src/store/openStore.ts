@@ -13,7 +13,7 @@ import { joinOtherTabs } from '../services/otherTabs';
 import { changedRecords, loadRecords, loadSharedRecords } from './records';
 import { returningSettings } from './settingsSlice';
 import { slices, type State } from './state';
-import { setAsideChanged, writesFailed } from './uiSlice';
+import { setAsideChanged, toasted, writesFailed } from './uiSlice';
 
 const otherTabWrote = createAction<Batch>('storage/otherTabWrote');
 
@@ -37,6 +37,9 @@ export async function openStore() {
     onWritten: batch => tabs?.tell(batch),
     onUnwritten: (keys): void => {
       store.dispatch(writesFailed(keys));
+      if (keys.length === 0) {
+        store.dispatch(toasted('Your changes are stored'));
+      }
     },
   });
 

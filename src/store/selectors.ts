@@ -1,5 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { preview } from '../core/keypad/preview';
+import { termsOf } from '../core/keypad/terms';
 import { splitBill } from '../core/money/split';
 import {
   INCLUDED_THEME,
@@ -14,6 +15,11 @@ import type { State } from './state';
 const previewOnce = lruMemoize(preview);
 
 export const selectPreview = (state: State) => previewOnce(state.keypad.entry);
+
+const termsOnce = lruMemoize(termsOf);
+
+export const selectTerms = (state: State) =>
+  termsOnce(state.keypad.entry.formula);
 
 export const selectTape = createSelector([(state: State) => state.tape], tape =>
   newestFirst(Object.values(tape)).slice(0, TAPE_LENGTH),

@@ -11,6 +11,7 @@ import { ratesSlice } from './ratesSlice';
 import { replaysSlice } from './replaysSlice';
 import { settingsSlice } from './settingsSlice';
 import { tapeSlice } from './tapeSlice';
+import { tapeViewSlice } from './tapeViewSlice';
 import { uiSlice } from './uiSlice';
 
 export const slices = combineReducers({
@@ -22,6 +23,7 @@ export const slices = combineReducers({
   replays: replaysSlice.reducer,
   settings: settingsSlice.reducer,
   tape: tapeSlice.reducer,
+  tapeView: tapeViewSlice.reducer,
   ui: uiSlice.reducer,
 });
 

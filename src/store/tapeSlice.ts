@@ -40,6 +40,13 @@ export const tapeSlice = createSlice({
     entriesDeleted(tape, { payload }: PayloadAction<TapeEntry[]>) {
       payload.forEach(({ id }) => delete tape[id]);
     },
+    entryCorrected(tape, { payload }: PayloadAction<TapeEntry>) {
+      const entry = tape[payload.id];
+      if (entry) {
+        entry.expression = payload.expression;
+        entry.result = payload.result;
+      }
+    },
     noteWritten(
       tape,
       { payload }: PayloadAction<{ id: string; note: string }>,
@@ -56,5 +63,6 @@ export const {
   calculationTaped,
   entriesRestored,
   entriesDeleted,
+  entryCorrected,
   noteWritten,
 } = tapeSlice.actions;

@@ -1,6 +1,7 @@
 import {
   createSlice,
   isAnyOf,
+  nanoid,
   type PayloadAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
@@ -11,6 +12,7 @@ import { sheetEdited, travelled } from './replaysSlice';
 import { settingsChanged } from './settingsSlice';
 
 interface Toast {
+  id: string;
   text: string;
   undo?: UnknownAction;
 }
@@ -58,14 +60,16 @@ export const uiSlice = createSlice({
   reducers: {
     toasted: {
       prepare: (text: string, undo?: UnknownAction) => ({
-        payload: { text, undo },
+        payload: { id: nanoid(), text, undo },
       }),
       reducer(ui, { payload }: PayloadAction<Toast>) {
         ui.toast = payload;
       },
     },
-    toastEnded(ui) {
-      ui.toast = null;
+    toastEnded(ui, { payload: id }: PayloadAction<string>) {
+      if (ui.toast?.id === id) {
+        ui.toast = null;
+      }
     },
     guideMoved(ui, { payload }: PayloadAction<GuideStep | null>) {
       ui.guideStep = payload;
@@ -82,9 +86,6 @@ export const uiSlice = createSlice({
     },
     writesFailed(ui, { payload }: PayloadAction<string[]>) {
       ui.unwritten = payload;
-      if (payload.length === 0) {
-        ui.toast = { text: 'Your changes are stored' };
-      }
     },
     setAsideChanged(ui, { payload }: PayloadAction<Partial<Ui['setAside']>>) {
       Object.assign(ui.setAside, payload);
@@ -97,11 +98,9 @@ export const uiSlice = createSlice({
           ui.guideStep = null;
         }
       })
-      // After more typing, the toast's Undo would take that typing with it.
+      // It is out of date by then, and its Undo would take the typing with it.
       .addMatcher(isTyping, ui => {
-        if (ui.toast?.undo) {
-          ui.toast = null;
-        }
+        ui.toast = null;
       }),
 });
 

@@ -31,7 +31,9 @@ export interface Viewport {
 
 const MAX_TEXT_SCALE = 2;
 const LINE_HEIGHT = 1.35;
-const ROOMY_HEIGHT = 740;
+const ROOMY_HEIGHT = 800;
+/** The least that holds a keypad and the tape side by side. */
+const TABLET = { width: 720, height: 600 };
 
 /** The width of a bold digit, in font sizes, and the most that stands beside a number. */
 const DIGIT_WIDTH = 0.63;
@@ -47,16 +49,17 @@ const longestNumber = (text: string) =>
   );
 
 /** The palette and the few facts about the screen that styles depend on. */
-export function createTheme(
-  colors: Palette,
-  { width, height, textScale }: Viewport,
-) {
+export function createTheme(colors: Palette, viewport: Viewport) {
+  const { width, height, textScale } = viewport;
+  const tablet = width >= TABLET.width && height >= TABLET.height;
   const landscape = width > height;
   const compact = height < ROOMY_HEIGHT;
-  const column = (landscape ? width / 2 : width) - BESIDE_A_NUMBER;
+  const column = (landscape || tablet ? width / 2 : width) - BESIDE_A_NUMBER;
   return {
     colors,
+    viewport,
     landscape,
+    tablet,
     compact,
     textScale,
     /** The margin of a screen, and the gap between keys. */

@@ -9,11 +9,15 @@ import type { Key } from '../../core/keypad/keys';
 import { feelKey } from '../../services/haptics';
 import type { State } from '../../store/state';
 import { Icon } from '../Icon';
+import { Spotlight } from '../Spotlight';
 import { Txt, type Tone } from '../Txt';
 import type { Face } from './faces';
 import { useStyles } from './styles/Keys.styles';
 
 const PRESS = { shrink: 0.06, fade: 0.35, releaseMs: 140 };
+
+/** A word, such as SEND, fills its key and cannot grow. */
+const WORD = /[A-Z]{4}/;
 
 const TONES: Record<Face['look'], Tone> = {
   digit: 'text',
@@ -21,11 +25,15 @@ const TONES: Record<Face['look'], Tone> = {
   equals: 'onAccent',
   function: 'text',
   tool: 'muted',
+  choice: 'accent',
 };
 
 interface Props extends Face {
   /** Chooses the haptic. */
   feel?: Key;
+  /** For a key that stays on, such as a tip percentage. */
+  selected?: boolean;
+  highlighted?: boolean;
   onPress(): void;
   longPress?: { label: string; run(): void };
 }
@@ -37,6 +45,8 @@ export function KeyCap({
   name,
   icon,
   feel,
+  selected,
+  highlighted,
   onPress,
   longPress,
 }: Props) {
@@ -53,11 +63,14 @@ export function KeyCap({
       feelKey(feel ?? 'other');
     }
   };
-  const large = label === '±' || (look !== 'function' && look !== 'tool');
+  const isLarge = look === 'digit' || look === 'operator' || look === 'equals';
+  const symbolStyle = isLarge ? styles.largeLabel : styles.smallLabel;
   return (
     <Pressable
       role="button"
       aria-label={name}
+      aria-pressed={selected}
+      accessibilityState={{ selected }}
       style={styles.key}
       onPressIn={() => depth.set(1)}
       onPressOut={() => depth.set(withTiming(0, { duration: PRESS.releaseMs }))}
@@ -68,13 +81,16 @@ export function KeyCap({
       }
       onAccessibilityAction={longPress?.run}
     >
-      <Animated.View style={[styles.cap, styles[look], sunk]}>
+      <Animated.View
+        style={[styles.cap, styles[look], selected && styles.chosen, sunk]}
+      >
+        {highlighted && <Spotlight />}
         {icon ? (
           <Icon name={icon} tone={TONES[look]} />
         ) : (
           <Txt
             tone={TONES[look]}
-            style={large ? styles.largeLabel : styles.smallLabel}
+            style={WORD.test(label) ? styles.wordLabel : symbolStyle}
           >
             {label}
           </Txt>

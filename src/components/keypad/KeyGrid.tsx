@@ -5,23 +5,23 @@ import { faceOf, type Face } from './faces';
 import { KeyCap } from './KeyCap';
 import { useStyles } from './styles/Keys.styles';
 
-/** An element in a row is a key with a behaviour of its own; give it a `key`. */
-export type KeyRows = (Key | ReactElement)[][];
+/** An element is a key with a behaviour of its own; give it a `key`. */
+export type KeyCell = Key | ReactElement;
 
 interface Props {
-  rows: KeyRows;
+  rows: KeyCell[][];
   look?: Face['look'];
-  /** Whether the rows share the spare height. */
-  grows?: boolean;
+  /** Without it, a row is as high as a thumb needs. */
+  rowHeight?: number;
   onKey(key: Key): void;
 }
 
-export const KeyGrid = memo(({ rows, look, grows, onKey }: Props) => {
+export const KeyGrid = memo(({ rows, look, rowHeight, onKey }: Props) => {
   const styles = useStyles();
   return (
-    <View style={[styles.grid, grows && styles.grows]}>
+    <View style={styles.grid}>
       {rows.map((row, index) => (
-        <View key={index} style={styles.row}>
+        <View key={index} style={[styles.row, { height: rowHeight }]}>
           {row.map(key =>
             typeof key === 'string' ? (
               <KeyCap

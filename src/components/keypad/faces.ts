@@ -5,7 +5,7 @@ import type { IconName } from '../Icon';
 
 /** How a key looks, and what a screen reader calls it. */
 export interface Face {
-  look: 'digit' | 'operator' | 'equals' | 'function' | 'tool';
+  look: 'digit' | 'operator' | 'equals' | 'function' | 'tool' | 'choice';
   label: string;
   name: string;
   icon?: IconName;
@@ -17,9 +17,9 @@ const SPECIAL: Partial<Record<Key, Partial<Face>>> = {
   '±': { name: 'change sign' },
   clear: { label: 'AC', name: 'all clear' },
   backspace: { icon: 'backspace-outline' },
-  undo: { icon: 'undo' },
-  left: { icon: 'chevron-left', name: 'move left' },
-  right: { icon: 'chevron-right', name: 'move right' },
+  undo: { look: 'tool', icon: 'undo' },
+  left: { look: 'tool', icon: 'chevron-left', name: 'move left' },
+  right: { look: 'tool', icon: 'chevron-right', name: 'move right' },
   '²': { label: 'x²' },
   '^': { label: 'xʸ' },
   'e^': { label: 'eˣ', name: 'e to the power of' },

@@ -2,7 +2,10 @@ import type { NumberStyle } from '../../core/amount/style';
 
 /** A sign and twelve digits. Longer texts get more, and narrower, cells. */
 const FEWEST_CELLS = 13;
-const PITCH = 26;
+const PITCH = 23;
+/** A mark has room of its own, so that it touches no digit and parts the groups. */
+const MARK_ROOM = 9;
+const WIDTH = FEWEST_CELLS * PITCH + 3 * MARK_ROOM;
 const DIGIT = { width: 15, height: 38, bar: 3.8, gap: 0.7, slant: 0.1 };
 const EXPONENT_SCALE = 0.62;
 const MARGIN = 3;
@@ -46,15 +49,18 @@ function bar([x1, y1]: Point, [x2, y2]: Point): Point[] {
   ];
 }
 
-const box = (x: number, y: number, width: number, height: number): Point[] => [
-  [x, y],
-  [x + width, y],
-  [x + width, y + height],
-  [x, y + height],
-];
+/** The cosines of the corners of a dodecagon. */
+const CIRCLE = [1, 0.87, 0.5, 0, -0.5, -0.87, -1, -0.87, -0.5, 0, 0.5, 0.87];
+
+/** A circle as a polygon, from its right going clockwise. */
+const dot = (x: number, y: number, radius: number): Point[] =>
+  CIRCLE.map((cosine, corner) => [
+    x + radius * cosine,
+    y + radius * CIRCLE[(corner + 9) % CIRCLE.length]!,
+  ]);
 
 const { width: W, height: H } = DIGIT;
-const MARK = { x: W + 2.5, y: H - 2, size: 6 };
+const MARK = { x: (W + PITCH + MARK_ROOM) / 2, radius: 3.4 };
 const [LEFT, RIGHT] = [1.2, W - 1.2];
 
 const SHAPES: Partial<Record<string, Point[]>> = {
@@ -65,18 +71,21 @@ const SHAPES: Partial<Record<string, Point[]>> = {
   e: bar([LEFT, H / 2], [LEFT, H]),
   f: bar([LEFT, 0], [LEFT, H / 2]),
   g: bar([LEFT, H / 2], [RIGHT, H / 2]),
-  // The decimal mark is heavy, and a group mark is a hairline.
-  '.': box(MARK.x, MARK.y, MARK.size, MARK.size),
+  // The decimal mark is a round dot on the baseline, and a group mark a tick at the top.
+  '.': dot(MARK.x, H - 1, MARK.radius),
   ',': [
-    [MARK.x, MARK.y],
-    [MARK.x + MARK.size, MARK.y],
-    [MARK.x + MARK.size, MARK.y + MARK.size],
-    [MARK.x + 1.5, HEIGHT - 2],
-    [MARK.x - 0.5, HEIGHT - 2],
-    [MARK.x + 2, MARK.y + MARK.size],
-    [MARK.x, MARK.y + MARK.size],
+    ...dot(MARK.x, H - 2, MARK.radius).slice(3),
+    [MARK.x + MARK.radius, H - 2],
+    [MARK.x + 2, H + 4],
+    [MARK.x - 2.5, HEIGHT - 3],
+    [MARK.x - 1, H + 1],
   ],
-  "'": box(W + 4.8, -2, 1.5, 6),
+  "'": [
+    [MARK.x - 2.6, -2],
+    [MARK.x + 1.6, -2],
+    [MARK.x - 1, 9],
+    [MARK.x - 2.6, 9],
+  ],
 };
 
 /** `shapes` names entries of SHAPES, drawn at the top of a cell. */
@@ -103,6 +112,7 @@ function drawOnce(shapes: string, left: number, scale: number): string {
 interface Cell {
   shapes: string;
   scale: number;
+  width: number;
 }
 
 function cellsOf(text: string, style: NumberStyle): Cell[] {
@@ -115,9 +125,10 @@ function cellsOf(text: string, style: NumberStyle): Cell[] {
       scale = EXPONENT_SCALE;
     }
     if (glyph) {
-      cells.push({ shapes: glyph, scale });
+      cells.push({ shapes: glyph, scale, width: PITCH * scale });
     } else if (last) {
       last.shapes += character === style.decimal ? character : "'";
+      last.width += MARK_ROOM;
     }
   }
   return cells;
@@ -126,18 +137,22 @@ function cellsOf(text: string, style: NumberStyle): Cell[] {
 /** The lit and the unlit segments of a localized number, as two SVG paths. */
 export function segmentsOf(text: string, style: NumberStyle) {
   const used = cellsOf(text, style);
-  const room = FEWEST_CELLS - used.reduce((sum, cell) => sum + cell.scale, 0);
-  const blanks = Array.from({ length: Math.max(0, Math.ceil(room)) }, () => ({
+  const room = Math.max(
+    0,
+    WIDTH - used.reduce((sum, cell) => sum + cell.width, 0),
+  );
+  const blanks = Array.from({ length: Math.floor(room / PITCH) }, () => ({
     shapes: '',
     scale: 1,
+    width: PITCH,
   }));
-  let [lit, ghost, left] = ['', '', MARGIN];
-  for (const { shapes, scale } of [...blanks, ...used]) {
+  let [lit, ghost, left] = ['', '', MARGIN + (room % PITCH)];
+  for (const { shapes, scale, width } of [...blanks, ...used]) {
     lit += drawOnce(shapes, left, scale);
     ghost += drawOnce('abcdefg', left, scale);
-    left += PITCH * scale;
+    left += width;
   }
   return { lit, ghost, viewBox: `0 0 ${left} ${HEIGHT}` };
 }
 
-export const LCD_ASPECT = (FEWEST_CELLS * PITCH + MARGIN) / HEIGHT;
+export const LCD_ASPECT = (WIDTH + MARGIN) / HEIGHT;

@@ -1,7 +1,7 @@
 import { themed } from '../../theme/theme';
 import { radius, space, stroke } from '../../theme/tokens';
 
-const SHORTEST_BUTTON = 96;
+const SHORTEST_BUTTON = 88;
 
 export const useStyles = themed(({ colors, outline }) => ({
   row: {
@@ -23,11 +23,12 @@ export const useStyles = themed(({ colors, outline }) => ({
   danger: { borderWidth: stroke.thin, borderColor: colors.error },
   quiet: outline,
   bare: {},
+  selected: { backgroundColor: colors.tint, borderWidth: stroke.thick },
   label: { textAlign: 'center' },
   icon: { alignItems: 'center' },
   spotlight: {
     position: 'absolute',
-    inset: -space.xs - stroke.thin,
+    inset: -space.xs,
     borderWidth: stroke.bar,
     borderColor: colors.mark,
     borderRadius: radius.lg,

@@ -42,6 +42,13 @@ export const entryOf = (formula: string, after = ''): Entry => ({
   phase: 'editing',
 });
 
+/** A formula taken up again. A lone number counts as a result: a digit replaces it. */
+export function entryToEdit(formula: string): Entry {
+  const tokens = tokenize(formula);
+  const isLone = tokens.length === 1 && tokens[0]?.kind === 'number';
+  return { ...entryOf(formula), phase: isLone ? 'finished' : 'editing' };
+}
+
 /** Whether the whole formula stands for its value, so that a digit starts afresh. */
 export const isResult = ({ phase }: Entry): boolean =>
   phase === 'finished' || phase === 'result';

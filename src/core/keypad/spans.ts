@@ -7,17 +7,20 @@ type SpanKind =
   | 'plain'
   | 'reference'
   | 'partner'
+  | 'selected'
   | 'error'
   | 'pending'
   | 'caret';
 
-interface Span {
+export interface Span {
   kind: SpanKind;
   text: string;
 }
 
-export interface Marks {
+interface Marks {
   caret?: number;
+  /** The stretch from here to the caret is selected. */
+  selectedFrom?: number;
   errorAt?: number | null;
 }
 
@@ -52,7 +55,7 @@ function shownOffset(shown: string, offset: number, { group }: NumberStyle) {
 export function formulaSpans(
   formula: string,
   style: NumberStyle,
-  { caret, errorAt }: Marks = {},
+  { caret, selectedFrom = Infinity, errorAt }: Marks = {},
 ): Span[] {
   const tokens = tokenize(formula);
   const pair = caret === undefined ? [] : bracketPair(tokens, caret);
@@ -79,8 +82,14 @@ export function formulaSpans(
     let kind: SpanKind = token.kind === 'reference' ? 'reference' : 'plain';
     if (token === faulty) {
       kind = 'error';
+    } else if (token.start >= selectedFrom && token.end <= (caret ?? 0)) {
+      kind = 'selected';
     } else if (pair.includes(index)) {
       kind = 'partner';
+    }
+    if (waiting !== undefined && waiting <= token.start) {
+      add('caret', '');
+      waiting = undefined;
     }
     add('plain', clings(tokens, index) ? '' : BREAK);
     // `L1 2` must not read as `L12`.

@@ -1,6 +1,8 @@
+import type { Term } from '../keypad/terms';
 import { MAX_LABEL, MAX_NAME } from '../link/payload';
 import { clip } from '../link/text';
 import type { TapeEntry } from '../tape/tape';
+import { sumOfLines } from './binding';
 import { appendSum } from './lines';
 import { newLine, titleOf, type Sheet } from './model';
 
@@ -36,6 +38,24 @@ export function tapeSheet(newestFirst: TapeEntry[]): Sheet {
   return {
     ...blankSheet(),
     lines: lines.length > 1 ? appendSum(lines) : lines,
+  };
+}
+
+/** One line a term, and their total. */
+export function termsSheet(terms: Term[]): Sheet {
+  let summed: number[] = [];
+  const lines = terms.map(({ text, kind }, index) => {
+    const above = `(${sumOfLines(summed)})`;
+    const signed = text.replace(/^\+/, '');
+    summed = kind === 'step' ? [index + 1] : [...summed, index + 1];
+    if (kind === 'step') {
+      return newLine('', above + text);
+    }
+    return newLine('', kind === 'share' ? `${above}×${signed}` : signed);
+  });
+  return {
+    ...blankSheet(),
+    lines: [...lines, newLine('Total', sumOfLines(summed))],
   };
 }
 

@@ -1,14 +1,14 @@
 import { localize, type NumberStyle } from '../amount/style';
 import { formatDay } from '../calendar';
 import { BREAK, wrappable } from '../keypad/spans';
-import { groupByDay, type TapeEntry } from './tape';
+import { bareNumber, groupByDay, subtotalOf, type TapeEntry } from './tape';
 
 const COLUMNS = 30;
 /** A very tall view comes out blank on iOS, so a page has a bounded height. */
 const ROWS_PER_PAGE = 48;
 
 interface ReceiptRow {
-  kind: 'day' | 'note' | 'formula' | 'result';
+  kind: 'day' | 'note' | 'formula' | 'result' | 'subtotal';
   text: string;
 }
 
@@ -29,22 +29,30 @@ function wrap(expression: string, style: NumberStyle): string[] {
 }
 
 function rowsOf(entry: TapeEntry, style: NumberStyle): ReceiptRow[] {
-  const rows = wrap(entry.expression, style).map(
+  const number = bareNumber(entry);
+  const rows = (number ? [] : wrap(entry.expression, style)).map(
     (text): ReceiptRow => ({ kind: 'formula', text }),
   );
   if (entry.note) {
     rows.unshift({ kind: 'note', text: entry.note });
   }
-  return [
-    ...rows,
-    { kind: 'result', text: `= ${localize(entry.result, style)}` },
-  ];
+  const text = number
+    ? localize(number, style)
+    : `= ${localize(entry.result, style)}`;
+  return [...rows, { kind: 'result', text }];
+}
+
+function subtotalRow(entries: TapeEntry[], style: NumberStyle): ReceiptRow {
+  const sum = subtotalOf(entries);
+  const shown = sum.ok ? localize(sum.text, style) : sum.cause;
+  return { kind: 'subtotal', text: `Subtotal of ${entries.length}: ${shown}` };
 }
 
 /** The entries as pages of paper, oldest first, each page under its date. */
 export function receiptPages(
   newestFirst: TapeEntry[],
   style: NumberStyle,
+  withSubtotal = false,
 ): ReceiptRow[][] {
   const pages: ReceiptRow[][] = [];
   let page: ReceiptRow[] = [];
@@ -64,6 +72,9 @@ export function receiptPages(
         page.push(row);
       }
     }
+  }
+  if (withSubtotal) {
+    page.push(subtotalRow(newestFirst, style));
   }
   return pages;
 }

@@ -1,8 +1,8 @@
-import { asOperand } from '../amount/parse';
-import { localize, localizeFormula, type NumberStyle } from '../amount/style';
+import { asOperand, parseAmount } from '../amount/parse';
+import { localize, type NumberStyle } from '../amount/style';
 import { localDay } from '../calendar';
 import { calculate, type Calculation } from '../formula/calculate';
-import { fold } from '../words';
+import { BREAK, wrappable } from '../keypad/spans';
 
 export const TAPE_LENGTH = 100;
 export const MAX_NOTE = 80;
@@ -22,36 +22,32 @@ export const newestFirst = (entries: TapeEntry[]): TapeEntry[] =>
     (a, b) => b.position - a.position || (a.createdAt < b.createdAt ? 1 : -1),
   );
 
-/** Adds numbers as they are shown. */
-export const sumOf = (amounts: string[]): Calculation =>
-  calculate(amounts.map(asOperand).join('+') || '0');
+/** Adds the results as they are shown. */
+export const subtotalOf = (entries: TapeEntry[]): Calculation =>
+  calculate(entries.map(entry => asOperand(entry.result)).join('+') || '0');
 
-const foldFormula = (text: string) =>
-  fold(text)
-    .replace(/\s/g, '')
-    .replace(/[*x]/g, '×')
-    .replace(/\//g, '÷')
-    .replace(/-/g, '−')
-    .replace(/,/g, '.');
+const SIGNED_NUMBER = /^\(?(−?[\d.]+(?:E−?\d+)?)\)?$/;
 
-export function searchTape(
-  entries: TapeEntry[],
-  query: string,
-  style: NumberStyle,
-): TapeEntry[] {
-  const words = fold(query).trim();
-  const symbols = foldFormula(query);
-  const holds = (text: string) => foldFormula(text).includes(symbols);
-  return words === ''
-    ? entries
-    : entries.filter(
-        ({ expression, result, note }) =>
-          fold(note ?? '').includes(words) ||
-          holds(`${expression}=${result}`) ||
-          holds(
-            `${localizeFormula(expression, style)}=${localize(result, style)}`,
-          ),
-      );
+/** The number as typed, if an entry is nothing else and so needs no `= result`. */
+export function bareNumber({ expression, result }: TapeEntry): string | null {
+  const number = SIGNED_NUMBER.exec(expression)?.[1];
+  return number && parseAmount(number, '.') === parseAmount(result, '.')
+    ? number
+    : null;
+}
+
+/** The most tokens of a formula that name its entry. */
+const NAMING_TOKENS = 11;
+
+/** "2+3 = 5", in local numbers. A long formula is cut between two tokens. */
+export function describeEntry(entry: TapeEntry, style: NumberStyle): string {
+  const number = bareNumber(entry);
+  const tokens = wrappable(entry.expression, style).split(BREAK);
+  const start = tokens.slice(0, NAMING_TOKENS).join(BREAK);
+  const more = tokens.length > NAMING_TOKENS ? '…' : '';
+  return number
+    ? localize(number, style)
+    : `${start}${more} = ${localize(entry.result, style)}`;
 }
 
 interface TapeDay {

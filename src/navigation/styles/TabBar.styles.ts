@@ -16,7 +16,7 @@ export const useStyles = themed(({ colors, landscape, gap, type }) => ({
     flex: 1,
     alignItems: 'center',
     paddingVertical: gap,
-    paddingHorizontal: landscape ? space.sm : 0,
+    paddingHorizontal: landscape ? space.xs : 0,
   },
   label: type(fontSize.caption, 'regular', LABEL_CAP),
   chosenLabel: type(fontSize.caption, 'semibold', LABEL_CAP),

@@ -1,47 +1,29 @@
+import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Frame } from '../../components/Frame';
-import { Segments, type Segment } from '../../components/Segments';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { Mode } from '../../repositories/settings';
-import { selectHasConverter } from '../../store/selectors';
-import { settingsChanged } from '../../store/settingsSlice';
-import { CompareMode } from './compare/CompareMode';
-import { FormulaMode } from './components/FormulaMode';
-import { ConverterOffer } from './convert/ConverterOffer';
-import { ConvertMode } from './convert/ConvertMode';
+import { useTheme } from '../../theme/theme';
+import { Tape } from '../Tape/components/Tape';
+import { Calculator } from './components/Calculator';
+import { widthOnTablet } from './layout';
 import { useStyles } from './styles/Calculator.styles';
-import { TipMode } from './tip/TipMode';
 
 export function CalculatorScreen() {
   const styles = useStyles();
-  const dispatch = useAppDispatch();
-  const mode = useAppSelector(state => state.settings.mode);
-  const hasConverter = useAppSelector(selectHasConverter);
-  const modes: Segment<Mode>[] = [
-    { value: 'basic', label: 'Basic' },
-    { value: 'scientific', label: 'Sci', name: 'Scientific' },
-    { value: 'tip', label: 'Tip' },
-    { value: 'compare', label: 'Compare' },
-    { value: 'convert', label: 'Convert', locked: !hasConverter },
-  ];
+  const { tablet, viewport } = useTheme();
+  const focused = useIsFocused();
   return (
-    <Frame>
+    <Frame bare>
       <View role="heading" aria-level={1} aria-label="Calculator" />
-      <View style={styles.modes}>
-        <Segments
-          name="Mode"
-          segments={modes}
-          value={mode}
-          onChange={chosen => dispatch(settingsChanged({ mode: chosen }))}
-        />
+      <View style={styles.panes}>
+        <View style={tablet ? { width: widthOnTablet(viewport) } : styles.fill}>
+          <Calculator />
+        </View>
+        {tablet && focused && (
+          <View role="region" aria-label="Tape" style={styles.tapePane}>
+            <Tape besideKeypad />
+          </View>
+        )}
       </View>
-      {(mode === 'basic' || mode === 'scientific') && (
-        <FormulaMode scientific={mode === 'scientific'} />
-      )}
-      {mode === 'tip' && <TipMode />}
-      {mode === 'compare' && <CompareMode />}
-      {mode === 'convert' &&
-        (hasConverter ? <ConvertMode /> : <ConverterOffer />)}
     </Frame>
   );
 }

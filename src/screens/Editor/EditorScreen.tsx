@@ -1,6 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { View } from 'react-native';
 import { Blank } from '../../components/Blank';
 import { Frame, Page } from '../../components/Frame';
 import { titleOf, type Replay } from '../../core/replay/model';
@@ -15,12 +14,10 @@ import { EditorFooter } from './components/EditorFooter';
 import { FormulaDock } from './components/FormulaDock';
 import { LineList } from './components/LineList';
 import { ReceivedNotice, ReviewDetails } from './components/Review';
-import { useStyles } from './styles/Editor.styles';
 import { useReview } from './useReview';
 import { useSharing } from './useSharing';
 
 function Editor({ replay, onBack }: { replay: Replay; onBack(): void }) {
-  const styles = useStyles();
   const { compact } = useTheme();
   const dispatch = useAppDispatch();
   const editing = useAppSelector(state => selectInHand(state) !== null);
@@ -46,6 +43,7 @@ function Editor({ replay, onBack }: { replay: Replay; onBack(): void }) {
           onGone={onBack}
         />
       }
+      dock={editing && <FormulaDock replay={replay} />}
       footer={
         !(editing && compact) && (
           <EditorFooter
@@ -56,15 +54,12 @@ function Editor({ replay, onBack }: { replay: Replay; onBack(): void }) {
         )
       }
     >
-      <View style={styles.body}>
-        <LineList
-          replay={replay}
-          changes={reviewing.changes}
-          above={<ReceivedNotice replay={replay} {...reviewing} />}
-          below={<ReviewDetails {...reviewing} />}
-        />
-        {editing && <FormulaDock replay={replay} />}
-      </View>
+      <LineList
+        replay={replay}
+        changes={reviewing.changes}
+        above={<ReceivedNotice replay={replay} {...reviewing} />}
+        below={<ReviewDetails {...reviewing} />}
+      />
       {sharing.sheet}
     </Frame>
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useStore } from 'react-redux';
 import type { Input } from '../../core/keypad/keys';
 import { MAX_LINES } from '../../core/link/payload';
 import { tapeSheet } from '../../core/replay/seeds';
@@ -8,11 +9,14 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useOpenReplay } from '../../hooks/useOpenReplay';
 import { useAppDispatch } from '../../hooks/useStore';
 import { sendToKeypad } from '../../store/calculatorActions';
+import { selectTape } from '../../store/selectors';
+import type { State } from '../../store/state';
 import { entriesDeleted, entriesRestored } from '../../store/tapeSlice';
 import { toasted } from '../../store/uiSlice';
 
 export function useTapeActions() {
   const dispatch = useAppDispatch();
+  const store = useStore<State>();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { openNew } = useOpenReplay();
@@ -30,10 +34,13 @@ export function useTapeActions() {
   return {
     remove,
     async clear(entries: TapeEntry[]) {
+      const kept = selectTape(store.getState()).length - entries.length;
       const message = `This deletes ${counted(
         entries.length,
         'calculation',
-      )}, with any notes.`;
+      )}, with any notes.${
+        kept > 0 ? ` It keeps the ${kept} that the search hides.` : ''
+      }`;
       if (
         await confirm({
           title: 'Clear the tape?',

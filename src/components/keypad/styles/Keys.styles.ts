@@ -1,17 +1,20 @@
+import { wholeTarget } from '../../styles/Tap.styles';
 import { themed } from '../../../theme/theme';
-import { fontSize, radius, touchTarget } from '../../../theme/tokens';
+import { fontSize, radius, stroke, touchTarget } from '../../../theme/tokens';
 
 /** A key cannot grow with its label, which is large or short already. */
 const LABEL_CAP = 1.3;
+/** OTHER fits the narrowest key. */
+const WORD_SIZE = 11.5;
 
-export const useStyles = themed(({ colors, outline, gap, type }) => ({
+export const useStyles = themed(({ colors, outline, compact, gap, type }) => ({
   grid: { gap },
-  grows: { flexGrow: 1 },
-  row: { flexGrow: 1, flexDirection: 'row', gap },
+  row: { flexDirection: 'row', gap },
   key: {
     flex: 1,
     minWidth: touchTarget,
     minHeight: touchTarget,
+    ...wholeTarget,
     borderRadius: radius.lg,
   },
   cap: {
@@ -25,6 +28,16 @@ export const useStyles = themed(({ colors, outline, gap, type }) => ({
   operator: { backgroundColor: colors.tint },
   equals: { backgroundColor: colors.accent },
   tool: {},
+  choice: { ...outline, borderRadius: radius.lg },
+  chosen: {
+    backgroundColor: colors.tint,
+    borderColor: colors.mark,
+    borderWidth: stroke.thick,
+  },
   largeLabel: type(fontSize.title + 2, 'regular', LABEL_CAP),
   smallLabel: type(fontSize.small, 'semibold', LABEL_CAP),
+  wordLabel: {
+    ...type(compact ? WORD_SIZE : fontSize.small, 'semibold', 1),
+    textAlign: 'center',
+  },
 }));

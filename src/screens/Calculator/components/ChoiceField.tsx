@@ -23,6 +23,8 @@ interface Props<Id extends string> {
   value: Choice;
   choices: readonly Choice<Id>[];
   recent?: string[];
+  /** Shows the symbol alone. */
+  brief?: boolean;
   onChoose(id: Id): void;
 }
 
@@ -92,7 +94,7 @@ function ChoiceList<Id extends string>({
 
 /** A unit or a currency, which opens a searchable list of the others. */
 export function ChoiceField<Id extends string>(props: Props<Id>) {
-  const { label, value, onChoose } = props;
+  const { label, value, brief, onChoose } = props;
   const [open, setOpen] = useState(false);
   const choose = (id: Id) => {
     setOpen(false);
@@ -106,9 +108,11 @@ export function ChoiceField<Id extends string>(props: Props<Id>) {
         onPress={() => setOpen(true)}
       >
         <Txt variant="smallStrong">{value.symbol}</Txt>
-        <Txt variant="caption" tone="muted">
-          {value.name}
-        </Txt>
+        {!brief && (
+          <Txt variant="caption" tone="muted">
+            {value.name}
+          </Txt>
+        )}
       </Tap>
       {open && (
         <Overlay

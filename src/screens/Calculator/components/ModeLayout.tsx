@@ -1,33 +1,44 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { StorageNotice } from '../../../components/StorageNotice';
 import { keyFromHardware } from '../../../core/keypad/keys';
 import { useHardwareKeys } from '../../../hooks/useHardwareKeys';
-import { useAppDispatch } from '../../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import {
   copyDisplay,
   pasteDisplay,
   pressKey,
 } from '../../../store/calculatorActions';
 import { useTheme } from '../../../theme/theme';
+import { Display, type DisplayProps } from '../display/Display';
+import { useLayout } from '../layout';
 import { useStyles } from '../styles/Calculator.styles';
 
-/** Larger text makes the display too tall to keep in view above the keys. */
-const LARGEST_PINNED_SCALE = 1.3;
-
-interface Props {
-  display: ReactNode;
-  controls: ReactNode;
+interface Props extends DisplayProps {
+  /** They scroll where they must, and so never push a key away. */
+  controls?: ReactNode;
+  tools?: ReactNode;
   keys: ReactNode;
 }
 
-/** Arranges a mode that has a keypad, and feeds it from a hardware keyboard. */
-export function ModeLayout({ display, controls, keys }: Props) {
+/**
+ * Arranges a mode that has a keypad, and feeds it from a hardware keyboard.
+ * The keys stand at the bottom, and the display takes what is left.
+ */
+export function ModeLayout({ controls, tools, keys, ...display }: Props) {
   const styles = useStyles();
-  const { landscape, textScale } = useTheme();
+  const { sideBySide, modes } = useLayout();
   const dispatch = useAppDispatch();
+
+  // On a tablet, a correction on the tape beside it takes the keyboard.
+  const { tablet } = useTheme();
+  const lent = useAppSelector(state => tablet && !!state.tapeView.correction);
 
   useHardwareKeys(name => {
     const key = keyFromHardware(name);
+    if (lent) {
+      return;
+    }
     if (key) {
       dispatch(pressKey(key));
     } else if (name === 'Copy' || name === 'Paste') {
@@ -35,34 +46,43 @@ export function ModeLayout({ display, controls, keys }: Props) {
     }
   });
 
-  if (landscape) {
-    return (
-      <View style={styles.sides}>
-        <ScrollView style={styles.side} contentContainerStyle={styles.column}>
-          {display}
-          {controls}
-        </ScrollView>
-        <ScrollView
-          style={styles.wideSide}
-          contentContainerStyle={[styles.column, styles.rightColumn]}
-        >
-          {keys}
-        </ScrollView>
-      </View>
-    );
-  }
-  const pinned = textScale <= LARGEST_PINNED_SCALE;
-  return (
-    <>
-      {pinned && <View style={styles.pinned}>{display}</View>}
-      <ScrollView
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.column}
+  const secondary = controls ? (
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={sideBySide ? styles.fill : styles.controls}
+      contentContainerStyle={styles.stack}
+    >
+      {sideBySide && (
+        <View style={styles.subDisplay}>
+          <View>{display.sub}</View>
+          {display.subButton}
+        </View>
+      )}
+      {controls}
+    </ScrollView>
+  ) : (
+    tools
+  );
+
+  return sideBySide ? (
+    <View style={styles.sides}>
+      <View
+        style={[styles.left, { width: modes.width, marginTop: modes.height }]}
       >
-        {!pinned && display}
-        {controls}
+        {secondary}
+      </View>
+      <View style={styles.right}>
+        <StorageNotice />
+        <Display {...display} sub={null} subButton={null} />
         {keys}
-      </ScrollView>
-    </>
+      </View>
+    </View>
+  ) : (
+    <View style={styles.column}>
+      <StorageNotice />
+      <Display {...display} />
+      {secondary}
+      {keys}
+    </View>
   );
 }

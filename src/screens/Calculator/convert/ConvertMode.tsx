@@ -1,26 +1,20 @@
 import { View } from 'react-native';
 import { IconButton } from '../../../components/Buttons';
-import type { KeyRows } from '../../../components/keypad/KeyGrid';
 import { Segments } from '../../../components/Segments';
 import { currencyName } from '../../../core/convert/currency';
 import { UNITS } from '../../../core/convert/units';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { chooseSide, selectPair } from '../../../store/converter';
 import { settingsChanged } from '../../../store/settingsSlice';
-import { CalculatorKeys } from '../components/CalculatorKeys';
 import { ChoiceField, type Choice } from '../components/ChoiceField';
 import { ModeLayout } from '../components/ModeLayout';
-import { FormulaDisplay } from '../display/FormulaDisplay';
+import { FormulaReadout } from '../display/FormulaReadout';
+import { TermsButton } from '../display/TermsButton';
+import { MainKeys } from '../keys/MainKeys';
+import { useLayout } from '../layout';
 import { useStyles } from '../styles/Convert.styles';
 import { Converted } from './Converted';
 import { RateInfo } from './RateInfo';
-
-const KEYS: KeyRows = [
-  ['7', '8', '9', '÷', 'backspace'],
-  ['4', '5', '6', '×', 'clear'],
-  ['1', '2', '3', '−', '%'],
-  ['±', '0', '.', '+', '='],
-];
 
 const TABS = [
   { value: 'currency', label: 'Currency' },
@@ -47,9 +41,13 @@ export function ConvertMode() {
     : (rates ? Object.keys(rates) : [pair.from, pair.to]).sort().map(currency);
   const chosen = (id: string) =>
     choices.find(choice => choice.id === id) ?? currency(id);
+  // Either way the pickers stay put when the note on the rates changes its size.
+  const cramped = useLayout().foldedColumns !== null;
+  const rateInfo = !inUnits && <RateInfo {...pair} />;
   const picker = (side: 'from' | 'to', label: string) => (
     <ChoiceField
       label={label}
+      brief={cramped}
       value={chosen(pair[side])}
       choices={choices}
       recent={recentChoices}
@@ -58,35 +56,35 @@ export function ConvertMode() {
   );
   return (
     <ModeLayout
-      display={
-        <FormulaDisplay
-          lines={1}
-          caption={chosen(pair.from).symbol}
-          sub={<Converted symbol={chosen(pair.to).symbol} />}
-        />
-      }
+      caption={chosen(pair.from).symbol}
+      readout={<FormulaReadout />}
+      corner={<TermsButton />}
+      subButton={<Converted symbol={chosen(pair.to).symbol} />}
       controls={
         <>
-          <Segments
-            name="Convert"
-            segments={TABS}
-            value={converterTab}
-            onChange={tab => dispatch(settingsChanged({ converterTab: tab }))}
-          />
-          <View style={styles.pair}>
-            {picker('from', 'From')}
-            <IconButton
-              icon="swap-horizontal"
-              tone="accent"
-              label="Swap"
-              onPress={() => dispatch(chooseSide('from', pair.to))}
+          {!cramped && rateInfo}
+          <View style={cramped ? styles.oneRow : styles.twoRows}>
+            <Segments
+              name="Convert"
+              segments={TABS}
+              value={converterTab}
+              onChange={tab => dispatch(settingsChanged({ converterTab: tab }))}
             />
-            {picker('to', 'To')}
+            <View style={styles.pair}>
+              {picker('from', 'From')}
+              <IconButton
+                icon="swap-horizontal"
+                tone="accent"
+                label="Swap"
+                onPress={() => dispatch(chooseSide('from', pair.to))}
+              />
+              {picker('to', 'To')}
+            </View>
           </View>
-          {!inUnits && <RateInfo {...pair} />}
+          {cramped && <View style={styles.infoRoom}>{rateInfo}</View>}
         </>
       }
-      keys={<CalculatorKeys grows rows={KEYS} />}
+      keys={<MainKeys />}
     />
   );
 }

@@ -4,8 +4,7 @@ import {
   GestureDetector,
   useCompetingGestures,
 } from 'react-native-gesture-handler';
-import { Spread } from '../../../components/Row';
-import { Txt } from '../../../components/Txt';
+import { Toast } from '../../../components/Toast';
 import { useSidewaysDrag, useTaps } from '../../../hooks/useGestures';
 import { useAppDispatch } from '../../../hooks/useStore';
 import {
@@ -14,18 +13,29 @@ import {
   pressKey,
 } from '../../../store/calculatorActions';
 import { useStyles } from '../styles/Display.styles';
-import { DISPLAY_ACTIONS, KeyboardActions } from './DisplayActions';
-import { MemoryLights } from './MemoryLights';
+import { KeyboardActions } from './DisplayActions';
+import { DisplayHeader } from './DisplayHeader';
 
-interface Props {
+export interface DisplayProps {
   caption?: string;
-  sub?: ReactNode;
   /** A Readout that follows the store by itself, so that a key leaves the rest alone. */
-  children: ReactNode;
+  readout: ReactNode;
+  /** A button at the top right. */
+  corner?: ReactNode;
+  /** The sub-display. */
+  sub?: ReactNode;
+  /** A sub-display that takes its own taps. */
+  subButton?: ReactNode;
 }
 
 /** Tap copies, double tap pastes, and a sideways drag moves the caret. */
-export function Display({ caption, sub, children }: Props) {
+export function Display({
+  caption,
+  readout,
+  corner,
+  sub,
+  subButton,
+}: DisplayProps) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const gestures = useCompetingGestures(
@@ -36,54 +46,18 @@ export function Display({ caption, sub, children }: Props) {
     ),
   );
   return (
-    <View style={styles.display}>
-      <Spread>
-        <MemoryLights />
-        {caption && (
-          <Txt variant="overline" tone="lcdMuted">
-            {caption}
-          </Txt>
-        )}
-      </Spread>
+    <View testID="lcd" style={styles.display}>
       <GestureDetector gesture={gestures} touchAction="pan-y">
-        <View collapsable={false}>{children}</View>
+        <View collapsable={false} style={styles.glass}>
+          <DisplayHeader caption={caption} />
+          {readout}
+          {sub && <View style={styles.sub}>{sub}</View>}
+        </View>
       </GestureDetector>
-      {sub && <View style={styles.sub}>{sub}</View>}
+      {subButton && <View style={styles.subButton}>{subButton}</View>}
       <KeyboardActions />
-    </View>
-  );
-}
-
-const NAMED_ACTIONS = DISPLAY_ACTIONS.map(({ name, label }) => ({
-  name,
-  label,
-}));
-
-/** The formula and the digits, which a screen reader reads as `words`. */
-export function Readout({
-  words,
-  children,
-}: {
-  words: string;
-  children: ReactNode;
-}) {
-  const dispatch = useAppDispatch();
-  return (
-    <View
-      accessible
-      testID="display"
-      role="group"
-      aria-label={words}
-      accessibilityActions={NAMED_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) => {
-        const action = DISPLAY_ACTIONS.find(
-          ({ name }) => name === nativeEvent.actionName,
-        );
-        return action && dispatch(action.thunk());
-      }}
-      style={useStyles().main}
-    >
-      {children}
+      <View style={styles.corner}>{corner}</View>
+      <Toast style={styles.toast} />
     </View>
   );
 }

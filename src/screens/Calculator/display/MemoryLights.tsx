@@ -5,7 +5,7 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { MEMORY_SLOTS } from '../../../core/keypad/memory';
 import { useStyles } from '../styles/Display.styles';
 
-/** A filled light holds a value; the underlined slot is the selected one. */
+/** A filled light holds a value; the outlined slot is the selected one. */
 export const MemoryLights = memo(() => {
   const styles = useStyles();
   const { selected, values } = useAppSelector(state => state.keypad.memories);
@@ -19,15 +19,14 @@ export const MemoryLights = memo(() => {
           aria-label={`${slot} ${
             values[slot] === undefined ? 'empty' : 'in use'
           }`}
-          style={styles.slot}
+          style={[styles.slot, slot === selected && styles.selected]}
         >
           <View
             style={[styles.light, values[slot] !== undefined && styles.lit]}
           />
           <Txt
-            variant="captionStrong"
-            tone="lcdMuted"
-            style={slot === selected && styles.selected}
+            style={styles.slotName}
+            tone={slot === selected ? 'lcdInk' : 'lcdMuted'}
           >
             {slot}
           </Txt>

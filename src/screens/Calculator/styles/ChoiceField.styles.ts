@@ -1,14 +1,11 @@
 import { themed } from '../../../theme/theme';
 import { fontSize, space } from '../../../theme/tokens';
 
-const NARROWEST = 96;
-
-export const useStyles = themed(({ colors, outline, type, textScale }) => ({
+export const useStyles = themed(({ colors, outline, type }) => ({
   field: {
     ...outline,
     flexGrow: 1,
-    flexBasis: 'auto',
-    minWidth: NARROWEST * textScale,
+    flexShrink: 1,
     paddingHorizontal: space.sm,
   },
   inset: { paddingHorizontal: space.md },

@@ -1,13 +1,18 @@
 import { themed } from '../../../theme/theme';
 import { space } from '../../../theme/tokens';
 
-export const useStyles = themed(({ gap }) => ({
-  pair: { flexDirection: 'row', flexWrap: 'wrap' },
+/** The note on the rates at its tallest, with Retry. */
+const INFO_HEIGHT = 100;
+
+export const useStyles = themed(({ gap, textScale }) => ({
+  twoRows: { gap },
+  oneRow: { flexDirection: 'row', flexWrap: 'wrap', gap },
+  infoRoom: { minHeight: INFO_HEIGHT * textScale },
+  pair: { flexGrow: 1, flexDirection: 'row' },
   converted: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    marginVertical: -gap,
   },
   tags: {
     flexDirection: 'row',

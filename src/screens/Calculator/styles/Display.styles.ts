@@ -1,64 +1,104 @@
 import type { TextStyle } from 'react-native';
 import { themed } from '../../../theme/theme';
-import { fontSize, radius, space, stroke } from '../../../theme/tokens';
+import {
+  fontSize,
+  radius,
+  space,
+  stroke,
+  touchTarget,
+} from '../../../theme/tokens';
 
 const FORMULA_CAP = 1.5;
+const LIGHTS_CAP = 1.25;
 
-const useFormulaSheet = themed(({ colors, type, compact }) => ({
-  formula: {
-    ...type(compact ? fontSize.body : fontSize.title, 'regular', FORMULA_CAP),
+const flexible = { flexGrow: 1, flexShrink: 1 };
+
+export const useFormulaStyles = themed(({ colors, type }) => {
+  const textOf = (size: number): TextStyle => ({
+    ...type(size, 'regular', FORMULA_CAP),
     color: colors.lcdInk,
-    textAlign: 'right',
-  },
-}));
+  });
+  const [text, smallText] = [textOf(fontSize.title), textOf(fontSize.body)];
+  return {
+    text,
+    smallText,
+    window: { ...flexible, flexBasis: text.lineHeight },
+    // Under a low header, it keeps clear of the corner's button.
+    smallWindow: {
+      ...flexible,
+      flexBasis: smallText.lineHeight,
+      marginRight: touchTarget - space.sm,
+    },
+  };
+});
 
-export const useFormulaStyle = (): TextStyle => useFormulaSheet().formula;
-
-export const useStyles = themed(({ colors, gap }) => ({
-  display: {
-    gap: space.xs,
-    paddingHorizontal: gap + space.xs,
-    paddingVertical: gap,
-    backgroundColor: colors.lcd,
-    borderColor: colors.border,
-    borderWidth: stroke.thin,
-    borderRadius: radius.lg,
-  },
-  main: { gap },
-  cause: { textAlign: 'right' },
-  sub: {
-    paddingTop: gap,
-    borderTopWidth: stroke.thin,
-    borderTopColor: colors.lcdMuted,
-  },
-  reading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    flexShrink: 1,
-    alignItems: 'baseline',
-    columnGap: space.xs,
-  },
-  lights: { flexDirection: 'row', gap: space.sm },
-  slot: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  light: {
-    width: space.sm,
-    height: space.sm,
-    borderRadius: radius.round,
-    borderWidth: stroke.thin,
-    borderColor: colors.lcdMuted,
-  },
-  lit: { backgroundColor: colors.accent, borderColor: colors.accent },
-  selected: { color: colors.accent, textDecorationLine: 'underline' },
-  keyboardActions: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-evenly',
-    backgroundColor: colors.surface,
-    borderRadius: radius.lg,
-  },
-  unseen: { opacity: 0, pointerEvents: 'none' },
-}));
+export const useStyles = themed(({ colors, gap, type }) => {
+  const padding = gap + space.xs;
+  const rule = { borderTopWidth: stroke.thin, borderTopColor: colors.lcdMuted };
+  return {
+    display: {
+      ...flexible,
+      backgroundColor: colors.lcd,
+      borderColor: colors.border,
+      borderWidth: stroke.thin,
+      borderRadius: radius.lg,
+    },
+    glass: { ...flexible, paddingHorizontal: padding, paddingVertical: gap },
+    header: {
+      flexDirection: 'row',
+      alignItems: 'baseline',
+      gap: space.sm,
+      paddingRight: touchTarget - padding,
+    },
+    tallHeader: { minHeight: touchTarget - gap },
+    cause: { flex: 1 },
+    readout: { ...flexible, justifyContent: 'flex-end', gap: gap / 2 },
+    sub: { ...rule, marginTop: gap / 2, paddingTop: gap / 2 },
+    subButton: { ...rule, marginHorizontal: padding },
+    corner: { position: 'absolute', top: 0, right: 0 },
+    terms: { alignItems: 'center' },
+    termCount: type(fontSize.caption, 'semibold', 1),
+    toast: { position: 'absolute', top: 0, left: 0, right: touchTarget },
+    reading: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      flexShrink: 1,
+      alignItems: 'baseline',
+      columnGap: space.xs,
+    },
+    wholeRow: { width: '100%', justifyContent: 'space-between' },
+    besideCorner: { marginRight: touchTarget - space.sm },
+    lights: { flexDirection: 'row' },
+    slot: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: space.xs,
+      paddingHorizontal: space.xs,
+      borderRadius: radius.round,
+      borderWidth: stroke.thin,
+      borderColor: 'transparent',
+    },
+    slotName: type(fontSize.caption, 'semibold', LIGHTS_CAP),
+    light: {
+      width: space.sm,
+      height: space.sm,
+      borderRadius: radius.round,
+      borderWidth: stroke.thin,
+      borderColor: colors.lcdMuted,
+    },
+    lit: { backgroundColor: colors.accent, borderColor: colors.accent },
+    selected: { borderColor: colors.lcdMuted },
+    keyboardActions: {
+      position: 'absolute',
+      top: 0,
+      left: 0,
+      right: touchTarget,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'space-evenly',
+      backgroundColor: colors.surface,
+      borderRadius: radius.lg,
+    },
+    unseen: { opacity: 0, pointerEvents: 'none' },
+  };
+});

@@ -1,44 +1,40 @@
-import type { KeyRows } from '../../../components/keypad/KeyGrid';
-import { useTheme } from '../../../theme/theme';
-import { CalculatorKeys } from '../components/CalculatorKeys';
 import { ModeLayout } from '../components/ModeLayout';
+import { MainKeys, type OuterKeys } from '../keys/MainKeys';
+import { BillReadout } from './BillReadout';
+import { DoubleZeroKey } from './DoubleZeroKey';
 import { GuideOffer } from './GuideOffer';
 import { People } from './People';
-import { SendButton } from './SendButton';
-import { TipDisplay } from './TipDisplay';
-import { TipPresets } from './TipPresets';
+import { SendKey } from './SendKey';
+import { SkipGuide } from './SkipGuide';
+import { TipAndTotal } from './TipAndTotal';
+import { OtherTipKey } from './OtherTipKey';
+import { TipKey, TIP_PRESETS } from './TipKey';
 
-const KEYS: KeyRows = [
-  ['7', '8', '9'],
-  ['4', '5', '6'],
-  ['1', '2', '3'],
-  ['.', '0', 'backspace'],
-];
+const preset = (index: 0 | 1 | 2 | 3) => (
+  <TipKey key={`tip ${index}`} percent={TIP_PRESETS[index]} />
+);
 
-const COMPACT_KEYS: KeyRows = [
-  ['7', '8', '9', 'backspace'],
-  ['4', '5', '6', '.'],
-  ['1', '2', '3', '0'],
-];
+/** A bill is one amount, so the percentages stand in for the operators. */
+const OUTER_KEYS: OuterKeys = {
+  divide: preset(0),
+  times: preset(1),
+  minus: preset(2),
+  plus: preset(3),
+  percent: <OtherTipKey key="other" />,
+  sign: <DoubleZeroKey key="00" />,
+  equals: <SendKey key="send" />,
+};
 
 export function TipMode() {
-  const { compact } = useTheme();
   return (
     <>
       <ModeLayout
-        display={<TipDisplay />}
-        controls={
-          <>
-            <TipPresets />
-            <People />
-          </>
-        }
-        keys={
-          <>
-            <CalculatorKeys grows rows={compact ? COMPACT_KEYS : KEYS} />
-            <SendButton />
-          </>
-        }
+        caption="Bill"
+        readout={<BillReadout />}
+        corner={<SkipGuide />}
+        sub={<TipAndTotal />}
+        controls={<People />}
+        keys={<MainKeys outer={OUTER_KEYS} />}
       />
       <GuideOffer />
     </>

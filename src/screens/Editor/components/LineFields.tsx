@@ -39,9 +39,6 @@ export const LineLabel = memo(
     const dispatch = useAppDispatch();
     const relabel = (text: string) => {
       const label = clip(oneLine(text), MAX_LABEL);
-      if (label !== oneLine(text)) {
-        dispatch(toasted(`A label holds ${MAX_LABEL} characters`));
-      }
       dispatch(
         editLines(
           replayId,
@@ -49,6 +46,9 @@ export const LineLabel = memo(
           `label ${line.id}`,
         ),
       );
+      if (label !== oneLine(text)) {
+        dispatch(toasted(`A label holds ${MAX_LABEL} characters`));
+      }
     };
     return (
       <View style={styles.naming}>

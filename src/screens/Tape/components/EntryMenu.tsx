@@ -1,7 +1,9 @@
 import { MenuSheet } from '../../../components/Overlay';
 import { localize } from '../../../core/amount/style';
 import type { TapeEntry } from '../../../core/tape/tape';
+import { useAppDispatch } from '../../../hooks/useStore';
 import { numberStyle } from '../../../services/region';
+import { startCorrection } from '../../../store/tapeActions';
 import { useTapeActions } from '../useTapeActions';
 
 interface Props {
@@ -12,15 +14,21 @@ interface Props {
 
 export function EntryMenu({ entry, onNote, onClose }: Props) {
   const { reuse, replay, remove } = useTapeActions();
+  const dispatch = useAppDispatch();
   return (
     <MenuSheet
-      title={`= ${localize(entry.result, numberStyle)}`}
+      title={localize(entry.result, numberStyle)}
       onClose={onClose}
       items={[
         {
           icon: 'note-edit-outline',
           title: entry.note ? 'Edit note' : 'Add note',
           onPress: () => onNote(entry),
+        },
+        {
+          icon: 'pencil-outline',
+          title: 'Correct',
+          onPress: () => dispatch(startCorrection(entry)),
         },
         {
           icon: 'function-variant',

@@ -15,17 +15,22 @@ const TORN_EDGE = `M0 0${`l${PAPER.tooth} ${PAPER.tooth}l${PAPER.tooth} -${PAPER
   PAPER.width / PAPER.tooth / 2,
 )}Z`;
 
+export interface ReceiptContent {
+  entries: TapeEntry[];
+  withSubtotal: boolean;
+}
+
 /** Draws the entries out of sight, a page at a time, then shares the images. */
 export function Receipt({
   entries,
+  withSubtotal,
   onDone,
-}: {
-  entries: TapeEntry[];
-  onDone(): void;
-}) {
+}: ReceiptContent & { onDone(): void }) {
   const dispatch = useAppDispatch();
   const sheet = useRef<View>(null);
-  const [pages] = useState(() => receiptPages(entries, numberStyle));
+  const [pages] = useState(() =>
+    receiptPages(entries, numberStyle, withSubtotal),
+  );
   const [images, setImages] = useState<SharedFile[]>([]);
   const captured = useRef(0);
   const number = images.length + 1;

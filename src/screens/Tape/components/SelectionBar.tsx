@@ -1,57 +1,59 @@
-import { useState } from 'react';
-import { ButtonRow, TextButton } from '../../../components/Buttons';
-import { Spread } from '../../../components/Row';
-import { Txt } from '../../../components/Txt';
+import { TextButton } from '../../../components/Buttons';
+import { TotalBar } from '../../../components/TotalBar';
 import { localize } from '../../../core/amount/style';
-import { sumOf, type TapeEntry } from '../../../core/tape/tape';
+import { subtotalOf, type TapeEntry } from '../../../core/tape/tape';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { numberStyle } from '../../../services/region';
+import { selectListed } from '../../../store/tapeSelectors';
+import {
+  selectionCleared,
+  subtotalToggled,
+} from '../../../store/tapeViewSlice';
 import { useTapeActions } from '../useTapeActions';
 
-export function SelectionBar({
-  selection,
-  onDone,
-}: {
-  selection: TapeEntry[];
-  onDone(): void;
-}) {
+/** The sum of the selection, live. Subtotal lists just what is in it. */
+export function SelectionBar({ selection }: { selection: TapeEntry[] }) {
+  const dispatch = useAppDispatch();
   const { reuse, replay } = useTapeActions();
-  const [summed, setSummed] = useState(false);
-  const sum = summed ? sumOf(selection.map(entry => entry.result)) : null;
-  const shown = sum && (sum.ok ? localize(sum.text, numberStyle) : sum.cause);
-  useAnnouncement(shown && `Subtotal ${shown}`);
+  const listed = useAppSelector(selectListed);
+  const onlySelected = useAppSelector(
+    state => state.tapeView.filter.onlySelected,
+  );
+  const hidden = selection.filter(entry => !listed.includes(entry)).length;
+  const sum = subtotalOf(selection);
+  const shown = sum.ok ? localize(sum.text, numberStyle) : sum.cause;
+  useAnnouncement(`Subtotal ${shown}`);
 
   function use() {
-    if (sum?.ok) {
+    if (sum.ok) {
+      dispatch(selectionCleared());
       reuse({ useResult: sum.text });
-      onDone();
     }
   }
 
   return (
-    <>
-      <Spread>
-        <Txt variant="overline" tone="muted">
-          {sum
-            ? `Subtotal of ${selection.length}`
-            : `${selection.length} selected`}
-        </Txt>
-        <Txt testID="subtotal" variant="bigFigure">
-          {shown}
-        </Txt>
-      </Spread>
-      <ButtonRow>
-        <TextButton
-          look="outlined"
-          label="REPLAY"
-          onPress={async () => (await replay(selection)) && onDone()}
-        />
-        <TextButton
-          label={sum ? 'Use' : 'Subtotal'}
-          disabled={sum?.ok === false}
-          onPress={sum ? use : () => setSummed(true)}
-        />
-      </ButtonRow>
-    </>
+    <TotalBar
+      label={`${selection.length} selected${
+        hidden ? `, ${hidden} hidden` : ''
+      }`}
+      total={shown}
+      testID="subtotal"
+    >
+      <TextButton
+        look="outlined"
+        label="REPLAY"
+        onPress={async () =>
+          (await replay(selection)) && dispatch(selectionCleared())
+        }
+      />
+      <TextButton
+        look="outlined"
+        label="Subtotal"
+        selected={onlySelected}
+        onPress={() => dispatch(subtotalToggled())}
+      />
+      <TextButton label="Use" disabled={!sum.ok} onPress={use} />
+    </TotalBar>
   );
 }

@@ -2,21 +2,22 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { IconButton } from '../../../components/Buttons';
-import { Icon } from '../../../components/Icon';
-import { Tap } from '../../../components/Tap';
 import { Txt } from '../../../components/Txt';
 import { localize, localizeFormula } from '../../../core/amount/style';
 import { wrappable } from '../../../core/keypad/spans';
 import { speak } from '../../../core/keypad/speech';
-import type { TapeEntry } from '../../../core/tape/tape';
+import { bareNumber, type TapeEntry } from '../../../core/tape/tape';
 import { useTaps } from '../../../hooks/useGestures';
 import { formatTime, numberStyle } from '../../../services/region';
 import { useStyles } from '../styles/Tape.styles';
+import { SelectBox } from './SelectBox';
 
 interface Props {
   entry: TapeEntry;
   selected: boolean;
-  onToggle(entry: TapeEntry): void;
+  /** While an entry is being corrected, the rows have no buttons. */
+  correcting: 'this' | 'other' | null;
+  onTap(entry: TapeEntry): void;
   onNote(entry: TapeEntry): void;
   onMenu(entry: TapeEntry): void;
 }
@@ -26,35 +27,39 @@ const ACTIONS = [{ name: 'note', label: 'Edit note' }];
 const ONE_LINE = 14;
 
 export const TapeRow = memo(
-  ({ entry, selected, onToggle, onNote, onMenu }: Props) => {
+  ({ entry, selected, correcting, onTap, onNote, onMenu }: Props) => {
     const styles = useStyles();
     const { expression, result, note, createdAt } = entry;
     const taps = useTaps(
-      () => onToggle(entry),
+      () => onTap(entry),
       () => onNote(entry),
     );
-    const words = `${speak(expression, numberStyle)} equals ${speak(
-      result,
-      numberStyle,
-    )}`;
+    const number = bareNumber(entry);
+    const spoken = speak(number ?? result, numberStyle);
+    const words = number
+      ? spoken
+      : `${speak(expression, numberStyle)} equals ${spoken}`;
     const formula = (
       expression.length > ONE_LINE ? wrappable : localizeFormula
     )(expression, numberStyle);
     const time = formatTime(createdAt);
     return (
-      <View testID="tape-row" style={[styles.row, selected && styles.selected]}>
-        <Tap
-          role="checkbox"
-          aria-checked={selected}
-          aria-label={`Select ${words}`}
-          style={styles.check}
-          onPress={() => onToggle(entry)}
-        >
-          <Icon
-            name={selected ? 'check-circle' : 'circle-outline'}
-            tone={selected ? 'accent' : 'muted'}
+      <View
+        testID="tape-row"
+        style={[
+          styles.row,
+          selected && styles.selected,
+          correcting === 'this' && styles.correcting,
+        ]}
+      >
+        {!correcting && (
+          <SelectBox
+            role="checkbox"
+            label={`Select ${words}`}
+            selected={selected}
+            onPress={() => onTap(entry)}
           />
-        </Tap>
+        )}
         <GestureDetector gesture={taps} touchAction="pan-y">
           <View
             accessible
@@ -62,12 +67,13 @@ export const TapeRow = memo(
             aria-label={[words, time, note].filter(Boolean).join(', ')}
             accessibilityActions={ACTIONS}
             onAccessibilityAction={() => onNote(entry)}
-            style={styles.body}
+            style={[styles.body, correcting && styles.inset]}
           >
             <Txt fits={formula} style={styles.right}>
-              {formula}
-              {' = '}
-              <Txt variant="figure">{localize(result, numberStyle)}</Txt>
+              {!number && `${formula} = `}
+              <Txt variant="figure">
+                {localize(number ?? result, numberStyle)}
+              </Txt>
             </Txt>
             <Txt variant="caption" tone="muted" style={styles.right}>
               {time}
@@ -80,12 +86,14 @@ export const TapeRow = memo(
             </Txt>
           </View>
         </GestureDetector>
-        <IconButton
-          icon="dots-vertical"
-          tone="muted"
-          label={`More for ${words}`}
-          onPress={() => onMenu(entry)}
-        />
+        {!correcting && (
+          <IconButton
+            icon="dots-vertical"
+            tone="muted"
+            label={`More for ${words}`}
+            onPress={() => onMenu(entry)}
+          />
+        )}
       </View>
     );
   },

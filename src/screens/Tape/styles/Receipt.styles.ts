@@ -15,7 +15,7 @@ export const styles = StyleSheet.create({
   offstage: {
     position: 'absolute',
     top: 0,
-    left: -4 * PAPER.width,
+    left: -20 * PAPER.width,
     pointerEvents: 'none',
   },
   desk: { padding: space.md, backgroundColor: desk.border },
@@ -49,5 +49,13 @@ export const styles = StyleSheet.create({
     fontFamily: font.bold,
     textAlign: 'right',
     marginBottom: space.sm,
+  },
+  subtotal: {
+    ...ink,
+    fontFamily: font.bold,
+    textAlign: 'right',
+    paddingTop: space.sm,
+    borderTopColor: desk.text,
+    borderTopWidth: stroke.thick,
   },
 });

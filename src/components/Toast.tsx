@@ -1,53 +1,62 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { announce } from '../services/announce';
 import { toastEnded } from '../store/uiSlice';
-import { useStyles } from './styles/Shell.styles';
+import { useStyles } from './styles/Toast.styles';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
 
 const SHOWN_MS = { plain: 2500, perCharacter: 25, withUndo: 7000 };
 
-export function ToastHost() {
+/**
+ * The current message. Each screen gives it a place of its own, clear of every
+ * control, and it ends when that screen leaves the front.
+ */
+export function Toast({ style }: { style?: ViewStyle }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const toast = useAppSelector(state => state.ui.toast);
-  const end = () => dispatch(toastEnded());
+  const focused = useIsFocused();
+  const toast = useAppSelector(state => (focused ? state.ui.toast : null));
 
   useEffect(() => {
     if (!toast) {
       return undefined;
     }
     announce(toast.text);
-    const { plain, perCharacter, withUndo } = SHOWN_MS;
-    const ms = toast.undo ? withUndo : plain + perCharacter * toast.text.length;
-    const timer = setTimeout(() => dispatch(toastEnded()), ms);
-    return () => clearTimeout(timer);
+    return () => {
+      dispatch(toastEnded(toast.id));
+    };
   }, [toast, dispatch]);
 
   if (!toast) {
     return null;
   }
-  const { text, undo } = toast;
+  const { id, text, undo } = toast;
+  const { plain, perCharacter, withUndo } = SHOWN_MS;
+  const end = () => dispatch(toastEnded(id));
   return (
     <View
       role="region"
       aria-label="Message"
-      style={[styles.toastLayer, !undo && styles.seeThrough]}
+      style={[style ?? styles.place, !undo && styles.seeThrough]}
     >
       <Snackbar
+        key={id}
         visible
         testID="toast"
-        duration={Infinity}
+        elevation={0}
+        duration={undo ? withUndo : plain + perCharacter * text.length}
         onDismiss={end}
         accessibilityLiveRegion="none"
-        wrapperStyle={styles.toastPlace}
-        contentStyle={styles.toastContent}
+        wrapperStyle={styles.wrapper}
+        style={styles.surface}
+        contentStyle={styles.content}
       >
-        <View style={styles.toast}>
-          <Txt variant="small" tone="inverse" style={styles.toastText}>
+        <View style={styles.row}>
+          <Txt variant="small" tone="inverse" style={styles.text}>
             {text}
           </Txt>
           {undo && (

@@ -1,14 +1,14 @@
 import { useStore } from 'react-redux';
-import { ButtonRow, TextButton } from '../../../components/Buttons';
+import { KeyCap } from '../../../components/keypad/KeyCap';
 import { billSheet } from '../../../core/replay/seeds';
 import { useOpenReplay } from '../../../hooks/useOpenReplay';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectHasBill } from '../../../store/selectors';
 import type { State } from '../../../store/state';
 import { guideMoved, toasted } from '../../../store/uiSlice';
-import { ENTER_BILL } from './TipDisplay';
+import { ENTER_BILL } from './TipAndTotal';
 
-export function SendButton() {
+export function SendKey() {
   const store = useStore<State>();
   const { openNew } = useOpenReplay();
   const hasBill = useAppSelector(selectHasBill);
@@ -24,15 +24,13 @@ export function SendButton() {
   }
 
   return (
-    <ButtonRow>
-      {guided && (
-        <TextButton
-          look="bare"
-          label="Skip"
-          onPress={() => store.dispatch(guideMoved(null))}
-        />
-      )}
-      <TextButton label="SEND" highlighted={guided && hasBill} onPress={send} />
-    </ButtonRow>
+    <KeyCap
+      look="equals"
+      label="SEND"
+      name="SEND"
+      feel="="
+      highlighted={guided && hasBill}
+      onPress={send}
+    />
   );
 }

@@ -1,0 +1,46 @@
+export const centreOf = async locator => {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+};
+
+/** A finger on a touch screen, which counts its taps. */
+export async function fingerOn(page) {
+  const devtools = await page.context().newCDPSession(page);
+  // The events carry their own clock, so a busy machine cannot stretch a double tap.
+  let clock = Date.now();
+  const send = (type, afterMs, ...touchPoints) =>
+    devtools.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints,
+      timestamp: (clock += afterMs) / 1000,
+    });
+  const tapAt = async (point, afterMs) => {
+    await send('touchStart', afterMs, point);
+    await send('touchEnd', 40);
+    finger.taps++;
+  };
+  const pause = () => Math.max(600, Date.now() - clock);
+  const finger = {
+    taps: 0,
+    tapAt,
+    async tap(...locators) {
+      for (const locator of locators) {
+        await locator.scrollIntoViewIfNeeded();
+        await tapAt(await centreOf(locator), pause());
+      }
+    },
+    /** `between` waits for what the first tap brings. */
+    async doubleTap(locator, between = async () => {}) {
+      const point = await centreOf(locator);
+      await tapAt(point, pause());
+      await between();
+      await tapAt({ x: point.x + 3, y: point.y - 2 }, 120);
+    },
+    async hold(point) {
+      await send('touchStart', pause(), point);
+      await page.waitForTimeout(700);
+      await send('touchEnd', 700);
+    },
+  };
+  return finger;
+}

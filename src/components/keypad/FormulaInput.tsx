@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { MAX_FORMULA_LENGTH } from '../../core/formula/limits';
+import { FORMULA_FULL } from '../../core/keypad/preview';
+import { fromTyped, toTyped } from '../../core/keypad/typedFormula';
+import { useAppDispatch } from '../../hooks/useStore';
+import { numberStyle } from '../../services/region';
+import { toasted } from '../../store/uiSlice';
+import { BareInput } from '../Field';
+
+interface Props {
+  name: string;
+  formula: string;
+  onChange(formula: string): void;
+  onDone(): void;
+}
+
+/** A formula as text, for what the keys lack: function names, and pasting. */
+export function FormulaInput({ name, formula, onChange, onDone }: Props) {
+  const dispatch = useAppDispatch();
+  const [typed, setTyped] = useState({
+    text: toTyped(formula, numberStyle),
+    formula,
+  });
+  const change = (text: string) => {
+    if (text.length > MAX_FORMULA_LENGTH && text.length > formula.length) {
+      dispatch(toasted(FORMULA_FULL));
+      return;
+    }
+    const read = fromTyped(text, numberStyle);
+    setTyped({ text, formula: read });
+    onChange(read);
+  };
+  return (
+    <BareInput
+      autoFocus
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="done"
+      aria-label={`Formula of ${name} as text`}
+      value={
+        typed.formula === formula ? typed.text : toTyped(formula, numberStyle)
+      }
+      onChangeText={change}
+      onSubmitEditing={onDone}
+    />
+  );
+}

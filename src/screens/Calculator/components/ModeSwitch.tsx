@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+import { Segments, type Segment } from '../../../components/Segments';
+import { TextScaleLimit } from '../../../components/TextScaleLimit';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import type { Mode } from '../../../repositories/settings';
+import { selectHasConverter } from '../../../store/selectors';
+import { settingsChanged } from '../../../store/settingsSlice';
+import { useLayout } from '../layout';
+import { useStyles } from '../styles/Calculator.styles';
+
+/** In a corner, it leaves the top of the screen to the display beside it. */
+export function ModeSwitch({ inCorner }: { inCorner: boolean }) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const layout = useLayout();
+  const mode = useAppSelector(state => state.settings.mode);
+  const hasConverter = useAppSelector(selectHasConverter);
+  const modes: Segment<Mode>[] = [
+    { value: 'basic', label: 'Basic' },
+    { value: 'scientific', label: 'Sci', name: 'Scientific' },
+    { value: 'tip', label: 'Tip' },
+    { value: 'compare', label: 'Compare' },
+    { value: 'convert', label: 'Convert', locked: !hasConverter },
+  ];
+  return (
+    <View style={inCorner ? [styles.cornerModes, layout.modes] : styles.modes}>
+      <TextScaleLimit max={layout.maxModeTextScale}>
+        <Segments
+          name="Mode"
+          segments={modes}
+          value={mode}
+          onChange={chosen => dispatch(settingsChanged({ mode: chosen }))}
+        />
+      </TextScaleLimit>
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import { FormulaWindow } from '../../../components/FormulaWindow';
+import { Digits } from '../../../components/lcd/Digits';
+import { localize } from '../../../core/amount/style';
+import { speak } from '../../../core/keypad/speech';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { numberStyle } from '../../../services/region';
+import { pressKey } from '../../../store/calculatorActions';
+import { selectPreview } from '../../../store/selectors';
+import { useLayout } from '../layout';
+import { useFormulaStyles } from '../styles/Display.styles';
+import { Readout } from './Readout';
+
+/** The only part of the screen that a digit renders again. */
+export function FormulaReadout() {
+  const styles = useFormulaStyles();
+  const dispatch = useAppDispatch();
+  const { tight } = useLayout();
+  const entry = useAppSelector(state => state.keypad.entry);
+  const { value, errorAt, cause } = useAppSelector(selectPreview);
+  const failure = errorAt === null ? '' : 'Error';
+  const words = [
+    speak(entry.formula, numberStyle),
+    value === null ? failure : `result ${speak(value, numberStyle)}`,
+    cause,
+  ];
+  return (
+    <Readout words={words.filter(Boolean).join(', ')}>
+      <FormulaWindow
+        testID="formula"
+        entry={entry}
+        errorAt={errorAt}
+        textStyle={tight ? styles.smallText : styles.text}
+        style={tight ? styles.smallWindow : styles.window}
+        onCaret={caret => dispatch(pressKey({ caret }))}
+      />
+      <Digits text={value === null ? failure : localize(value, numberStyle)} />
+    </Readout>
+  );
+}

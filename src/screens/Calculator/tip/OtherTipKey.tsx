@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { KeyCap } from '../../../components/keypad/KeyCap';
+import { MenuSheet } from '../../../components/Overlay';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { tipChanged } from '../../../store/formsSlice';
+import { TIP_PRESETS } from './TipKey';
+
+const OTHER_TIPS = [5, 25, 30];
+
+export function OtherTipKey() {
+  const dispatch = useAppDispatch();
+  const percent = useAppSelector(state => state.forms.tip.tipPercent);
+  const [choosing, setChoosing] = useState(false);
+  const selected = TIP_PRESETS.every(preset => preset !== percent);
+  const label = selected ? `OTHER ${percent}%` : 'OTHER';
+  return (
+    <>
+      <KeyCap
+        look="choice"
+        label={label}
+        name={label}
+        selected={selected}
+        onPress={() => setChoosing(true)}
+      />
+      {choosing && (
+        <MenuSheet
+          title="Other tip"
+          onClose={() => setChoosing(false)}
+          items={OTHER_TIPS.map(tipPercent => ({
+            title: `${tipPercent}%`,
+            selected: tipPercent === percent,
+            onPress: () => dispatch(tipChanged({ tipPercent })),
+          }))}
+        />
+      )}
+    </>
+  );
+}

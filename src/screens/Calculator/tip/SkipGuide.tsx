@@ -1,0 +1,16 @@
+import { IconButton } from '../../../components/Buttons';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { guideMoved } from '../../../store/uiSlice';
+
+export function SkipGuide() {
+  const dispatch = useAppDispatch();
+  const guided = useAppSelector(state => state.ui.guideStep === 'send');
+  return guided ? (
+    <IconButton
+      icon="close"
+      tone="accent"
+      label="Skip"
+      onPress={() => dispatch(guideMoved(null))}
+    />
+  ) : null;
+}

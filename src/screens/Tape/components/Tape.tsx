@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { SearchField } from '../../../components/Field';
+import { Frame } from '../../../components/Frame';
+import { TextPrompt } from '../../../components/TextPrompt';
+import {
+  describeEntry,
+  MAX_NOTE,
+  type TapeEntry,
+} from '../../../core/tape/tape';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFrontSelector,
+} from '../../../hooks/useStore';
+import { numberStyle } from '../../../services/region';
+import { selectTape } from '../../../store/selectors';
+import { noteWritten } from '../../../store/tapeSlice';
+import { selectSelection } from '../../../store/tapeSelectors';
+import { tapeSearched } from '../../../store/tapeViewSlice';
+import { useStyles } from '../styles/Tape.styles';
+import { CorrectionPad } from './CorrectionPad';
+import { EntryList } from './EntryList';
+import { EntryMenu } from './EntryMenu';
+import { SelectionBar } from './SelectionBar';
+import { TapeActions } from './TapeActions';
+
+/** The tape: a screen of its own, or a pane beside a tablet's keypad. */
+export function Tape({ besideKeypad }: { besideKeypad?: boolean }) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const isEmpty = useFrontSelector(state => selectTape(state).length === 0);
+  const selection = useFrontSelector(selectSelection);
+  const query = useAppSelector(state => state.tapeView.filter.query);
+  const correcting = useAppSelector(state => !!state.tapeView.correction);
+  const [inMenu, setInMenu] = useState<TapeEntry | null>(null);
+  const [noting, setNoting] = useState<TapeEntry | null>(null);
+
+  return (
+    <Frame
+      title="Tape"
+      pane={besideKeypad}
+      actions={!isEmpty && <TapeActions />}
+      dock={correcting && <CorrectionPad />}
+      footer={
+        selection.length > 0 &&
+        !correcting && <SelectionBar selection={selection} />
+      }
+    >
+      {!isEmpty && !correcting && (
+        <View style={styles.search}>
+          <SearchField
+            label="Search formula, result or note"
+            value={query}
+            onChange={text => dispatch(tapeSearched(text))}
+          />
+        </View>
+      )}
+      <EntryList onNote={setNoting} onMenu={setInMenu} />
+      {inMenu && (
+        <EntryMenu
+          entry={inMenu}
+          onNote={setNoting}
+          onClose={() => setInMenu(null)}
+        />
+      )}
+      {noting && (
+        <TextPrompt
+          title={noting.note ? 'Edit note' : 'Add note'}
+          subject={describeEntry(noting, numberStyle)}
+          label="Note"
+          initial={noting.note ?? ''}
+          limit={MAX_NOTE}
+          onSave={note => dispatch(noteWritten({ id: noting.id, note }))}
+          onClose={() => setNoting(null)}
+        />
+      )}
+    </Frame>
+  );
+}
