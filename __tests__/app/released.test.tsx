@@ -10,7 +10,7 @@ import {
   shownResult,
   startApp,
 } from './support/app';
-import { phone, resetPhone } from './support/phone';
+import { phone, record, resetPhone } from './support/phone';
 
 // Version 1 of the app wrote these fixtures. They never change: every later
 // version has to open them.
@@ -52,6 +52,24 @@ test('stored data of version 1 opens whole', async () => {
   expect(screen.getByLabelText('Ordered by person 1')).toHaveDisplayValue(
     '12+4',
   );
+});
+
+test('a failed formula, its undo steps and a negative memory of version 1 carry on', async () => {
+  const entry = (formula, phase) => ({ formula, caret: formula.length, phase });
+  resetPhone({
+    ...settingsRecord(),
+    'keypad/current': record({
+      entry: entry('8÷0', 'failed'),
+      past: [entry('8÷4', 'full')],
+    }),
+    'memories/current': record({ selected: 'M2', values: { M2: '-1.5E-7' } }),
+  });
+  await startApp();
+  expect(shownResult()).toBe('Error');
+  await press('undo');
+  expect(shownResult()).toBe('2');
+  await press('all clear', '2', 'times', /^MR/);
+  expect(shownResult()).toBe('−3E−7');
 });
 
 test('a reply of version 1 applies to the stored original', async () => {

@@ -36,6 +36,14 @@ export async function fingerOn(page) {
       await between();
       await tapAt({ x: point.x + 3, y: point.y - 2 }, 120);
     },
+    async drag(from, by) {
+      await send('touchStart', pause(), from);
+      for (let step = 1; step <= 10; step++) {
+        const [x, y] = [(by.x * step) / 10, (by.y * step) / 10];
+        await send('touchMove', 16, { x: from.x + x, y: from.y + y });
+      }
+      await send('touchEnd', 16);
+    },
     async hold(point) {
       await send('touchStart', pause(), point);
       await page.waitForTimeout(700);

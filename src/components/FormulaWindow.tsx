@@ -1,17 +1,11 @@
-import {
-  useEffectEvent,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
-import { ScrollView, View, type TextStyle, type ViewStyle } from 'react-native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { View, type TextStyle, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { Entry } from '../core/keypad/entry';
 import { selectionStart } from '../core/keypad/operand';
 import { formulaSpans } from '../core/keypad/spans';
 import { caretAt, caretPlace, wrapSpans } from '../core/keypad/wrap';
-import { useHold } from '../hooks/useGestures';
+import { useDrag, useHold } from '../hooks/useGestures';
 import { useSize } from '../hooks/useSize';
 import { numberStyle } from '../services/region';
 import { FormulaLine } from './FormulaLine';
@@ -29,9 +23,11 @@ interface Props {
   style?: ViewStyle;
   testID: string;
   onCaret(caret: number): void;
+  /** Stands below the formula. A drag on it scrolls too, for a single line is too thin to hit. */
+  children?: ReactNode;
 }
 
-/** The formula being typed. Every key scrolls its caret into view. */
+/** The lines that fit of the formula being typed. Every key brings its caret into view. */
 export function FormulaWindow({
   entry,
   errorAt,
@@ -40,11 +36,10 @@ export function FormulaWindow({
   style,
   testID,
   onCaret,
+  children,
 }: Props) {
   const { fontSize = 1, lineHeight = 1 } = textStyle;
   const [size, measured] = useSize(UNMEASURED);
-  const scroll = useRef<ScrollView>(null);
-  const [scrolledPast, setScrolledPast] = useState(0);
   const width = (size.width - LEFT_MARGIN) / fontSize;
 
   const lines = useMemo(() => {
@@ -58,53 +53,58 @@ export function FormulaWindow({
   const room = maxLines ?? Math.max(1, Math.floor(size.height / lineHeight));
   const shown = Math.min(room, lines.length);
   const hidden = lines.length - shown;
-  const above = Math.min(scrolledPast, hidden);
 
-  const showCaret = () => {
-    const { line } = caretPlace(lines);
-    const top = Math.min(line, Math.max(above, line + 1 - shown));
-    if (hidden > 0) {
-      scroll.current?.scrollTo({ y: top * lineHeight, animated: false });
-    }
-    setScrolledPast(top);
-  };
-  const afterKey = useEffectEvent(showCaret);
-  useLayoutEffect(() => afterKey(), [lines, shown]);
+  // A drag holds for the entry that it was made on, and the next key ends it.
+  const [scroll, setScroll] = useState<{ top: number; dragged?: Entry }>({
+    top: 0,
+  });
+  const { line: caretLine } = caretPlace(lines);
+  const top = Math.min(
+    hidden,
+    scroll.dragged === entry
+      ? scroll.top
+      : Math.min(caretLine, Math.max(scroll.top, caretLine + 1 - shown)),
+  );
+  if (top !== scroll.top) {
+    setScroll({ top });
+  }
 
+  const drag = useDrag('vertical', step =>
+    setScroll(old => ({
+      top: Math.max(0, Math.min(hidden, old.top - step)),
+      dragged: entry,
+    })),
+  );
   const hold = useHold(({ x, y }) =>
     onCaret(
       caretAt(entry.formula, numberStyle, width, {
-        line: Math.floor(y / lineHeight),
+        line: top + Math.floor(y / lineHeight),
         fromRight: (size.width - x) / fontSize,
       }),
     ),
   );
 
   return (
-    <View {...measured} style={[styles.window, style]}>
-      <View style={{ height: shown * lineHeight }}>
-        <ScrollView
-          ref={scroll}
-          testID={`${testID}-window`}
-          tabIndex={hidden > 0 ? 0 : -1}
-          showsVerticalScrollIndicator={false}
-          scrollEventThrottle={16}
-          onScroll={({ nativeEvent }) =>
-            setScrolledPast(
-              Math.max(0, Math.round(nativeEvent.contentOffset.y / lineHeight)),
-            )
-          }
-        >
-          <GestureDetector gesture={hold} touchAction="pan-y">
-            <View collapsable={false} testID={testID}>
-              {lines.map((spans, index) => (
-                <FormulaLine key={index} spans={spans} style={textStyle} />
-              ))}
-            </View>
-          </GestureDetector>
-        </ScrollView>
-        {hidden > 0 && <HiddenLines above={above} below={hidden - above} />}
+    <GestureDetector gesture={drag}>
+      <View collapsable={false} style={styles.area}>
+        <View {...measured} style={[styles.window, style]}>
+          <View>
+            <GestureDetector gesture={hold}>
+              <View collapsable={false} testID={testID}>
+                {lines.slice(top, top + shown).map((spans, index) => (
+                  <FormulaLine
+                    key={top + index}
+                    spans={spans}
+                    style={textStyle}
+                  />
+                ))}
+              </View>
+            </GestureDetector>
+            {hidden > 0 && <HiddenLines above={top} below={hidden - top} />}
+          </View>
+        </View>
+        {children}
       </View>
-    </View>
+    </GestureDetector>
   );
 }

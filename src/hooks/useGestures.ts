@@ -43,20 +43,27 @@ export const useHold = (onHold: (point: { x: number; y: number }) => void) =>
     onJsThread({ minDuration: HOLD_MS, maxDistance: SLIP, onActivate: onHold }),
   );
 
-/** Reports a sideways drag step by step. */
-export function useSidewaysDrag(onStep: (way: 'left' | 'right') => void) {
+/** Reports a drag step by step: 1 to the right or down, and -1 back. */
+export function useDrag(
+  axis: 'horizontal' | 'vertical',
+  onStep: (step: number) => void,
+) {
   const steps = useRef(0);
   const slack: [number, number] = [-DRAG_STEP, DRAG_STEP];
+  const horizontal = axis === 'horizontal';
   return usePanGesture(
     onJsThread({
-      activeOffsetX: slack,
-      failOffsetY: slack,
+      ...(horizontal
+        ? { activeOffsetX: slack, failOffsetY: slack }
+        : { activeOffsetY: slack, failOffsetX: slack }),
       onBegin: () => (steps.current = 0),
-      onUpdate({ translationX }: { translationX: number }) {
-        const wanted = Math.trunc(translationX / DRAG_STEP);
+      onUpdate(drag: { translationX: number; translationY: number }) {
+        const distance = horizontal ? drag.translationX : drag.translationY;
+        const wanted = Math.trunc(distance / DRAG_STEP);
         while (steps.current !== wanted) {
-          onStep(wanted > steps.current ? 'right' : 'left');
-          steps.current += Math.sign(wanted - steps.current);
+          const step = Math.sign(wanted - steps.current);
+          onStep(step);
+          steps.current += step;
         }
       },
     }),

@@ -1,7 +1,13 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions, View } from 'react-native';
 import { App } from '../../../App';
 import { returningSettings } from '../../../src/store/settingsSlice';
 import { record } from './phone';
+
+const size = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: size, screen: size });
+// Nothing is laid out here, so no view has a size.
+View.prototype.getBoundingClientRect = () => ({ width: 0, height: 0 });
 
 export const settle = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
 

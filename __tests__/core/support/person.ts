@@ -219,7 +219,12 @@ export class Person {
     }
     if (key === '±') {
       this.#sign();
-      this.reopen = reopen && (() => (reopen(), this.#sign()));
+      this.reopen =
+        reopen &&
+        (() => {
+          reopen();
+          this.#sign();
+        });
       return;
     }
     this.#act(key);

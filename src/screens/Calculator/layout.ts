@@ -10,7 +10,7 @@ const WIDEST_ON_TABLET = 420;
 const MODES = { width: 300, text: 200 };
 
 /** Where the calculator's parts go. It depends on the screen alone, never on the mode. */
-export interface CalculatorLayout {
+interface CalculatorLayout {
   /** The modes and the tool keys stand to the left of the display and digits. */
   sideBySide: boolean;
   /** The digits have five rows of four keys, and not four rows of five. */

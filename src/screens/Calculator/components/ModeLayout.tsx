@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { StorageNotice } from '../../../components/StorageNotice';
 import { keyFromHardware } from '../../../core/keypad/keys';
 import { useHardwareKeys } from '../../../hooks/useHardwareKeys';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
@@ -72,14 +71,12 @@ export function ModeLayout({ controls, tools, keys, ...display }: Props) {
         {secondary}
       </View>
       <View style={styles.right}>
-        <StorageNotice />
         <Display {...display} sub={null} subButton={null} />
         {keys}
       </View>
     </View>
   ) : (
     <View style={styles.column}>
-      <StorageNotice />
       <Display {...display} />
       {secondary}
       {keys}

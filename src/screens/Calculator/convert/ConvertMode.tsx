@@ -6,6 +6,7 @@ import { UNITS } from '../../../core/convert/units';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { chooseSide, selectPair } from '../../../store/converter';
 import { settingsChanged } from '../../../store/settingsSlice';
+import { useTheme } from '../../../theme/theme';
 import { ChoiceField, type Choice } from '../components/ChoiceField';
 import { ModeLayout } from '../components/ModeLayout';
 import { FormulaReadout } from '../display/FormulaReadout';
@@ -42,7 +43,8 @@ export function ConvertMode() {
   const chosen = (id: string) =>
     choices.find(choice => choice.id === id) ?? currency(id);
   // Either way the pickers stay put when the note on the rates changes its size.
-  const cramped = useLayout().foldedColumns !== null;
+  const { textScale } = useTheme();
+  const cramped = useLayout().foldedColumns !== null || textScale > 1;
   const rateInfo = !inUnits && <RateInfo {...pair} />;
   const picker = (side: 'from' | 'to', label: string) => (
     <ChoiceField

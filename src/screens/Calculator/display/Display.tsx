@@ -5,7 +5,7 @@ import {
   useCompetingGestures,
 } from 'react-native-gesture-handler';
 import { Toast } from '../../../components/Toast';
-import { useSidewaysDrag, useTaps } from '../../../hooks/useGestures';
+import { useDrag, useTaps } from '../../../hooks/useGestures';
 import { useAppDispatch } from '../../../hooks/useStore';
 import {
   copyDisplay,
@@ -39,7 +39,9 @@ export function Display({
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const gestures = useCompetingGestures(
-    useSidewaysDrag(way => dispatch(pressKey(way))),
+    useDrag('horizontal', step =>
+      dispatch(pressKey(step > 0 ? 'right' : 'left')),
+    ),
     useTaps(
       () => dispatch(copyDisplay()),
       () => dispatch(pasteDisplay()),
@@ -47,7 +49,7 @@ export function Display({
   );
   return (
     <View testID="lcd" style={styles.display}>
-      <GestureDetector gesture={gestures} touchAction="pan-y">
+      <GestureDetector gesture={gestures}>
         <View collapsable={false} style={styles.glass}>
           <DisplayHeader caption={caption} />
           {readout}

@@ -2,22 +2,29 @@ import { View } from 'react-native';
 import { Txt } from '../../../components/Txt';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectPreview } from '../../../store/selectors';
+import { selectStorageProblem } from '../../../store/storageSelectors';
 import { useLayout } from '../layout';
 import { useStyles } from '../styles/Display.styles';
 import { MemoryLights } from './MemoryLights';
 
-/** The memory lights and a caption, which give way to the cause of an error. */
+/** The memory lights and a caption, which give way to the cause of an error or a storage problem. */
 export function DisplayHeader({ caption }: { caption?: string }) {
   const styles = useStyles();
   const { tight } = useLayout();
   const cause = useAppSelector(state =>
     state.settings.mode === 'tip' ? null : selectPreview(state).cause,
   );
+  const problem = useAppSelector(selectStorageProblem)?.brief;
   return (
     <View style={[styles.header, !tight && styles.tallHeader]}>
-      {cause ? (
-        <Txt variant="captionStrong" tone="error" style={styles.cause}>
-          {cause}
+      {cause || problem ? (
+        <Txt
+          role={cause ? undefined : 'alert'}
+          variant="captionStrong"
+          tone="error"
+          style={styles.cause}
+        >
+          {cause ?? problem}
         </Txt>
       ) : (
         <>

@@ -32,8 +32,11 @@ export function FormulaReadout() {
         textStyle={tight ? styles.smallText : styles.text}
         style={tight ? styles.smallWindow : styles.window}
         onCaret={caret => dispatch(pressKey({ caret }))}
-      />
-      <Digits text={value === null ? failure : localize(value, numberStyle)} />
+      >
+        <Digits
+          text={value === null ? failure : localize(value, numberStyle)}
+        />
+      </FormulaWindow>
     </Readout>
   );
 }

@@ -12,8 +12,11 @@ const FEWEST_TERMS = 3;
 export function TermsButton() {
   const styles = useStyles();
   const navigation = useNavigation();
-  const count = useAppSelector(state => selectTerms(state).length);
-  return count >= FEWEST_TERMS ? (
+  const count = useAppSelector(state => {
+    const { length } = selectTerms(state);
+    return length >= FEWEST_TERMS ? length : null;
+  });
+  return count ? (
     <Tap
       aria-label={`${count} terms, show as a list`}
       style={styles.terms}

@@ -22,10 +22,10 @@ export const useFormulaStyles = themed(({ colors, type }) => {
   return {
     text,
     smallText,
-    window: { ...flexible, flexBasis: text.lineHeight },
+    window: { flexGrow: 1, flexBasis: text.lineHeight },
     // Under a low header, it keeps clear of the corner's button.
     smallWindow: {
-      ...flexible,
+      flexGrow: 1,
       flexBasis: smallText.lineHeight,
       marginRight: touchTarget - space.sm,
     },
@@ -52,7 +52,7 @@ export const useStyles = themed(({ colors, gap, type }) => {
     },
     tallHeader: { minHeight: touchTarget - gap },
     cause: { flex: 1 },
-    readout: { ...flexible, justifyContent: 'flex-end', gap: gap / 2 },
+    readout: { ...flexible, justifyContent: 'flex-end' },
     sub: { ...rule, marginTop: gap / 2, paddingTop: gap / 2 },
     subButton: { ...rule, marginHorizontal: padding },
     corner: { position: 'absolute', top: 0, right: 0 },

@@ -33,6 +33,7 @@ export const useStyles = themed(({ colors, type, textScale }) => {
     },
     naming: {
       flexGrow: 1,
+      flexShrink: 1,
       flexBasis: NARROWEST_LABEL * textScale,
       flexDirection: 'row',
       alignItems: 'center',
