@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test, type ScrollPage } from '@playwright/test';
 import links from '../__tests__/cases/links.json';
 import type { LinkPayload } from '../src/core/link/payload';
 import { touchTarget } from '../src/theme/tokens';
@@ -30,7 +30,7 @@ const crowded: LinkPayload = {
 const newer = links.find(link => link.error === 'newer')?.text.split('#')[1];
 
 /** Runs `check` on each state that the page can be in. */
-async function inEveryState(page: Page, check: () => Promise<void>) {
+async function inEveryState(page: ScrollPage, check: () => Promise<void>) {
   await refuseClipboard(page);
   for (const path of ['/r/', '/r/#cut', `/r/#${newer}`, viewerPath(crowded)]) {
     await page.goto('about:blank');

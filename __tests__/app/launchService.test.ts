@@ -129,7 +129,7 @@ describe.each(['ios', 'android'])('on %s', platform => {
   });
 
   test('keys are captured only while there is a listener', () => {
-    const { onHardwareKey } = require('../../src/services/hardwareKeys');
+    const { onHardwareKey } = require('../../src/services/device/hardwareKeys');
     const keys = [];
     expect(phone.pressKey('1')).toBe(false);
     const stop = onHardwareKey(key => keys.push(key));
@@ -172,7 +172,7 @@ describe('the link base', () => {
   const baseFor = site => {
     jest.resetModules();
     jest.doMock('../../release.json', () => ({ site }));
-    return require('../../src/services/linkBase').linkBase;
+    return require('../../src/services/sharing/linkBase').linkBase;
   };
 
   test('is the site when one is set', () => {

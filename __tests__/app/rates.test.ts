@@ -4,8 +4,8 @@ import { parseRates } from '../../src/core';
 import { billing } from '../../src/services/billing';
 import { createRateSource } from '../../src/services/rateSource';
 import { openStore } from '../../src/store/openStore';
-import { buy, restorePurchases } from '../../src/store/purchaseActions';
-import { watchRates } from '../../src/store/rateSchedule';
+import { buy, restorePurchases } from '../../src/store/purchases/actions';
+import { watchRates } from '../../src/store/converter/rateSchedule';
 import { ecbFeed } from '../fixtures/ecbFeed';
 import { phone, record, resetPhone, stored } from './support/phone';
 

@@ -1,16 +1,16 @@
 import { decodeLink } from '../../src/core';
 import { newReplay } from '../../src/core/replay/model';
-import { billSheet } from '../../src/core/replay/seeds';
+import { tipTemplate } from '../../src/core/replay/templates';
 import { openStore } from '../../src/store/openStore';
-import { mintLink } from '../../src/store/replayActions';
+import { createLink } from '../../src/store/replays/actions';
 import {
   draftDiscarded,
   draftOpened,
   draftSaved,
   replayDeleted,
-  sheetEdited,
+  contentEdited,
   travelled,
-} from '../../src/store/replaysSlice';
+} from '../../src/store/replays/slice';
 import { resetPhone, stored } from './support/phone';
 
 let dispatch;
@@ -21,13 +21,13 @@ beforeEach(async () => {
 });
 
 function openBill() {
-  const replay = newReplay(billSheet('90', 20, 4));
+  const replay = newReplay(tipTemplate('90', 20, 4));
   dispatch(draftOpened({ replay, changed: false }));
   return replay.id;
 }
 
-const share = async id => decodeLink(await dispatch(mintLink(id)))?.payload.r;
-const rename = (id, name) => dispatch(sheetEdited({ id, change: { name } }));
+const share = async id => decodeLink(await dispatch(createLink(id)))?.payload.r;
+const rename = (id, name) => dispatch(contentEdited({ id, change: { name } }));
 
 test('the revision rises with each changed share, and never falls after undo or a discard', async () => {
   const id = openBill();
@@ -61,7 +61,7 @@ test('the last 50 shared revisions are kept, and go with their Replay', async ()
 test('a Replay too big for a link is refused, and pushes out no snapshot', async () => {
   const id = openBill();
   const lines = [{ id: 'aaaaaa', label: '', formula: '−'.repeat(11_000) }];
-  dispatch(sheetEdited({ id, change: { lines } }));
-  expect(await dispatch(mintLink(id))).toBeNull();
+  dispatch(contentEdited({ id, change: { lines } }));
+  expect(await dispatch(createLink(id))).toBeNull();
   expect(stored('snapshot/')).toEqual([]);
 });

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import * as v from 'valibot';
-import { payloadOf, receive } from '../../src/core/replay/delivery';
+import { payloadOf, receive } from '../../src/core/link/exchange';
 import { changeLine } from '../../src/core/replay/lines';
-import { newReplay, sheetOf } from '../../src/core/replay/model';
-import { billSheet } from '../../src/core/replay/seeds';
+import { newReplay, contentOf } from '../../src/core/replay/model';
+import { tipTemplate } from '../../src/core/replay/templates';
 import { defineRepository } from '../../src/repositories/repository';
 import {
   button,
@@ -35,7 +35,7 @@ jest.mock('../../src/screens/Settings/SettingsScreen', () => {
 
 jest.useFakeTimers();
 
-const bill = { ...newReplay(billSheet('90', 20, 4)), revision: 1 };
+const bill = { ...newReplay(tipTemplate('90', 20, 4)), revision: 1 };
 const received = receive(payloadOf(bill));
 const reply = {
   ...received,
@@ -122,7 +122,7 @@ describe('a kill at each write', () => {
       replayId: bill.id,
       revision: 1,
       position: 1,
-      sheet: sheetOf(bill),
+      sheet: contentOf(bill),
     }),
     [`draft/${reply.id}`]: record({ replay: reply, changed: true }),
   };

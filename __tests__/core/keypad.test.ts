@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { calculate } from '../../src/core';
-import { editBill } from '../../src/core/keypad/bill';
+import { editBill } from '../../src/core/money/billInput';
 import { entryOf } from '../../src/core/keypad/entry';
 import { emptyKeypad, press } from '../../src/core/keypad/keypad';
 import { preview } from '../../src/core/keypad/preview';
-import { formulaSpans } from '../../src/core/keypad/spans';
-import { speak } from '../../src/core/keypad/speech';
-import { fromTyped, toTyped } from '../../src/core/keypad/typedFormula';
+import { formulaSpans } from '../../src/core/display/spans';
+import { speak } from '../../src/core/display/speech';
+import { fromTyped, toTyped } from '../../src/core/formula/typed';
 
 const ENGLISH = { decimal: '.', group: ',' };
 const GERMAN = { decimal: ',', group: '.' };

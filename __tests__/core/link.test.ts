@@ -13,7 +13,7 @@ import {
   LINK_PROBLEMS,
 } from '../../src/core/link/decode';
 import { encodeFragment } from '../../src/core/link/encode';
-import { clip, plainText } from '../../src/core/link/text';
+import { clip, plainText } from '../../src/core/text';
 import cases from '../cases/links.json';
 
 const SITE = 'https://replay.example/';

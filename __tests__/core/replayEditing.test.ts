@@ -10,7 +10,7 @@ import {
 } from '../../src/core/replay/lines';
 import { newLine } from '../../src/core/replay/model';
 import { presentLines } from '../../src/core/replay/present';
-import { formProblem, unevenSheet } from '../../src/core/replay/uneven';
+import { formProblem, fromUnevenForm } from '../../src/core/replay/uneven';
 
 const ENGLISH = { decimal: '.', group: ',' };
 const linesOf = (...formulas) => formulas.map(formula => newLine('', formula));
@@ -86,12 +86,12 @@ describe('an uneven split', () => {
   test('orders of 60 and 20 with 10% on top give 66 and 22', () => {
     expect(
       resultsOf(
-        unevenSheet(formOf(['60', '12,50+7.50'], '', '10'), ENGLISH).lines,
+        fromUnevenForm(formOf(['60', '12,50+7.50'], '', '10'), ENGLISH).lines,
       ).slice(-2),
     ).toEqual(['66', '22']);
     expect(
       resultsOf(
-        unevenSheet(formOf(['60', '20'], '10 %', ''), ENGLISH).lines,
+        fromUnevenForm(formOf(['60', '20'], '10 %', ''), ENGLISH).lines,
       ).slice(-2),
     ).toEqual(['66', '22']);
   });
@@ -121,7 +121,7 @@ describe('an uneven split', () => {
         (orders, tax, tip, pick, edited) => {
           const count = orders.length;
           const formulas = formulasOf(
-            unevenSheet(formOf(orders, tax, String(tip)), ENGLISH).lines,
+            fromUnevenForm(formOf(orders, tax, String(tip)), ENGLISH).lines,
           );
           formulas[pick % (count + 4)] = edited;
           const cents = presentLines('bill', formulas, ENGLISH).map(centsOf);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { decodeLink } from '../../src/core';
 import { replayLink } from '../../src/core/link/address';
-import { payloadOf, receive } from '../../src/core/replay/delivery';
+import { payloadOf, receive } from '../../src/core/link/exchange';
 import {
   changeLine,
   insertLine,
@@ -9,7 +9,7 @@ import {
   removeLine,
 } from '../../src/core/replay/lines';
 import { newLine, newReplay } from '../../src/core/replay/model';
-import { reviewReply } from '../../src/core/reply/review';
+import { reviewReply } from '../../src/core/merge/review';
 
 const ENGLISH = { decimal: '.', group: ',' };
 
@@ -57,7 +57,7 @@ function review(
 ) {
   const incoming = send(sender);
   return reviewReply(
-    { delivery: incoming.received, incoming, original, snapshot },
+    { link: incoming.received, incoming, original, snapshot },
     choices,
     ENGLISH,
   );

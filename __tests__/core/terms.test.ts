@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { calculate, recalculate } from '../../src/core';
-import { formulaSpans } from '../../src/core/keypad/spans';
-import { runningTotal, termsOf } from '../../src/core/keypad/terms';
-import { caretAt, caretPlace, wrapSpans } from '../../src/core/keypad/wrap';
-import { termsSheet } from '../../src/core/replay/seeds';
+import { formulaSpans } from '../../src/core/display/spans';
+import { runningTotal, termsOf } from '../../src/core/display/terms';
+import { caretAt, caretPlace, wrapSpans } from '../../src/core/display/wrap';
+import { fromTerms } from '../../src/core/replay/templates';
 
 const ENGLISH = { decimal: '.', group: ',' };
 
@@ -48,7 +48,7 @@ test('the last running total, and the total of a Replay of the terms, are the re
   fc.assert(
     fc.property(formula, text => {
       const terms = termsOf(text);
-      const { lines } = termsSheet(terms);
+      const { lines } = fromTerms(terms);
       const results = recalculate(lines.map(line => line.formula));
       const expected = calculate(text).text;
       expect(lines).toHaveLength(terms.length + 1);

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { announce } from '../services/announce';
+import { announce } from '../services/device/announce';
 
 const PAUSE_MS = 700;
 

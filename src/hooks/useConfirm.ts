@@ -10,6 +10,8 @@ export interface Question {
 
 export const ConfirmContext = createContext<
   (question: Question) => Promise<boolean>
->(() => Promise.reject(new Error('A question needs a ConfirmHost above it.')));
+>(() =>
+  Promise.reject(new Error('A question needs a ConfirmProvider above it.')),
+);
 
 export const useConfirm = () => useContext(ConfirmContext);

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { onHardwareKey } from '../services/hardwareKeys';
+import { onHardwareKey } from '../services/device/hardwareKeys';
 import { useAppSelector } from './useStore';
 
 /** Listens only while the screen is in front, with nothing open over it. */

@@ -1,16 +1,16 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useStore } from 'react-redux';
 import { decodeLink, LINK_PROBLEMS } from '../core/link/decode';
-import { receive } from '../core/replay/delivery';
+import { receive } from '../core/link/exchange';
 import {
   newReplay,
-  sameDelivery,
+  sameLink,
   titleOf,
   type Replay,
-  type Sheet,
+  type Content,
 } from '../core/replay/model';
-import { selectRivalDrafts } from '../store/replaySelectors';
-import { draftDiscarded, draftOpened } from '../store/replaysSlice';
+import { selectRivalDrafts } from '../store/replays/selectors';
+import { draftDiscarded, draftOpened } from '../store/replays/slice';
 import type { State } from '../store/state';
 import { useConfirm } from './useConfirm';
 
@@ -67,7 +67,7 @@ export function useOpenReplay() {
         sourceId === incoming.sourceId &&
         received &&
         incoming.received &&
-        sameDelivery(received, incoming.received),
+        sameLink(received, incoming.received),
     );
     if (again) {
       show(again.replay.id);
@@ -82,6 +82,6 @@ export function useOpenReplay() {
     makeRoomFor,
     openLink,
     /** `typed` marks a sheet that exists nowhere else. */
-    openNew: (sheet: Sheet, typed = false) => open(newReplay(sheet), typed),
+    openNew: (sheet: Content, typed = false) => open(newReplay(sheet), typed),
   };
 }

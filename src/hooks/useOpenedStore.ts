@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { ecbRates } from '../services/rateSource';
+import { watchRates } from '../store/converter/rateSchedule';
 import { openStore, type Store } from '../store/openStore';
-import { watchRates } from '../store/rateSchedule';
 
 /** The store once storage has been read, with the rates kept fresh. */
 export function useOpenedStore() {

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { overlaysChanged } from '../store/uiSlice';
+import { overlaysChanged } from '../store/ui/slice';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 /** Counts an overlay as open, and closes it when a link or quick action arrives. */

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { billing, type Product } from '../services/billing';
-import { toasted } from '../store/uiSlice';
+import { toastShown } from '../store/ui/slice';
 import { useAppDispatch } from './useStore';
 
 export function useProducts(): Product[] {
@@ -10,7 +10,7 @@ export function useProducts(): Product[] {
     billing
       .getProducts()
       .then(setProducts, () =>
-        dispatch(toasted('The store could not be reached')),
+        dispatch(toastShown('The store could not be reached')),
       );
   }, [dispatch]);
   return products;

@@ -7,7 +7,7 @@ export const useAppDispatch = useDispatch.withTypes<Store['dispatch']>();
 export const useAppSelector = useSelector.withTypes<State>();
 
 /** Keeps its last value while the screen is behind another, which then renders alone. */
-export function useFrontSelector<T>(selector: (state: State) => T): T {
+export function useFocusedSelector<T>(selector: (state: State) => T): T {
   const focused = useIsFocused();
   return useAppSelector(selector, (a, b) => !focused || a === b);
 }

@@ -9,8 +9,8 @@ import {
   onIntent,
   registerQuickActions,
 } from '../services/launch';
-import { prepareQuickAction } from '../store/launchActions';
-import { launched, launchRouted } from '../store/uiSlice';
+import { prepareQuickAction } from '../store/ui/launchActions';
+import { launched, launchRouted } from '../store/ui/slice';
 
 /**
  * The one router for quick actions and links, cold and warm. It is mounted only

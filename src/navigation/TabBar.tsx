@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Icon, type IconName } from '../components/Icon';
-import { Tap } from '../components/Tap';
-import { Txt } from '../components/Txt';
+import { Touchable } from '../components/buttons/Touchable';
+import { Icon, type IconName } from '../components/text/Icon';
+import { ThemedText } from '../components/text/ThemedText';
 import { useTheme } from '../theme/theme';
 import type { TabRoutes } from './routes';
 import { useStyles } from './styles/TabBar.styles';
@@ -32,7 +32,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
         const chosen = state.routes[state.index]?.name === name;
         const tone = chosen ? 'accent' : 'muted';
         return (
-          <Tap
+          <Touchable
             key={name}
             role="tab"
             aria-label={name}
@@ -42,14 +42,14 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
           >
             <Icon name={chosen ? current : idle} tone={tone} />
             {labelled && (
-              <Txt
+              <ThemedText
                 tone={tone}
                 style={chosen ? styles.chosenLabel : styles.label}
               >
                 {name}
-              </Txt>
+              </ThemedText>
             )}
-          </Tap>
+          </Touchable>
         );
       })}
     </SafeAreaView>

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { UNITS } from '../core/convert/units';
-import { isBill } from '../core/keypad/bill';
+import { isBill } from '../core/money/billInput';
 import { MAX_PEOPLE } from '../core/money/split';
 import type { TapeEntry } from '../core/tape/tape';
 import { count, decimal, defineRepository, moment } from './repository';

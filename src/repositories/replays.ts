@@ -16,7 +16,7 @@ const sheet = v.object({
   ),
 });
 
-const delivery = v.object({ revision: count, isReply: v.boolean(), sheet });
+const link = v.object({ revision: count, isReply: v.boolean(), sheet });
 
 const replay = v.object({
   ...sheet.entries,
@@ -25,8 +25,8 @@ const replay = v.object({
   updatedAt: moment,
   origin: v.picklist(['local', 'received']),
   sourceId: v.nullable(v.string()),
-  received: v.nullable(delivery),
-  applied: v.array(delivery),
+  received: v.nullable(link),
+  applied: v.array(link),
   revision: count,
 });
 

@@ -10,10 +10,14 @@ import { countSetAside, setAside } from '../repositories/setAside';
 import { settingsRepository } from '../repositories/settings';
 import { createWriteQueue } from '../repositories/writeQueue';
 import { joinOtherTabs } from '../services/otherTabs';
-import { changedRecords, loadRecords, loadSharedRecords } from './records';
-import { returningSettings } from './settingsSlice';
+import { returningSettings } from './settings/slice';
 import { slices, type State } from './state';
-import { setAsideChanged, toasted, writesFailed } from './uiSlice';
+import {
+  changedRecords,
+  loadRecords,
+  loadSharedRecords,
+} from './storage/records';
+import { setAsideChanged, toastShown, writesFailed } from './ui/slice';
 
 const otherTabWrote = createAction<Batch>('storage/otherTabWrote');
 
@@ -38,7 +42,7 @@ export async function openStore() {
     onUnwritten: (keys): void => {
       store.dispatch(writesFailed(keys));
       if (keys.length === 0) {
-        store.dispatch(toasted('Your changes are stored'));
+        store.dispatch(toastShown('Your changes are stored'));
       }
     },
   });

@@ -3,16 +3,16 @@ import {
   type ThunkAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { editorSlice } from './editorSlice';
-import { formsSlice } from './formsSlice';
-import { keypadReducer } from './keypadSlice';
-import { purchasesSlice } from './purchasesSlice';
-import { ratesSlice } from './ratesSlice';
-import { replaysSlice } from './replaysSlice';
-import { settingsSlice } from './settingsSlice';
-import { tapeSlice } from './tapeSlice';
-import { tapeViewSlice } from './tapeViewSlice';
-import { uiSlice } from './uiSlice';
+import { formsSlice } from './calculator/formsSlice';
+import { keypadReducer } from './calculator/keypadSlice';
+import { ratesSlice } from './converter/ratesSlice';
+import { editorSlice } from './editor/slice';
+import { purchasesSlice } from './purchases/slice';
+import { replaysSlice } from './replays/slice';
+import { settingsSlice } from './settings/slice';
+import { tapeSlice } from './tape/slice';
+import { tapeViewSlice } from './tape/viewSlice';
+import { uiSlice } from './ui/slice';
 
 export const slices = combineReducers({
   editor: editorSlice.reducer,

@@ -110,11 +110,11 @@ export const useTheme = (): Theme => useContext(ThemeContext);
 export function themed<T extends StyleSheet.NamedStyles<T>>(
   build: (theme: Theme) => T,
 ): () => T {
-  const sheets = new WeakMap<Theme, T>();
+  const cache = new WeakMap<Theme, T>();
   return function useStyles() {
     const theme = useTheme();
-    const sheet = sheets.get(theme) ?? StyleSheet.create(build(theme));
-    sheets.set(theme, sheet);
-    return sheet;
+    const styles = cache.get(theme) ?? StyleSheet.create(build(theme));
+    cache.set(theme, styles);
+    return styles;
   };
 }

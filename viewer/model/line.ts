@@ -1,7 +1,7 @@
 import { asOperand, parseAmount } from '../../src/core/amount/parse';
 import { deviceNumberStyle, ungrouped } from '../../src/core/amount/style';
 import { tokenize, type Token } from '../../src/core/formula/tokens';
-import { plainText } from '../../src/core/link/text';
+import { plainText } from '../../src/core/text';
 
 export const numberStyle = deviceNumberStyle();
 

@@ -1,6 +1,6 @@
 import { APP_LINK_BASE, replayLink } from '../../src/core/link/address';
 import type { LinkPayload } from '../../src/core/link/payload';
-import type { Row } from './sheet';
+import type { Row } from './rows';
 
 type Reply = { ok: true; link: string } | { ok: false; problem: string };
 

@@ -1,4 +1,4 @@
-import type { Row } from '../model/sheet';
+import type { Row } from '../model/rows';
 import { element } from './dom';
 
 /** Long enough that a number is spoken once, and not after each digit. */

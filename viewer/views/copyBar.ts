@@ -1,7 +1,7 @@
 import { linkAudience } from '../../src/core/link/address';
 import type { LinkPayload } from '../../src/core/link/payload';
 import { linkBase, writeReply } from '../model/reply';
-import type { Row } from '../model/sheet';
+import type { Row } from '../model/rows';
 import { element, setText } from './dom';
 
 /** "Copy updated link", with what came of it. */

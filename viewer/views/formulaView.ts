@@ -1,5 +1,5 @@
 import { referenceOf, type Token } from '../../src/core/formula/tokens';
-import { plainText } from '../../src/core/link/text';
+import { plainText } from '../../src/core/text';
 import {
   operandOf,
   textOf,

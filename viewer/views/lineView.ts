@@ -1,5 +1,5 @@
 import type { Edits, Line } from '../model/line';
-import type { Row } from '../model/sheet';
+import type { Row } from '../model/rows';
 import { element, setText } from './dom';
 import { formulaView, type OnType } from './formulaView';
 

@@ -1,8 +1,8 @@
 import type { LinkPayload } from '../../src/core/link/payload';
-import { plainText } from '../../src/core/link/text';
+import { plainText } from '../../src/core/text';
 import type { Edits, Field } from '../model/line';
+import { openReplay } from '../model/rows';
 import { loadEdits, saveEdits } from '../model/savedEdits';
-import { openSheet } from '../model/sheet';
 import { announcer } from './announcer';
 import { copyBar } from './copyBar';
 import { element, pageHeader } from './dom';
@@ -29,7 +29,7 @@ export function replayPage(
   payload: LinkPayload,
   fragment: string,
 ): HTMLElement {
-  const { lines, rowsFor } = openSheet(payload);
+  const { lines, rowsFor } = openReplay(payload);
   let edits = loadEdits(fragment);
   let rows = rowsFor(edits);
 

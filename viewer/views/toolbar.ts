@@ -2,7 +2,7 @@ import { APP_LINK_BASE } from '../../src/core/link/address';
 import type { LinkPayload } from '../../src/core/link/payload';
 import type { Edits } from '../model/line';
 import { writeReply } from '../model/reply';
-import type { Row } from '../model/sheet';
+import type { Row } from '../model/rows';
 import { element, setText } from './dom';
 
 /** The link that this page was opened with, addressed to the app. */

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions, View } from 'react-native';
 import { App } from '../../../App';
-import { returningSettings } from '../../../src/store/settingsSlice';
+import { returningSettings } from '../../../src/store/settings/slice';
 import { record } from './phone';
 
 const size = { width: 390, height: 844, scale: 3, fontScale: 1 };

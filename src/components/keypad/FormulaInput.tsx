@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { MAX_FORMULA_LENGTH } from '../../core/formula/limits';
+import { fromTyped, toTyped } from '../../core/formula/typed';
 import { FORMULA_FULL } from '../../core/keypad/preview';
-import { fromTyped, toTyped } from '../../core/keypad/typedFormula';
 import { useAppDispatch } from '../../hooks/useStore';
-import { numberStyle } from '../../services/region';
-import { toasted } from '../../store/uiSlice';
-import { BareInput } from '../Field';
+import { numberStyle } from '../../services/device/region';
+import { toastShown } from '../../store/ui/slice';
+import { PlainInput } from '../fields/PlainInput';
 
 interface Props {
   name: string;
@@ -23,7 +23,7 @@ export function FormulaInput({ name, formula, onChange, onDone }: Props) {
   });
   const change = (text: string) => {
     if (text.length > MAX_FORMULA_LENGTH && text.length > formula.length) {
-      dispatch(toasted(FORMULA_FULL));
+      dispatch(toastShown(FORMULA_FULL));
       return;
     }
     const read = fromTyped(text, numberStyle);
@@ -31,7 +31,7 @@ export function FormulaInput({ name, formula, onChange, onDone }: Props) {
     onChange(read);
   };
   return (
-    <BareInput
+    <PlainInput
       autoFocus
       autoCapitalize="none"
       autoCorrect={false}

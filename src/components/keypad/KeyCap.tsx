@@ -6,11 +6,11 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useStore } from 'react-redux';
 import type { Key } from '../../core/keypad/keys';
-import { feelKey } from '../../services/haptics';
+import { feelKey } from '../../services/device/haptics';
 import type { State } from '../../store/state';
-import { Icon } from '../Icon';
-import { Spotlight } from '../Spotlight';
-import { Txt, type Tone } from '../Txt';
+import { Spotlight } from '../buttons/Spotlight';
+import { Icon } from '../text/Icon';
+import { ThemedText, type Tone } from '../text/ThemedText';
 import type { Face } from './faces';
 import { useStyles } from './styles/Keys.styles';
 
@@ -88,12 +88,12 @@ export function KeyCap({
         {icon ? (
           <Icon name={icon} tone={TONES[look]} />
         ) : (
-          <Txt
+          <ThemedText
             tone={TONES[look]}
             style={WORD.test(label) ? styles.wordLabel : symbolStyle}
           >
             {label}
-          </Txt>
+          </ThemedText>
         )}
       </Animated.View>
     </Pressable>

@@ -1,7 +1,7 @@
+import { speakSymbol } from '../../core/display/speech';
 import { isNumberKey, type Key } from '../../core/keypad/keys';
-import { speakSymbol } from '../../core/keypad/speech';
-import { numberStyle } from '../../services/region';
-import type { IconName } from '../Icon';
+import { numberStyle } from '../../services/device/region';
+import type { IconName } from '../text/Icon';
 
 /** How a key looks, and what a screen reader calls it. */
 export interface Face {

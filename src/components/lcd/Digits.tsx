@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { numberStyle } from '../../services/region';
+import { numberStyle } from '../../services/device/region';
 import { useTheme } from '../../theme/theme';
-import { GHOST_OPACITY, styles } from './Digits.styles';
 import { segmentsOf } from './segments';
+import { GHOST_OPACITY, styles } from './styles/Digits.styles';
 
 const Ghost = memo(Path);
 

@@ -1,8 +1,13 @@
 import { calculateWith, type Calculation } from '../formula/calculate';
 import { failure } from '../formula/failure';
 import { formatValue } from '../number/format';
-import { findUnit, inUnit, UNIT_TABLE } from './unitTable';
-import type { UnitCategory, UnitId } from './unitTable';
+import {
+  findUnit,
+  inUnit,
+  UNIT_TABLE,
+  type UnitCategory,
+  type UnitId,
+} from './unitTable';
 
 export type { UnitId };
 

@@ -1,8 +1,13 @@
 import { asOperand } from '../amount/parse';
 import { calculate } from '../formula/calculate';
 import { MAX_FORMULA_LENGTH, withinLimits } from '../formula/limits';
+import {
+  applyFunction,
+  asOneOperand,
+  isOneOperand,
+  isSum,
+} from '../formula/structure';
 import type { FunctionKey, Operator } from './keys';
-import { applyFunction, asOneOperand, isOneOperand, isSum } from './structure';
 
 /** Room left for the operand that follows a continued formula. */
 const HEADROOM = 40;

@@ -1,3 +1,4 @@
+import { complete, isDigitRun, startsOperand } from '../formula/structure';
 import {
   aroundCaret,
   cut,
@@ -6,7 +7,6 @@ import {
   stopBefore,
   type Entry,
 } from './entry';
-import { complete, isDigitRun, startsOperand } from './structure';
 
 const textAfterCaret = ({ formula, caret }: Entry) => formula.slice(caret);
 

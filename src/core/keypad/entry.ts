@@ -1,6 +1,6 @@
 import * as v from 'valibot';
+import { isDigitRun, isWord } from '../formula/structure';
 import { tokenize, type Token } from '../formula/tokens';
-import { isDigitRun, isWord } from './structure';
 
 const position = v.object({
   formula: v.string(),

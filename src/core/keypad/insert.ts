@@ -1,7 +1,11 @@
 import { asOperand } from '../amount/parse';
+import {
+  asOneOperand,
+  awaitsOperand,
+  startsOperand,
+} from '../formula/structure';
 import { aroundCaret, entryOf, isResult, type Entry } from './entry';
 import { withoutNumber, withoutOperand } from './operand';
-import { asOneOperand, awaitsOperand, startsOperand } from './structure';
 import { typeOperand } from './typing';
 
 /** Where an operand that starts now goes. */

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { asOperand } from '../amount/parse';
 import { calculate, calculateWith } from '../formula/calculate';
 import { costlySteps, MAX_COSTLY_STEPS } from '../formula/limits';
+import { isOneOperand } from '../formula/structure';
 import { tokenize } from '../formula/tokens';
 import { formatValue } from '../number/format';
 import { ratioOfText } from '../number/literal';
@@ -12,7 +13,6 @@ import {
   TRUSTED_DIGITS,
   type Value,
 } from '../number/value';
-import { isOneOperand } from './structure';
 
 export const MEMORY_SLOTS = ['M1', 'M2', 'M3'] as const;
 

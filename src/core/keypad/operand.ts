@@ -1,5 +1,3 @@
-import type { Token } from '../formula/tokens';
-import { aroundCaret, cut, entryOf, type Entry } from './entry';
 import {
   asOneOperand,
   endsOperand,
@@ -7,7 +5,9 @@ import {
   isOneOperand,
   isSign,
   operandStart,
-} from './structure';
+} from '../formula/structure';
+import type { Token } from '../formula/tokens';
+import { aroundCaret, cut, entryOf, type Entry } from './entry';
 import { typeOperand } from './typing';
 
 const NEGATIVE_LITERAL = /^\(−([\d.]+(?:E−?\d+)?)\)$/;

@@ -1,13 +1,13 @@
-import { tokenize } from '../formula/tokens';
-import { aroundCaret, entryOf, type Entry } from './entry';
-import type { Operator } from './keys';
 import {
   endsOperand,
   isDigitRun,
   isSign,
   openBrackets,
   startsOperand,
-} from './structure';
+} from '../formula/structure';
+import { tokenize } from '../formula/tokens';
+import { aroundCaret, entryOf, type Entry } from './entry';
+import type { Operator } from './keys';
 
 /** Writes text at the caret, with the implied products written out. */
 export function typeOperand(entry: Entry, text: string, joiner = '×'): Entry {

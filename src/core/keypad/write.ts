@@ -1,3 +1,4 @@
+import { applyFunction, asOneOperand, endsOperand } from '../formula/structure';
 import { continueFrom } from './continuation';
 import {
   correctable,
@@ -21,7 +22,6 @@ import {
   touchesOperand,
   withoutOperand,
 } from './operand';
-import { applyFunction, asOneOperand, endsOperand } from './structure';
 import { typeClose, typeDigit, typeOperand, typeOperator } from './typing';
 
 const changeResult = (

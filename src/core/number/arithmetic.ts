@@ -1,6 +1,12 @@
 import { divisionByZero } from './errors';
-import { opposite, over, plus, roundToDecimals, times } from './ratio';
-import type { Ratio } from './ratio';
+import {
+  opposite,
+  over,
+  plus,
+  roundToDecimals,
+  times,
+  type Ratio,
+} from './ratio';
 import {
   admitExact,
   admitInexact,

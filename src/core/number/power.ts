@@ -1,6 +1,12 @@
 import { divisionByZero, NoAnswer } from './errors';
-import { lowestTerms, magnitude, over, powerOfTen, wholeRatio } from './ratio';
-import type { Ratio } from './ratio';
+import {
+  lowestTerms,
+  magnitude,
+  over,
+  powerOfTen,
+  wholeRatio,
+  type Ratio,
+} from './ratio';
 import {
   admitExact,
   admitNonZero,

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { formulasOf, type Sheet } from './model';
+import { formulasOf, type Content } from './model';
 import { recalculate } from './recalculate';
 
 const BYTE_ORDER_MARK = '\ufeff';
@@ -8,7 +8,7 @@ const BYTE_ORDER_MARK = '\ufeff';
 const asText = (cell: string) =>
   /^[=+\-@\t\r]/.test(cell) ? `'${cell}` : cell;
 
-export function toCsv(sheet: Sheet): string {
+export function toCsv(sheet: Content): string {
   const results = recalculate(formulasOf(sheet));
   const data = sheet.lines.map(({ label, formula }, index) => {
     const result = results[index];

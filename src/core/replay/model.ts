@@ -9,30 +9,30 @@ export interface Line {
 }
 
 /** What a person sees and edits. Results are derived, never stored. */
-export interface Sheet {
+export interface Content {
   name: string;
   kind: 'general' | 'bill';
   lines: Line[];
 }
 
 /** A link's content, with the line ids that the link implies. */
-export interface Delivery {
+export interface ReceivedLink {
   /** The owner's revision, or 0 if the link names none. */
   revision: number;
   isReply: boolean;
-  sheet: Sheet;
+  sheet: Content;
 }
 
-export interface Replay extends Sheet {
+export interface Replay extends Content {
   id: string;
   createdAt: string;
   updatedAt: string;
   origin: 'local' | 'received';
   sourceId: string | null;
   /** The link that a received Replay came from. */
-  received: Delivery | null;
+  received: ReceivedLink | null;
   /** The latest replies that were merged into it. */
-  applied: Delivery[];
+  applied: ReceivedLink[];
   /** The highest revision that its owner has shared, or 0. */
   revision: number;
 }
@@ -43,7 +43,7 @@ export interface Snapshot {
   revision: number;
   /** Sharing order over all Replays. */
   position: number;
-  sheet: Sheet;
+  sheet: Content;
 }
 
 export interface Draft {
@@ -58,10 +58,10 @@ export const newLine = (label = '', formula = ''): Line => ({
   formula,
 });
 
-export function newReplay(sheet: Sheet, id = newRecordId()): Replay {
+export function newReplay(sheet: Content, id = newRecordId()): Replay {
   const now = new Date().toISOString();
   return {
-    ...sheetOf(sheet),
+    ...contentOf(sheet),
     id,
     createdAt: now,
     updatedAt: now,
@@ -73,13 +73,13 @@ export function newReplay(sheet: Sheet, id = newRecordId()): Replay {
   };
 }
 
-export const sheetOf = ({ name, kind, lines }: Sheet): Sheet => ({
+export const contentOf = ({ name, kind, lines }: Content): Content => ({
   name,
   kind,
   lines,
 });
 
-export const sameSheet = (a: Sheet, b: Sheet): boolean =>
+export const sameContent = (a: Content, b: Content): boolean =>
   a.name === b.name &&
   a.kind === b.kind &&
   a.lines.length === b.lines.length &&
@@ -90,13 +90,13 @@ export const sameSheet = (a: Sheet, b: Sheet): boolean =>
     );
   });
 
-export const sameDelivery = (a: Delivery, b: Delivery): boolean =>
-  a.revision === b.revision && sameSheet(a.sheet, b.sheet);
+export const sameLink = (a: ReceivedLink, b: ReceivedLink): boolean =>
+  a.revision === b.revision && sameContent(a.sheet, b.sheet);
 
-export const formulasOf = ({ lines }: Sheet): string[] =>
+export const formulasOf = ({ lines }: Content): string[] =>
   lines.map(line => line.formula);
 
-export const titleOf = ({ name }: Sheet): string => name.trim() || 'Replay';
+export const titleOf = ({ name }: Content): string => name.trim() || 'Replay';
 
 /** "L2 Tip", for messages. */
 export const nameLine = ({ label }: { label: string }, index: number): string =>

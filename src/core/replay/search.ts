@@ -1,5 +1,5 @@
 import { localDay } from '../calendar';
-import { fold } from '../words';
+import { fold } from '../text';
 import type { Replay } from './model';
 
 /** Days are YYYY-MM-DD and inclusive; an empty one leaves that end open. */

@@ -1,11 +1,10 @@
 import type { NumberStyle } from '../amount/style';
 import { calculate } from '../formula/calculate';
-import { fromTyped } from '../keypad/typedFormula';
+import { fromTyped } from '../formula/typed';
 import { MAX_LABEL } from '../link/payload';
-import { clip } from '../link/text';
-import { oneLine } from '../words';
+import { clip, oneLine } from '../text';
 import { sumOfLines } from './binding';
-import { newLine, type Sheet } from './model';
+import { newLine, type Content } from './model';
 
 export interface Extra {
   text: string;
@@ -70,7 +69,7 @@ const range = (first: number, count: number) =>
  * it. So every share is within a cent of its exact value, and together they
  * make the total, whichever number is edited.
  */
-export function unevenSheet(form: UnevenForm, style: NumberStyle): Sheet {
+export function fromUnevenForm(form: UnevenForm, style: NumberStyle): Content {
   const count = form.people.length;
   const subtotal = count + 1;
   const factor = count + 5;

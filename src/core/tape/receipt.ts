@@ -1,6 +1,6 @@
 import { localize, type NumberStyle } from '../amount/style';
 import { formatDay } from '../calendar';
-import { BREAK, wrappable } from '../keypad/spans';
+import { BREAK, wrappable } from '../display/spans';
 import { bareNumber, groupByDay, subtotalOf, type TapeEntry } from './tape';
 
 const COLUMNS = 30;

@@ -1,6 +1,6 @@
 import { parseAmount } from '../amount/parse';
 import { localize, localizeFormula, type NumberStyle } from '../amount/style';
-import { fold } from '../words';
+import { fold } from '../text';
 import type { TapeEntry } from './tape';
 
 const foldFormula = (text: string) =>

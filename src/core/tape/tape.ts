@@ -1,8 +1,8 @@
 import { asOperand, parseAmount } from '../amount/parse';
 import { localize, type NumberStyle } from '../amount/style';
 import { localDay } from '../calendar';
+import { BREAK, wrappable } from '../display/spans';
 import { calculate, type Calculation } from '../formula/calculate';
-import { BREAK, wrappable } from '../keypad/spans';
 
 export const TAPE_LENGTH = 100;
 export const MAX_NOTE = 80;

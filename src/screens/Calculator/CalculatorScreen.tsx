@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Frame } from '../../components/Frame';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { useTheme } from '../../theme/theme';
 import { Tape } from '../Tape/components/Tape';
 import { Calculator } from './components/Calculator';
@@ -12,7 +12,7 @@ export function CalculatorScreen() {
   const { tablet, viewport } = useTheme();
   const focused = useIsFocused();
   return (
-    <Frame bare>
+    <ScreenFrame bare>
       <View role="heading" aria-level={1} aria-label="Calculator" />
       <View style={styles.panes}>
         <View style={tablet ? { width: widthOnTablet(viewport) } : styles.fill}>
@@ -24,6 +24,6 @@ export function CalculatorScreen() {
           </View>
         )}
       </View>
-    </Frame>
+    </ScreenFrame>
   );
 }

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAppDispatch } from '../../hooks/useStore';
-import { putLineDown } from '../../store/editorActions';
-import { saveReplay } from '../../store/replayActions';
+import { finishEditing } from '../../store/editor/actions';
+import { saveReplay } from '../../store/replays/actions';
 
 /** SAVE, which opens the Store when the free Replays are used up. */
 export function useSave(id: string): () => void {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   return () => {
-    dispatch(putLineDown());
+    dispatch(finishEditing());
     if (!dispatch(saveReplay(id))) {
       navigation.navigate('Store', { product: 'replay_pro', thenSave: id });
     }

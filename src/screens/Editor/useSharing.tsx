@@ -3,13 +3,13 @@ import { linkAudience } from '../../core/link/address';
 import { titleOf, type Replay } from '../../core/replay/model';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { writeClipboard } from '../../services/clipboard';
-import { linkBase } from '../../services/linkBase';
-import { hasShareSheet, shareText } from '../../services/share';
-import { putLineDown } from '../../store/editorActions';
-import { mintLink } from '../../store/replayActions';
-import { settingsChanged } from '../../store/settingsSlice';
-import { guideMoved, toasted } from '../../store/uiSlice';
+import { writeClipboard } from '../../services/device/clipboard';
+import { linkBase } from '../../services/sharing/linkBase';
+import { hasShareSheet, shareText } from '../../services/sharing/share';
+import { finishEditing } from '../../store/editor/actions';
+import { createLink } from '../../store/replays/actions';
+import { settingsChanged } from '../../store/settings/slice';
+import { guideMoved, toastShown } from '../../store/ui/slice';
 import { LinkSheet, type ShownLink } from './components/LinkSheet';
 
 const ANYONE_CAN_READ =
@@ -29,9 +29,9 @@ export function useSharing(replay: Replay) {
       return;
     }
     busy.current = true;
-    dispatch(putLineDown());
+    dispatch(finishEditing());
     dispatch(guideMoved(null));
-    const link = await dispatch(mintLink(replay.id));
+    const link = await dispatch(createLink(replay.id));
     busy.current = false;
     if (link) {
       await use(link);
@@ -67,7 +67,7 @@ export function useSharing(replay: Replay) {
     }
     dispatch(settingsChanged({ linkNoticeSeen: true }));
     if (audience) {
-      dispatch(toasted(audience));
+      dispatch(toastShown(audience));
     }
     const intro = `${titleOf(replay)}: check every line, or change a number. ${
       audience ?? ''

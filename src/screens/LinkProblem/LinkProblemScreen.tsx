@@ -1,5 +1,6 @@
-import { Blank } from '../../components/Blank';
-import { Frame, Page } from '../../components/Frame';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ScrollPage } from '../../components/layout/ScrollPage';
+import { EmptyMessage } from '../../components/messages/EmptyMessage';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function LinkProblemScreen({
@@ -7,14 +8,14 @@ export function LinkProblemScreen({
   navigation,
 }: ScreenProps<'LinkProblem'>) {
   return (
-    <Frame title="Replay link" onBack={navigation.goBack}>
-      <Page>
-        <Blank
+    <ScreenFrame title="Replay link" onBack={navigation.goBack}>
+      <ScrollPage>
+        <EmptyMessage
           icon="link-variant-off"
           title={route.params.message}
           advice="Nothing on this device changed. If the link was cut short, copy the whole message and use “Paste a link” under Replays."
         />
-      </Page>
-    </Frame>
+      </ScrollPage>
+    </ScreenFrame>
   );
 }

@@ -2,21 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { FAB } from 'react-native-paper';
-import { Blank } from '../../components/Blank';
-import { ButtonRow, IconButton, TextButton } from '../../components/Buttons';
-import { Frame } from '../../components/Frame';
-import { GroupedList } from '../../components/GroupedList';
-import { Icon } from '../../components/Icon';
-import { Tag } from '../../components/Notice';
-import { Tap } from '../../components/Tap';
+import { ButtonRow } from '../../components/buttons/ButtonRow';
+import { IconButton } from '../../components/buttons/IconButton';
+import { TextButton } from '../../components/buttons/TextButton';
+import { Touchable } from '../../components/buttons/Touchable';
+import { GroupedList } from '../../components/layout/GroupedList';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { EmptyMessage } from '../../components/messages/EmptyMessage';
+import { Tag } from '../../components/messages/Tag';
+import { Icon } from '../../components/text/Icon';
 import { FREE_REPLAYS } from '../../core/replay/model';
 import { noFilter, searchReplays } from '../../core/replay/search';
-import { blankSheet } from '../../core/replay/seeds';
+import { blankTemplate } from '../../core/replay/templates';
 import { useOpenReplay } from '../../hooks/useOpenReplay';
-import { useAppSelector, useFrontSelector } from '../../hooks/useStore';
+import { useAppSelector, useFocusedSelector } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
-import { selectLooseDraftIds, selectSaved } from '../../store/replaySelectors';
-import { selectIsPro } from '../../store/selectors';
+import { selectIsPro } from '../../store/purchases/selectors';
+import { selectSaved, selectUnsavedIds } from '../../store/replays/selectors';
 import { PasteLink } from './components/PasteLink';
 import { ReplayRow } from './components/ReplayRow';
 import { ReplaySearch } from './components/ReplaySearch';
@@ -29,8 +31,8 @@ export function ReplaysScreen() {
   const navigation = useNavigation();
   const { openNew, openLink } = useOpenReplay();
   const today = useToday();
-  const saved = useFrontSelector(selectSaved);
-  const drafts = useFrontSelector(selectLooseDraftIds);
+  const saved = useFocusedSelector(selectSaved);
+  const drafts = useFocusedSelector(selectUnsavedIds);
   const isPro = useAppSelector(selectIsPro);
   const [filter, setFilter] = useState(noFilter);
   const [pasting, setPasting] = useState(false);
@@ -50,7 +52,7 @@ export function ReplaysScreen() {
     navigation.navigate('Store', { product: 'replay_pro' });
 
   return (
-    <Frame
+    <ScreenFrame
       title="Replays"
       actions={
         !isPro && (
@@ -60,13 +62,13 @@ export function ReplaysScreen() {
               label="Search, with Replay Pro"
               onPress={offerPro}
             />
-            <Tap
+            <Touchable
               aria-label={`${count} saved`}
               style={styles.count}
               onPress={offerPro}
             >
               <Tag>{count}</Tag>
-            </Tap>
+            </Touchable>
           </>
         )
       }
@@ -96,14 +98,14 @@ export function ReplaysScreen() {
         footer={
           <View style={styles.belowList}>
             {saved.length === 0 && (
-              <Blank
+              <EmptyMessage
                 icon="link-variant"
                 title="No saved Replays yet."
                 advice="A Replay is a set of linked lines that you can send as a link. Start one with +, or with SEND on a split bill."
               />
             )}
             {saved.length > 0 && found.length === 0 && (
-              <Blank
+              <EmptyMessage
                 icon="magnify"
                 title="Nothing matches."
                 advice="Try another name, or wider dates."
@@ -117,11 +119,11 @@ export function ReplaysScreen() {
         icon={plus}
         accessibilityLabel="New Replay"
         style={styles.add}
-        onPress={() => openNew(blankSheet())}
+        onPress={() => openNew(blankTemplate())}
       />
       {pasting && (
         <PasteLink onOpen={openLink} onClose={() => setPasting(false)} />
       )}
-    </Frame>
+    </ScreenFrame>
   );
 }

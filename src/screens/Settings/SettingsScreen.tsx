@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { Frame, Page } from '../../components/Frame';
-import { Panel } from '../../components/Panel';
-import { Row } from '../../components/Row';
-import { Txt } from '../../components/Txt';
+import { ListRow } from '../../components/layout/ListRow';
+import { Panel } from '../../components/layout/Panel';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ScrollPage } from '../../components/layout/ScrollPage';
+import { ThemedText } from '../../components/text/ThemedText';
 import { themeName } from '../../core/products';
-import { counted } from '../../core/words';
+import { counted } from '../../core/text';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { readSetAside } from '../../repositories/setAside';
-import { shareFiles } from '../../services/share';
-import { selectThemeId } from '../../store/selectors';
-import { settingsChanged } from '../../store/settingsSlice';
-import { toasted } from '../../store/uiSlice';
+import { shareFiles } from '../../services/sharing/share';
+import { selectThemeId } from '../../store/purchases/selectors';
+import { settingsChanged } from '../../store/settings/slice';
+import { toastShown } from '../../store/ui/slice';
 
 const PRIVACY = [
   'Your tape, memories, Replays and settings stay on this device. There is no account, no advertising and no tracking, and so no backup either.',
@@ -37,34 +38,34 @@ export function SettingsScreen() {
         },
       ]);
     } catch {
-      dispatch(toasted('The records could not be shared'));
+      dispatch(toastShown('The records could not be shared'));
     }
   }
 
   return (
-    <Frame title="Settings">
-      <Page>
+    <ScreenFrame title="Settings">
+      <ScrollPage>
         <Panel>
-          <Row
+          <ListRow
             icon="palette-outline"
             title="Themes"
             detail={themeName(themeId)}
             onPress={() => navigation.navigate('Themes')}
           />
-          <Row
+          <ListRow
             icon="shopping-outline"
             title="Store"
             detail="Replay Pro, Converter, themes"
             onPress={() => navigation.navigate('Store')}
           />
-          <Row
+          <ListRow
             icon="vibrate"
             title="Haptics"
             checked={haptics}
             onPress={() => dispatch(settingsChanged({ haptics: !haptics }))}
           />
           {setAside > 0 && (
-            <Row
+            <ListRow
               icon="file-alert-outline"
               title={`Export ${counted(setAside, 'unreadable record')}`}
               detail="Damaged, or written by a newer version of the app. They are kept as they were."
@@ -74,12 +75,12 @@ export function SettingsScreen() {
         </Panel>
         <Panel padded title="What stays on this device">
           {PRIVACY.map(paragraph => (
-            <Txt key={paragraph} variant="small">
+            <ThemedText key={paragraph} variant="small">
               {paragraph}
-            </Txt>
+            </ThemedText>
           ))}
         </Panel>
-      </Page>
-    </Frame>
+      </ScrollPage>
+    </ScreenFrame>
   );
 }

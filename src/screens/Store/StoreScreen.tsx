@@ -1,20 +1,21 @@
 import { useEffect, useEffectEvent } from 'react';
-import { TextButton } from '../../components/Buttons';
-import { BuyButton } from '../../components/BuyButton';
-import { Frame, Page } from '../../components/Frame';
-import { Notice } from '../../components/Notice';
-import { Panel } from '../../components/Panel';
-import { Spread } from '../../components/Row';
-import { Txt } from '../../components/Txt';
+import { BuyButton } from '../../components/buttons/BuyButton';
+import { TextButton } from '../../components/buttons/TextButton';
+import { Panel } from '../../components/layout/Panel';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ScrollPage } from '../../components/layout/ScrollPage';
+import { SpaceBetween } from '../../components/layout/SpaceBetween';
+import { Notice } from '../../components/messages/Notice';
+import { ThemedText } from '../../components/text/ThemedText';
 import { ECB_NOTICE } from '../../core/convert/ecbNotice';
 import type { ProductId } from '../../core/products';
 import { FREE_REPLAYS } from '../../core/replay/model';
 import { useProducts } from '../../hooks/useProducts';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
-import { restorePurchases } from '../../store/purchaseActions';
-import { saveReplay } from '../../store/replayActions';
-import { selectOwns } from '../../store/selectors';
+import { restorePurchases } from '../../store/purchases/actions';
+import { selectOwns } from '../../store/purchases/selectors';
+import { saveReplay } from '../../store/replays/actions';
 import { TrialBilling } from './components/TrialBilling';
 
 const PITCHES: Partial<Record<ProductId, string>> = {
@@ -47,8 +48,8 @@ export function StoreScreen({ route, navigation }: ScreenProps<'Store'>) {
   }, [fulfilled]);
 
   return (
-    <Frame title="Store" onBack={navigation.goBack}>
-      <Page>
+    <ScreenFrame title="Store" onBack={navigation.goBack}>
+      <ScrollPage>
         {thenSave && (
           <Notice
             tone="changed"
@@ -62,17 +63,17 @@ export function StoreScreen({ route, navigation }: ScreenProps<'Store'>) {
         />
         {products.map(product => (
           <Panel key={product.id} padded highlighted={product.id === wanted}>
-            <Txt role="heading" aria-level={2} variant="figure">
+            <ThemedText role="heading" aria-level={2} variant="figure">
               {product.title}
-            </Txt>
+            </ThemedText>
             {PITCHES[product.id] && (
-              <Txt variant="small" tone="muted">
+              <ThemedText variant="small" tone="muted">
                 {PITCHES[product.id]}
-              </Txt>
+              </ThemedText>
             )}
-            <Spread>
+            <SpaceBetween>
               <BuyButton product={product} />
-            </Spread>
+            </SpaceBetween>
           </Panel>
         ))}
         <TextButton
@@ -81,7 +82,7 @@ export function StoreScreen({ route, navigation }: ScreenProps<'Store'>) {
           onPress={() => dispatch(restorePurchases())}
         />
         <TrialBilling />
-      </Page>
-    </Frame>
+      </ScrollPage>
+    </ScreenFrame>
   );
 }

@@ -2,17 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'react-redux';
 import type { Input } from '../../core/keypad/keys';
 import { MAX_LINES } from '../../core/link/payload';
-import { tapeSheet } from '../../core/replay/seeds';
+import { fromTape } from '../../core/replay/templates';
 import type { TapeEntry } from '../../core/tape/tape';
-import { counted } from '../../core/words';
+import { counted } from '../../core/text';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useOpenReplay } from '../../hooks/useOpenReplay';
 import { useAppDispatch } from '../../hooks/useStore';
-import { sendToKeypad } from '../../store/calculatorActions';
-import { selectTape } from '../../store/selectors';
+import { sendToKeypad } from '../../store/calculator/actions';
 import type { State } from '../../store/state';
-import { entriesDeleted, entriesRestored } from '../../store/tapeSlice';
-import { toasted } from '../../store/uiSlice';
+import { selectTape } from '../../store/tape/selectors';
+import { entriesDeleted, entriesRestored } from '../../store/tape/slice';
+import { toastShown } from '../../store/ui/slice';
 
 export function useTapeActions() {
   const dispatch = useAppDispatch();
@@ -24,7 +24,7 @@ export function useTapeActions() {
   function remove(entries: TapeEntry[]) {
     dispatch(entriesDeleted(entries));
     dispatch(
-      toasted(
+      toastShown(
         `Deleted ${counted(entries.length, 'calculation')}`,
         entriesRestored(entries),
       ),
@@ -58,10 +58,12 @@ export function useTapeActions() {
     },
     async replay(entries: TapeEntry[]): Promise<boolean> {
       if (entries.length < MAX_LINES) {
-        return openNew(tapeSheet(entries));
+        return openNew(fromTape(entries));
       }
       dispatch(
-        toasted(`A Replay holds ${MAX_LINES - 1} calculations and their total`),
+        toastShown(
+          `A Replay holds ${MAX_LINES - 1} calculations and their total`,
+        ),
       );
       return false;
     },

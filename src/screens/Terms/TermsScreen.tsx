@@ -1,22 +1,22 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { TextButton } from '../../components/Buttons';
-import { Frame } from '../../components/Frame';
-import { GroupedList } from '../../components/GroupedList';
-import { TotalBar } from '../../components/TotalBar';
-import { Txt } from '../../components/Txt';
+import { TextButton } from '../../components/buttons/TextButton';
+import { GroupedList } from '../../components/layout/GroupedList';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { TotalBar } from '../../components/layout/TotalBar';
+import { ThemedText } from '../../components/text/ThemedText';
 import { localize } from '../../core/amount/style';
-import { withDecimalsOf, type Term } from '../../core/keypad/terms';
+import { withDecimalsOf, type Term } from '../../core/display/terms';
 import { MAX_LINES } from '../../core/link/payload';
-import { termsSheet } from '../../core/replay/seeds';
-import { counted } from '../../core/words';
+import { fromTerms } from '../../core/replay/templates';
+import { counted } from '../../core/text';
 import { useOpenReplay } from '../../hooks/useOpenReplay';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
-import { numberStyle } from '../../services/region';
-import { pressKey } from '../../store/calculatorActions';
-import { selectPreview, selectTerms } from '../../store/selectors';
-import { toasted } from '../../store/uiSlice';
+import { numberStyle } from '../../services/device/region';
+import { pressKey } from '../../store/calculator/actions';
+import { selectPreview, selectTerms } from '../../store/calculator/selectors';
+import { toastShown } from '../../store/ui/slice';
 import { TermRow } from './components/TermRow';
 import { useStyles } from './styles/Terms.styles';
 
@@ -38,13 +38,13 @@ export function TermsScreen({ navigation }: ScreenProps<'Terms'>) {
 
   const replay = () =>
     terms.length < MAX_LINES
-      ? openNew(termsSheet(terms))
+      ? openNew(fromTerms(terms))
       : dispatch(
-          toasted(`A Replay holds ${MAX_LINES - 1} terms and their total`),
+          toastShown(`A Replay holds ${MAX_LINES - 1} terms and their total`),
         );
 
   return (
-    <Frame
+    <ScreenFrame
       title={counted(terms.length, 'term')}
       onBack={navigation.goBack}
       footer={
@@ -67,9 +67,9 @@ export function TermsScreen({ navigation }: ScreenProps<'Terms'>) {
         idOf={([index]) => String(index)}
         header={
           <View style={styles.hint}>
-            <Txt variant="caption" tone="muted">
+            <ThemedText variant="caption" tone="muted">
               Tap a term to correct it on the keypad.
-            </Txt>
+            </ThemedText>
           </View>
         }
         renderRow={([index, term]) => (
@@ -82,6 +82,6 @@ export function TermsScreen({ navigation }: ScreenProps<'Terms'>) {
           />
         )}
       />
-    </Frame>
+    </ScreenFrame>
   );
 }

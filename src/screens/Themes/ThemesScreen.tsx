@@ -1,10 +1,11 @@
-import { TextButton } from '../../components/Buttons';
-import { BuyButton } from '../../components/BuyButton';
-import { Frame, Page } from '../../components/Frame';
-import { Tag } from '../../components/Notice';
-import { Panel } from '../../components/Panel';
-import { Spread } from '../../components/Row';
-import { Txt } from '../../components/Txt';
+import { BuyButton } from '../../components/buttons/BuyButton';
+import { TextButton } from '../../components/buttons/TextButton';
+import { Panel } from '../../components/layout/Panel';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ScrollPage } from '../../components/layout/ScrollPage';
+import { SpaceBetween } from '../../components/layout/SpaceBetween';
+import { Tag } from '../../components/messages/Tag';
+import { ThemedText } from '../../components/text/ThemedText';
 import {
   owns,
   THEME_IDS,
@@ -15,8 +16,8 @@ import {
 import { useProducts } from '../../hooks/useProducts';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectThemeId } from '../../store/selectors';
-import { settingsChanged } from '../../store/settingsSlice';
+import { selectThemeId } from '../../store/purchases/selectors';
+import { settingsChanged } from '../../store/settings/slice';
 import { ThemePreview } from './components/ThemePreview';
 
 export function ThemesScreen({ navigation }: ScreenProps<'Themes'>) {
@@ -44,25 +45,25 @@ export function ThemesScreen({ navigation }: ScreenProps<'Themes'>) {
   }
 
   return (
-    <Frame title="Themes" onBack={navigation.goBack}>
-      <Page>
+    <ScreenFrame title="Themes" onBack={navigation.goBack}>
+      <ScrollPage>
         {bundle && (
           <Panel padded title="All six extra themes">
-            <Spread>
+            <SpaceBetween>
               <BuyButton product={bundle} />
-            </Spread>
+            </SpaceBetween>
           </Panel>
         )}
         {THEME_IDS.map(themeId => (
           <Panel key={themeId} padded highlighted={themeId === current}>
-            <Txt role="heading" aria-level={2} variant="figure">
+            <ThemedText role="heading" aria-level={2} variant="figure">
               {themeName(themeId)}
-            </Txt>
+            </ThemedText>
             <ThemePreview themeId={themeId} />
-            <Spread>{controlOf(themeId)}</Spread>
+            <SpaceBetween>{controlOf(themeId)}</SpaceBetween>
           </Panel>
         ))}
-      </Page>
-    </Frame>
+      </ScrollPage>
+    </ScreenFrame>
   );
 }

@@ -1,20 +1,23 @@
-import { ButtonRow, TextButton } from '../../components/Buttons';
-import { Frame, Page } from '../../components/Frame';
-import { Panel } from '../../components/Panel';
-import { Txt } from '../../components/Txt';
+import { ButtonRow } from '../../components/buttons/ButtonRow';
+import { TextButton } from '../../components/buttons/TextButton';
+import { Panel } from '../../components/layout/Panel';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ScrollPage } from '../../components/layout/ScrollPage';
+import { ThemedText } from '../../components/text/ThemedText';
 import { MAX_PEOPLE } from '../../core/money/split';
 import {
   blankUnevenForm,
   formProblem,
-  unevenSheet,
+  fromUnevenForm,
 } from '../../core/replay/uneven';
 import { useOpenReplay } from '../../hooks/useOpenReplay';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
-import { numberStyle } from '../../services/region';
-import { unevenChanged } from '../../store/formsSlice';
-import { toasted } from '../../store/uiSlice';
-import { ExtraFields, PersonFields } from './components/UnevenFields';
+import { numberStyle } from '../../services/device/region';
+import { unevenChanged } from '../../store/calculator/formsSlice';
+import { toastShown } from '../../store/ui/slice';
+import { ExtraFields } from './components/ExtraFields';
+import { PersonFields } from './components/PersonFields';
 
 export function UnevenScreen({ navigation }: ScreenProps<'Uneven'>) {
   const dispatch = useAppDispatch();
@@ -25,8 +28,8 @@ export function UnevenScreen({ navigation }: ScreenProps<'Uneven'>) {
   async function create() {
     const problem = formProblem(form, numberStyle);
     if (problem) {
-      dispatch(toasted(problem));
-    } else if (await openNew(unevenSheet(form, numberStyle), true)) {
+      dispatch(toastShown(problem));
+    } else if (await openNew(fromUnevenForm(form, numberStyle), true)) {
       dispatch(unevenChanged(blankUnevenForm));
     }
   }
@@ -36,7 +39,7 @@ export function UnevenScreen({ navigation }: ScreenProps<'Uneven'>) {
       unevenChanged({ people: people.filter((_, other) => other !== index) }),
     );
     dispatch(
-      toasted(
+      toastShown(
         `Removed ${people[index]?.name || `person ${index + 1}`}`,
         unevenChanged({ people }),
       ),
@@ -44,16 +47,16 @@ export function UnevenScreen({ navigation }: ScreenProps<'Uneven'>) {
   }
 
   return (
-    <Frame
+    <ScreenFrame
       title="Split unevenly"
       onBack={navigation.goBack}
       footer={<TextButton label="Create Replay" onPress={create} />}
     >
-      <Page>
-        <Txt variant="small" tone="muted">
+      <ScrollPage>
+        <ThemedText variant="small" tone="muted">
           Tax and tip are shared in proportion to what each person ordered. An
           order can be a sum.
-        </Txt>
+        </ThemedText>
         <Panel padded title="People">
           {people.map((person, index) => (
             <PersonFields
@@ -100,7 +103,7 @@ export function UnevenScreen({ navigation }: ScreenProps<'Uneven'>) {
             onChange={tip => dispatch(unevenChanged({ tip }))}
           />
         </Panel>
-      </Page>
-    </Frame>
+      </ScrollPage>
+    </ScreenFrame>
   );
 }

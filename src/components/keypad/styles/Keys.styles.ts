@@ -1,6 +1,6 @@
-import { wholeTarget } from '../../styles/Tap.styles';
 import { themed } from '../../../theme/theme';
 import { fontSize, radius, stroke, touchTarget } from '../../../theme/tokens';
+import { wholeTarget } from '../../buttons/styles/Touchable.styles';
 
 /** A key cannot grow with its label, which is large or short already. */
 const LABEL_CAP = 1.3;

@@ -1,9 +1,11 @@
-import { Field, FieldRow } from '../../../components/Field';
-import { Page } from '../../../components/Frame';
-import { Notice, Tag } from '../../../components/Notice';
-import { Panel } from '../../../components/Panel';
-import { Spread } from '../../../components/Row';
-import { Txt } from '../../../components/Txt';
+import { Field } from '../../../components/fields/Field';
+import { FieldRow } from '../../../components/fields/FieldRow';
+import { Panel } from '../../../components/layout/Panel';
+import { ScrollPage } from '../../../components/layout/ScrollPage';
+import { SpaceBetween } from '../../../components/layout/SpaceBetween';
+import { Notice } from '../../../components/messages/Notice';
+import { Tag } from '../../../components/messages/Tag';
+import { ThemedText } from '../../../components/text/ThemedText';
 import { parseAmount } from '../../../core/amount/parse';
 import { localize } from '../../../core/amount/style';
 import { UNITS, type UnitId } from '../../../core/convert/units';
@@ -14,8 +16,8 @@ import {
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import type { CompareForm } from '../../../repositories/calculator';
-import { numberStyle } from '../../../services/region';
-import { compareChanged } from '../../../store/formsSlice';
+import { numberStyle } from '../../../services/device/region';
+import { compareChanged } from '../../../store/calculator/formsSlice';
 import { ChoiceField, type Choice } from '../components/ChoiceField';
 
 type Item = CompareForm['A'];
@@ -68,7 +70,7 @@ export function CompareMode() {
   useAnnouncement(comparison && verdict);
 
   return (
-    <Page>
+    <ScrollPage>
       <Notice icon="scale-balance" message={verdict} />
       {SIDES.map((side, index) => {
         const item = form[side];
@@ -109,19 +111,19 @@ export function CompareMode() {
               onChoose={unit => change({ unit })}
             />
             {comparison && 'costs' in comparison && (
-              <Spread>
-                <Txt variant="figure">
+              <SpaceBetween>
+                <ThemedText variant="figure">
                   {localize(comparison.costs[index] ?? '', numberStyle)}{' '}
                   {comparison.unit === 'each'
                     ? 'each'
                     : `per ${measure(comparison.unit).symbol}`}
-                </Txt>
+                </ThemedText>
                 {isBetter && <Tag>Better deal</Tag>}
-              </Spread>
+              </SpaceBetween>
             )}
           </Panel>
         );
       })}
-    </Page>
+    </ScrollPage>
   );
 }

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { StorageNotice } from '../../../components/StorageNotice';
-import { TextScaleLimit } from '../../../components/TextScaleLimit';
-import { Toast } from '../../../components/Toast';
+import { StorageNotice } from '../../../components/messages/StorageNotice';
+import { Toast } from '../../../components/messages/Toast';
+import { TextScaleLimit } from '../../../components/text/TextScaleLimit';
 import { useSize } from '../../../hooks/useSize';
 import { useAppSelector } from '../../../hooks/useStore';
-import { selectHasConverter } from '../../../store/selectors';
+import { selectHasConverter } from '../../../store/purchases/selectors';
 import { useTheme } from '../../../theme/theme';
 import { CompareMode } from '../compare/CompareMode';
 import { ConverterOffer } from '../convert/ConverterOffer';

@@ -7,7 +7,7 @@ import {
   copyDisplay,
   pasteDisplay,
   pressKey,
-} from '../../../store/calculatorActions';
+} from '../../../store/calculator/actions';
 import { useTheme } from '../../../theme/theme';
 import { Display, type DisplayProps } from '../display/Display';
 import { useLayout } from '../layout';

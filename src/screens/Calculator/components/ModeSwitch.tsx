@@ -1,10 +1,13 @@
 import { View } from 'react-native';
-import { Segments, type Segment } from '../../../components/Segments';
-import { TextScaleLimit } from '../../../components/TextScaleLimit';
+import {
+  SegmentedControl,
+  type Segment,
+} from '../../../components/buttons/SegmentedControl';
+import { TextScaleLimit } from '../../../components/text/TextScaleLimit';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import type { Mode } from '../../../repositories/settings';
-import { selectHasConverter } from '../../../store/selectors';
-import { settingsChanged } from '../../../store/settingsSlice';
+import { selectHasConverter } from '../../../store/purchases/selectors';
+import { settingsChanged } from '../../../store/settings/slice';
 import { useLayout } from '../layout';
 import { useStyles } from '../styles/Calculator.styles';
 
@@ -25,7 +28,7 @@ export function ModeSwitch({ inCorner }: { inCorner: boolean }) {
   return (
     <View style={inCorner ? [styles.cornerModes, layout.modes] : styles.modes}>
       <TextScaleLimit max={layout.maxModeTextScale}>
-        <Segments
+        <SegmentedControl
           name="Mode"
           segments={modes}
           value={mode}

@@ -1,11 +1,12 @@
 import { View } from 'react-native';
-import { IconButton } from '../../../components/Buttons';
-import { Segments } from '../../../components/Segments';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { SegmentedControl } from '../../../components/buttons/SegmentedControl';
 import { currencyName } from '../../../core/convert/currency';
 import { UNITS } from '../../../core/convert/units';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { chooseSide, selectPair } from '../../../store/converter';
-import { settingsChanged } from '../../../store/settingsSlice';
+import { chooseSide } from '../../../store/converter/actions';
+import { selectPair } from '../../../store/converter/selectors';
+import { settingsChanged } from '../../../store/settings/slice';
 import { useTheme } from '../../../theme/theme';
 import { ChoiceField, type Choice } from '../components/ChoiceField';
 import { ModeLayout } from '../components/ModeLayout';
@@ -66,7 +67,7 @@ export function ConvertMode() {
         <>
           {!cramped && rateInfo}
           <View style={cramped ? styles.oneRow : styles.twoRows}>
-            <Segments
+            <SegmentedControl
               name="Convert"
               segments={TABS}
               value={converterTab}

@@ -1,13 +1,13 @@
-import { Icon } from '../../../components/Icon';
-import { Spread } from '../../../components/Row';
-import { Tap } from '../../../components/Tap';
-import { Txt } from '../../../components/Txt';
+import { Touchable } from '../../../components/buttons/Touchable';
+import { SpaceBetween } from '../../../components/layout/SpaceBetween';
+import { Icon } from '../../../components/text/Icon';
+import { ThemedText } from '../../../components/text/ThemedText';
 import { localize } from '../../../core/amount/style';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { numberStyle } from '../../../services/region';
-import { copyAmount } from '../../../store/calculatorActions';
-import { selectConversion } from '../../../store/converter';
+import { numberStyle } from '../../../services/device/region';
+import { copyAmount } from '../../../store/calculator/actions';
+import { selectConversion } from '../../../store/converter/selectors';
 import { useStyles } from '../styles/Convert.styles';
 
 /** The converter's sub-display. A tap copies it. */
@@ -21,24 +21,24 @@ export function Converted({ symbol }: { symbol: string }) {
   const words = problem ?? `${shown} ${symbol}`;
   useAnnouncement(conversion && words);
   return (
-    <Tap
+    <Touchable
       aria-label={`Copy ${words}`}
       style={styles.converted}
       onPress={() => dispatch(copyAmount(amount))}
     >
       <Icon name="content-copy" tone="lcdMuted" size="sm" />
-      <Spread>
-        <Txt variant="smallStrong" tone="lcdMuted">
+      <SpaceBetween>
+        <ThemedText variant="smallStrong" tone="lcdMuted">
           {symbol}
-        </Txt>
-        <Txt
+        </ThemedText>
+        <ThemedText
           testID="converted"
           variant={problem ? 'smallStrong' : 'bigFigure'}
           tone={problem ? 'error' : 'lcdInk'}
         >
           {problem ?? shown}
-        </Txt>
-      </Spread>
-    </Tap>
+        </ThemedText>
+      </SpaceBetween>
+    </Touchable>
   );
 }

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { Blank } from '../../../components/Blank';
-import { Page } from '../../../components/Frame';
-import { Panel } from '../../../components/Panel';
-import { Txt } from '../../../components/Txt';
+import { Panel } from '../../../components/layout/Panel';
+import { ScrollPage } from '../../../components/layout/ScrollPage';
+import { EmptyMessage } from '../../../components/messages/EmptyMessage';
+import { ThemedText } from '../../../components/text/ThemedText';
 import { ECB_NOTICE } from '../../../core/convert/ecbNotice';
 import { UNITS } from '../../../core/convert/units';
 
@@ -17,8 +17,8 @@ const CATEGORIES = [...new Set(UNITS.map(unit => unit.category))];
 export function ConverterOffer() {
   const navigation = useNavigation();
   return (
-    <Page>
-      <Blank
+    <ScrollPage>
+      <EmptyMessage
         icon="swap-horizontal-circle-outline"
         title="Convert as you type"
         advice="Currencies at the European Central Bank's rates, kept for when you are offline, and units from their exact definitions. One purchase, no subscription."
@@ -28,20 +28,20 @@ export function ConverterOffer() {
         }}
       />
       <Panel padded title={`${CURRENCIES.length} currencies`}>
-        <Txt variant="small">{CURRENCIES.join(', ')}</Txt>
-        <Txt variant="caption" tone="muted">
+        <ThemedText variant="small">{CURRENCIES.join(', ')}</ThemedText>
+        <ThemedText variant="caption" tone="muted">
           {ECB_NOTICE}
-        </Txt>
+        </ThemedText>
       </Panel>
       <Panel padded title={`${UNITS.length} units`}>
         {CATEGORIES.map(category => (
-          <Txt key={category} variant="small">
+          <ThemedText key={category} variant="small">
             {UNITS.flatMap(unit =>
               unit.category === category ? unit.symbol : [],
             ).join(', ')}
-          </Txt>
+          </ThemedText>
         ))}
       </Panel>
-    </Page>
+    </ScrollPage>
   );
 }

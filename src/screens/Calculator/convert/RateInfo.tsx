@@ -1,14 +1,15 @@
 import { View } from 'react-native';
-import { IconButton } from '../../../components/Buttons';
-import { Notice, Tag } from '../../../components/Notice';
-import { Txt } from '../../../components/Txt';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { Notice } from '../../../components/messages/Notice';
+import { Tag } from '../../../components/messages/Tag';
+import { ThemedText } from '../../../components/text/ThemedText';
 import { localize } from '../../../core/amount/style';
 import { formatDay } from '../../../core/calendar';
 import { crossRate } from '../../../core/convert/currency';
 import { ECB_NOTICE } from '../../../core/convert/ecbNotice';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { numberStyle } from '../../../services/region';
-import { ratesDemanded } from '../../../store/ratesSlice';
+import { numberStyle } from '../../../services/device/region';
+import { ratesDemanded } from '../../../store/converter/ratesSlice';
 import { useStyles } from '../styles/Convert.styles';
 
 /** Where the rate comes from, how old it is, and a retry when it is not live. */
@@ -50,14 +51,14 @@ export function RateInfo({ from, to }: { from: string; to: string }) {
         )}
         {online && status === 'failed' && retry}
         {rate && (
-          <Txt variant="captionStrong" tone="muted">
+          <ThemedText variant="captionStrong" tone="muted">
             {`1 ${from} = ${localize(rate, numberStyle)} ${to}`}
-          </Txt>
+          </ThemedText>
         )}
       </View>
-      <Txt variant="caption" tone="muted" style={styles.centred}>
+      <ThemedText variant="caption" tone="muted" style={styles.centred}>
         {ECB_NOTICE}
-      </Txt>
+      </ThemedText>
     </View>
   );
 }

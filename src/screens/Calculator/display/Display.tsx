@@ -4,17 +4,17 @@ import {
   GestureDetector,
   useCompetingGestures,
 } from 'react-native-gesture-handler';
-import { Toast } from '../../../components/Toast';
+import { Toast } from '../../../components/messages/Toast';
 import { useDrag, useTaps } from '../../../hooks/useGestures';
 import { useAppDispatch } from '../../../hooks/useStore';
 import {
   copyDisplay,
   pasteDisplay,
   pressKey,
-} from '../../../store/calculatorActions';
+} from '../../../store/calculator/actions';
 import { useStyles } from '../styles/Display.styles';
-import { KeyboardActions } from './DisplayActions';
 import { DisplayHeader } from './DisplayHeader';
+import { KeyboardActions } from './KeyboardActions';
 
 export interface DisplayProps {
   caption?: string;

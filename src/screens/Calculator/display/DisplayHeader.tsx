@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { Txt } from '../../../components/Txt';
+import { ThemedText } from '../../../components/text/ThemedText';
 import { useAppSelector } from '../../../hooks/useStore';
-import { selectPreview } from '../../../store/selectors';
-import { selectStorageProblem } from '../../../store/storageSelectors';
+import { selectPreview } from '../../../store/calculator/selectors';
+import { selectStorageProblem } from '../../../store/storage/selectors';
 import { useLayout } from '../layout';
 import { useStyles } from '../styles/Display.styles';
 import { MemoryLights } from './MemoryLights';
@@ -18,21 +18,21 @@ export function DisplayHeader({ caption }: { caption?: string }) {
   return (
     <View style={[styles.header, !tight && styles.tallHeader]}>
       {cause || problem ? (
-        <Txt
+        <ThemedText
           role={cause ? undefined : 'alert'}
           variant="captionStrong"
           tone="error"
           style={styles.cause}
         >
           {cause ?? problem}
-        </Txt>
+        </ThemedText>
       ) : (
         <>
           <MemoryLights />
           {caption && (
-            <Txt variant="overline" tone="lcdMuted">
+            <ThemedText variant="overline" tone="lcdMuted">
               {caption}
-            </Txt>
+            </ThemedText>
           )}
         </>
       )}

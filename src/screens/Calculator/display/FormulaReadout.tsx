@@ -1,11 +1,11 @@
-import { FormulaWindow } from '../../../components/FormulaWindow';
+import { FormulaWindow } from '../../../components/formula/FormulaWindow';
 import { Digits } from '../../../components/lcd/Digits';
 import { localize } from '../../../core/amount/style';
-import { speak } from '../../../core/keypad/speech';
+import { speak } from '../../../core/display/speech';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { numberStyle } from '../../../services/region';
-import { pressKey } from '../../../store/calculatorActions';
-import { selectPreview } from '../../../store/selectors';
+import { numberStyle } from '../../../services/device/region';
+import { pressKey } from '../../../store/calculator/actions';
+import { selectPreview } from '../../../store/calculator/selectors';
 import { useLayout } from '../layout';
 import { useFormulaStyles } from '../styles/Display.styles';
 import { Readout } from './Readout';

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Txt } from '../../../components/Txt';
-import { useAppSelector } from '../../../hooks/useStore';
+import { ThemedText } from '../../../components/text/ThemedText';
 import { MEMORY_SLOTS } from '../../../core/keypad/memory';
+import { useAppSelector } from '../../../hooks/useStore';
 import { useStyles } from '../styles/Display.styles';
 
 /** A filled light holds a value; the outlined slot is the selected one. */
@@ -24,12 +24,12 @@ export const MemoryLights = memo(() => {
           <View
             style={[styles.light, values[slot] !== undefined && styles.lit]}
           />
-          <Txt
+          <ThemedText
             style={styles.slotName}
             tone={slot === selected ? 'lcdInk' : 'lcdMuted'}
           >
             {slot}
-          </Txt>
+          </ThemedText>
         </View>
       ))}
     </View>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { useStyles } from '../styles/Display.styles';
-import { DISPLAY_ACTIONS } from './DisplayActions';
+import { DISPLAY_ACTIONS } from './displayActions';
 
 const NAMED_ACTIONS = DISPLAY_ACTIONS.map(({ name, label }) => ({
   name,

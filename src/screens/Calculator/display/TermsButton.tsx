@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { Icon } from '../../../components/Icon';
-import { Tap } from '../../../components/Tap';
-import { Txt } from '../../../components/Txt';
+import { Touchable } from '../../../components/buttons/Touchable';
+import { Icon } from '../../../components/text/Icon';
+import { ThemedText } from '../../../components/text/ThemedText';
 import { useAppSelector } from '../../../hooks/useStore';
-import { selectTerms } from '../../../store/selectors';
+import { selectTerms } from '../../../store/calculator/selectors';
 import { useStyles } from '../styles/Display.styles';
 
 const FEWEST_TERMS = 3;
@@ -17,15 +17,15 @@ export function TermsButton() {
     return length >= FEWEST_TERMS ? length : null;
   });
   return count ? (
-    <Tap
+    <Touchable
       aria-label={`${count} terms, show as a list`}
       style={styles.terms}
       onPress={() => navigation.navigate('Terms')}
     >
       <Icon name="format-list-numbered" tone="accent" size="sm" />
-      <Txt tone="accent" style={styles.termCount}>
+      <ThemedText tone="accent" style={styles.termCount}>
         {count}
-      </Txt>
-    </Tap>
+      </ThemedText>
+    </Touchable>
   ) : null;
 }

@@ -1,6 +1,6 @@
 import { KeyCap } from '../../../components/keypad/KeyCap';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { settingsChanged } from '../../../store/settingsSlice';
+import { settingsChanged } from '../../../store/settings/slice';
 
 export function AngleKey() {
   const dispatch = useAppDispatch();

@@ -2,7 +2,7 @@ import { useCallback, type ComponentProps } from 'react';
 import { KeyGrid } from '../../../components/keypad/KeyGrid';
 import type { Key } from '../../../core/keypad/keys';
 import { useAppDispatch } from '../../../hooks/useStore';
-import { pressKey } from '../../../store/calculatorActions';
+import { pressKey } from '../../../store/calculator/actions';
 
 export function CalculatorKeys(
   props: Omit<ComponentProps<typeof KeyGrid>, 'onKey'>,

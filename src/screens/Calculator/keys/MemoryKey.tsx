@@ -1,7 +1,7 @@
 import { KeyCap } from '../../../components/keypad/KeyCap';
 import { slotAfter } from '../../../core/keypad/keypad';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { pressMemoryKey } from '../../../store/calculatorActions';
+import { pressMemoryKey } from '../../../store/calculator/actions';
 
 const MEANINGS = {
   'M+': 'add to memory',

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Digits } from '../../../components/lcd/Digits';
 import { localize } from '../../../core/amount/style';
 import { useAppSelector } from '../../../hooks/useStore';
-import { numberStyle } from '../../../services/region';
+import { numberStyle } from '../../../services/device/region';
 import { Readout } from '../display/Readout';
 import { useLayout } from '../layout';
 import { useStyles } from '../styles/Display.styles';

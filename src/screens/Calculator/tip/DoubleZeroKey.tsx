@@ -1,6 +1,6 @@
 import { KeyCap } from '../../../components/keypad/KeyCap';
 import { useAppDispatch } from '../../../hooks/useStore';
-import { pressKey } from '../../../store/calculatorActions';
+import { pressKey } from '../../../store/calculator/actions';
 
 export function DoubleZeroKey() {
   const dispatch = useAppDispatch();

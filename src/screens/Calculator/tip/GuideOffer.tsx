@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { ButtonRow, TextButton } from '../../../components/Buttons';
-import { Overlay } from '../../../components/Overlay';
-import { Txt } from '../../../components/Txt';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
+import { TextButton } from '../../../components/buttons/TextButton';
+import { Overlay } from '../../../components/overlays/Overlay';
+import { ThemedText } from '../../../components/text/ThemedText';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import type { TipForm } from '../../../repositories/calculator';
-import { tipChanged } from '../../../store/formsSlice';
-import { settingsChanged } from '../../../store/settingsSlice';
-import { guideMoved } from '../../../store/uiSlice';
+import { tipChanged } from '../../../store/calculator/formsSlice';
+import { settingsChanged } from '../../../store/settings/slice';
+import { guideMoved } from '../../../store/ui/slice';
 
 const EXAMPLE: TipForm = { bill: '90', tipPercent: 20, people: 4 };
 
@@ -25,10 +26,10 @@ export function GuideOffer() {
   };
   return due && focused ? (
     <Overlay title="Split a bill, send the proof" onClose={skip}>
-      <Txt>
+      <ThemedText>
         Work out the tip and each share, then send it as a link. Friends see
         every line recalculated on their own phone, with or without the app.
-      </Txt>
+      </ThemedText>
       <ButtonRow>
         <TextButton label="Try example" onPress={() => begin(EXAMPLE)} />
         <TextButton

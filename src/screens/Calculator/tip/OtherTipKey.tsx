@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { KeyCap } from '../../../components/keypad/KeyCap';
-import { MenuSheet } from '../../../components/Overlay';
+import { MenuSheet } from '../../../components/overlays/MenuSheet';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { tipChanged } from '../../../store/formsSlice';
+import { tipChanged } from '../../../store/calculator/formsSlice';
 import { TIP_PRESETS } from './TipKey';
 
 const OTHER_TIPS = [5, 25, 30];

@@ -1,40 +1,12 @@
 import { View } from 'react-native';
-import { IconButton } from '../../../components/Buttons';
-import { Spread } from '../../../components/Row';
-import { Txt } from '../../../components/Txt';
-import { localize, localizeFormula } from '../../../core/amount/style';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { SpaceBetween } from '../../../components/layout/SpaceBetween';
+import { ThemedText } from '../../../components/text/ThemedText';
 import { MAX_PEOPLE } from '../../../core/money/split';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { numberStyle } from '../../../services/region';
-import { tipChanged } from '../../../store/formsSlice';
-import { selectSplit } from '../../../store/selectors';
+import { tipChanged } from '../../../store/calculator/formsSlice';
 import { useStyles } from '../styles/Tip.styles';
-
-function Share() {
-  const styles = useStyles();
-  const split = useAppSelector(selectSplit);
-  const share = localize(split.perPerson, numberStyle);
-  const note = split.note && localizeFormula(split.note, numberStyle);
-  useAnnouncement(
-    `Total ${localize(split.total, numberStyle)}, ${share} per person. ${
-      note ?? ''
-    }`,
-  );
-  return (
-    <View accessible style={styles.share}>
-      <Txt variant="overline" tone="muted">
-        Per person
-      </Txt>
-      <Txt testID="Per person" variant="bigFigure">
-        {share}
-      </Txt>
-      <Txt variant="caption" tone="muted">
-        {note ?? 'Even shares'}
-      </Txt>
-    </View>
-  );
-}
+import { PerPerson } from './PerPerson';
 
 export function People() {
   const styles = useStyles();
@@ -43,11 +15,15 @@ export function People() {
   const step = (by: number) => dispatch(tipChanged({ people: people + by }));
   return (
     <View style={styles.card}>
-      <Spread>
+      <SpaceBetween>
         <View>
-          <Txt variant="overline" tone="muted" style={styles.peopleLabel}>
+          <ThemedText
+            variant="overline"
+            tone="muted"
+            style={styles.peopleLabel}
+          >
             People
-          </Txt>
+          </ThemedText>
           <View style={styles.stepper}>
             <IconButton
               icon="minus-circle-outline"
@@ -56,9 +32,9 @@ export function People() {
               disabled={people <= 1}
               onPress={() => step(-1)}
             />
-            <Txt testID="People" variant="bigFigure">
+            <ThemedText testID="People" variant="bigFigure">
               {people}
-            </Txt>
+            </ThemedText>
             <IconButton
               icon="plus-circle-outline"
               tone="accent"
@@ -68,8 +44,8 @@ export function People() {
             />
           </View>
         </View>
-        <Share />
-      </Spread>
+        <PerPerson />
+      </SpaceBetween>
     </View>
   );
 }

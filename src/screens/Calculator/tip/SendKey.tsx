@@ -1,11 +1,11 @@
 import { useStore } from 'react-redux';
 import { KeyCap } from '../../../components/keypad/KeyCap';
-import { billSheet } from '../../../core/replay/seeds';
+import { tipTemplate } from '../../../core/replay/templates';
 import { useOpenReplay } from '../../../hooks/useOpenReplay';
 import { useAppSelector } from '../../../hooks/useStore';
-import { selectHasBill } from '../../../store/selectors';
+import { selectHasBill } from '../../../store/calculator/selectors';
 import type { State } from '../../../store/state';
-import { guideMoved, toasted } from '../../../store/uiSlice';
+import { guideMoved, toastShown } from '../../../store/ui/slice';
 import { ENTER_BILL } from './TipAndTotal';
 
 export function SendKey() {
@@ -17,8 +17,11 @@ export function SendKey() {
   async function send() {
     const { bill, tipPercent, people } = store.getState().forms.tip;
     if (!hasBill) {
-      store.dispatch(toasted(ENTER_BILL));
-    } else if ((await openNew(billSheet(bill, tipPercent, people))) && guided) {
+      store.dispatch(toastShown(ENTER_BILL));
+    } else if (
+      (await openNew(tipTemplate(bill, tipPercent, people))) &&
+      guided
+    ) {
       store.dispatch(guideMoved('share'));
     }
   }

@@ -1,6 +1,6 @@
-import { IconButton } from '../../../components/Buttons';
+import { IconButton } from '../../../components/buttons/IconButton';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { guideMoved } from '../../../store/uiSlice';
+import { guideMoved } from '../../../store/ui/slice';
 
 export function SkipGuide() {
   const dispatch = useAppDispatch();

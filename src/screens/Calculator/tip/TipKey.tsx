@@ -1,6 +1,6 @@
 import { KeyCap } from '../../../components/keypad/KeyCap';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { tipChanged } from '../../../store/formsSlice';
+import { tipChanged } from '../../../store/calculator/formsSlice';
 
 export const TIP_PRESETS = [10, 15, 18, 20] as const;
 

@@ -3,12 +3,12 @@ import { MainKeys, type OuterKeys } from '../keys/MainKeys';
 import { BillReadout } from './BillReadout';
 import { DoubleZeroKey } from './DoubleZeroKey';
 import { GuideOffer } from './GuideOffer';
+import { OtherTipKey } from './OtherTipKey';
 import { People } from './People';
 import { SendKey } from './SendKey';
 import { SkipGuide } from './SkipGuide';
 import { TipAndTotal } from './TipAndTotal';
-import { OtherTipKey } from './OtherTipKey';
-import { TipKey, TIP_PRESETS } from './TipKey';
+import { TIP_PRESETS, TipKey } from './TipKey';
 
 const preset = (index: 0 | 1 | 2 | 3) => (
   <TipKey key={`tip ${index}`} percent={TIP_PRESETS[index]} />

@@ -1,22 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { IconButton } from '../../../components/Buttons';
-import { MenuSheet } from '../../../components/Overlay';
-import { TextPrompt } from '../../../components/TextPrompt';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { MenuSheet } from '../../../components/overlays/MenuSheet';
+import { TextPrompt } from '../../../components/overlays/TextPrompt';
 import { MAX_NAME } from '../../../core/link/payload';
 import { titleOf, type Replay } from '../../../core/replay/model';
-import { copySheet } from '../../../core/replay/seeds';
+import { copyOf } from '../../../core/replay/templates';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useOpenReplay } from '../../../hooks/useOpenReplay';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { exportCsv } from '../../../store/replayActions';
+import { selectIsPro } from '../../../store/purchases/selectors';
+import { exportCsv } from '../../../store/replays/actions';
 import {
   draftDiscarded,
   replayDeleted,
   replayRenamed,
   travelled,
-} from '../../../store/replaysSlice';
-import { selectIsPro } from '../../../store/selectors';
+} from '../../../store/replays/slice';
 import { useSave } from '../useSave';
 
 interface Props {
@@ -125,7 +125,7 @@ export function EditorActions({ replay, reviewing, onQrCode, onGone }: Props) {
             {
               icon: 'content-copy',
               title: 'DUPLICATE',
-              ...pro(() => openNew(copySheet(replay), true)),
+              ...pro(() => openNew(copyOf(replay), true)),
             },
             {
               icon: 'table-arrow-right',

@@ -1,8 +1,10 @@
-import { ButtonRow, IconButton, TextButton } from '../../../components/Buttons';
-import { Notice } from '../../../components/Notice';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { TextButton } from '../../../components/buttons/TextButton';
+import { Notice } from '../../../components/messages/Notice';
 import type { Replay } from '../../../core/replay/model';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { guideMoved } from '../../../store/uiSlice';
+import { guideMoved } from '../../../store/ui/slice';
 import { useSave } from '../useSave';
 
 interface Props {

@@ -6,16 +6,16 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import {
   pressFormulaKey,
-  selectInHand,
+  selectEditedLine,
   writeFormula,
-} from '../../../store/editorActions';
-import { selectShownLines } from '../../../store/shownLines';
+} from '../../../store/editor/actions';
+import { selectShownLines } from '../../../store/editor/selectors';
 
 /** The formula being edited and its keypad. It stays put while the lines scroll. */
 export function FormulaDock({ replay }: { replay: Replay }) {
   const dispatch = useAppDispatch();
-  const inHand = useAppSelector(selectInHand);
-  const index = replay.lines.findIndex(line => line.id === inHand?.lineId);
+  const edited = useAppSelector(selectEditedLine);
+  const index = replay.lines.findIndex(line => line.id === edited?.lineId);
   const name = `L${index + 1}`;
   const shown = useAppSelector(
     state => selectShownLines(state, replay.id)[index],
@@ -28,12 +28,12 @@ export function FormulaDock({ replay }: { replay: Replay }) {
     shown?.result ? `${name} is ${shown.result}. ${shown.cause ?? ''}` : null,
   );
   return (
-    inHand && (
+    edited && (
       <FormulaPad
-        key={inHand.lineId}
+        key={edited.lineId}
         name={name}
-        entry={inHand.entry}
-        asText={inHand.asText}
+        entry={edited.entry}
+        asText={edited.asText}
         onInput={onInput}
         onRewrite={(entry, asText) => dispatch(writeFormula(entry, asText))}
       />

@@ -1,29 +1,18 @@
-import {
-  memo,
-  useDeferredValue,
-  useMemo,
-  useState,
-  type ReactNode,
-} from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { ButtonRow, TextButton } from '../../../components/Buttons';
-import { Page } from '../../../components/Frame';
-import { Panel } from '../../../components/Panel';
-import { Txt } from '../../../components/Txt';
+import { Panel } from '../../../components/layout/Panel';
+import { ScrollPage } from '../../../components/layout/ScrollPage';
+import { endsOperand } from '../../../core/formula/structure';
 import { aroundCaret } from '../../../core/keypad/entry';
-import { endsOperand } from '../../../core/keypad/structure';
 import { MAX_LINES } from '../../../core/link/payload';
+import type { Changes } from '../../../core/merge/changes';
 import type { Replay } from '../../../core/replay/model';
-import type { Changes } from '../../../core/reply/changes';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import {
-  addLine,
-  addSumLine,
-  selectInHand,
-} from '../../../store/editorActions';
-import { selectShownLines } from '../../../store/shownLines';
+import { useAppSelector } from '../../../hooks/useStore';
+import { selectEditedLine } from '../../../store/editor/actions';
+import { selectShownLines } from '../../../store/editor/selectors';
 import { useStyles } from '../styles/Editor.styles';
 import { useReveal } from '../useReveal';
+import { AddButtons } from './AddButtons';
 import { LineMenu } from './LineMenu';
 import { LineRow, type LineRole } from './LineRow';
 
@@ -37,34 +26,10 @@ interface Props {
   below: ReactNode;
 }
 
-const AddButtons = memo(({ id }: { id: string }) => {
-  const dispatch = useAppDispatch();
-  return (
-    <>
-      <ButtonRow>
-        <TextButton
-          look="quiet"
-          label="+ Add line"
-          name="Add line"
-          onPress={() => dispatch(addLine(id))}
-        />
-        <TextButton
-          look="quiet"
-          label="Sum lines above"
-          onPress={() => dispatch(addSumLine(id))}
-        />
-      </ButtonRow>
-      <Txt variant="caption" tone="muted" style={useStyles().centred}>
-        While editing a formula, tap a line to use its result.
-      </Txt>
-    </>
-  );
-});
-
 export function LineList({ replay, changes, above, below }: Props) {
   const styles = useStyles();
   const shown = useAppSelector(state => selectShownLines(state, replay.id));
-  const inHand = useAppSelector(selectInHand);
+  const edited = useAppSelector(selectEditedLine);
   const [inMenu, setInMenu] = useState<number | null>(null);
   const { scrollProps, content, rowRef, isNear } = useReveal();
   // Rows out of sight are mounted, and follow a key press, once its frame is painted.
@@ -79,22 +44,24 @@ export function LineList({ replay, changes, above, below }: Props) {
     later.replay.lines[index]?.id !== replay.lines[index]?.id
       ? now
       : later;
-  const handIndex = replay.lines.findIndex(line => line.id === inHand?.lineId);
+  const editedIndex = replay.lines.findIndex(
+    line => line.id === edited?.lineId,
+  );
   const wantsOperand =
-    !!inHand && !endsOperand(aroundCaret(inHand.entry).previous);
+    !!edited && !endsOperand(aroundCaret(edited.entry).previous);
 
   function roleOf(index: number): LineRole {
-    if (!inHand) {
+    if (!edited) {
       return 'idle';
     }
-    if (index === handIndex) {
-      return 'inHand';
+    if (index === editedIndex) {
+      return 'edited';
     }
-    return shown[handIndex]?.uses.includes(index + 1) ? 'used' : 'usable';
+    return shown[editedIndex]?.uses.includes(index + 1) ? 'used' : 'usable';
   }
 
   return (
-    <Page {...scrollProps} style={styles.list}>
+    <ScrollPage {...scrollProps} style={styles.list}>
       <View ref={content} collapsable={false} style={styles.stack}>
         {above}
         <Panel>
@@ -108,7 +75,7 @@ export function LineList({ replay, changes, above, below }: Props) {
               change={figuresOf(index).changes?.lines[index]}
               role={roleOf(index)}
               wantsOperand={wantsOperand}
-              rowRef={index === handIndex ? rowRef : undefined}
+              rowRef={index === editedIndex ? rowRef : undefined}
               onMenu={setInMenu}
             />
           ))}
@@ -123,6 +90,6 @@ export function LineList({ replay, changes, above, below }: Props) {
           onClose={() => setInMenu(null)}
         />
       )}
-    </Page>
+    </ScrollPage>
   );
 }

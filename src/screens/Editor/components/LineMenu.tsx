@@ -1,9 +1,9 @@
-import { MenuSheet } from '../../../components/Overlay';
+import { MenuSheet } from '../../../components/overlays/MenuSheet';
 import { dependentsOf, moveLine, removeLine } from '../../../core/replay/lines';
 import { nameLine, type Replay } from '../../../core/replay/model';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useAppDispatch } from '../../../hooks/useStore';
-import { addLine, editLines } from '../../../store/editorActions';
+import { addLine, editLines } from '../../../store/editor/actions';
 
 export function LineMenu({
   replay,

@@ -1,19 +1,20 @@
 import { memo, type Ref } from 'react';
 import { View } from 'react-native';
-import { Tag } from '../../../components/Notice';
-import { Tap } from '../../../components/Tap';
-import { Txt } from '../../../components/Txt';
-import { plainText } from '../../../core/link/text';
+import { Touchable } from '../../../components/buttons/Touchable';
+import { Tag } from '../../../components/messages/Tag';
+import { ThemedText } from '../../../components/text/ThemedText';
+import type { LineChange } from '../../../core/merge/changes';
 import type { Line } from '../../../core/replay/model';
 import type { ShownLine } from '../../../core/replay/present';
-import type { LineChange } from '../../../core/reply/changes';
+import { plainText } from '../../../core/text';
 import { useAppDispatch } from '../../../hooks/useStore';
-import { pressFormulaKey } from '../../../store/editorActions';
+import { pressFormulaKey } from '../../../store/editor/actions';
 import { useStyles } from '../styles/Line.styles';
-import { LineFormula, LineLabel } from './LineFields';
+import { LineFormula } from './LineFormula';
+import { LineLabel } from './LineLabel';
 
 /** What a line is to the formula being written, if one is. */
-export type LineRole = 'idle' | 'inHand' | 'used' | 'usable';
+export type LineRole = 'idle' | 'edited' | 'used' | 'usable';
 
 interface Props {
   replayId: string;
@@ -56,7 +57,7 @@ function Row({
       />
       <View style={styles.results}>
         {!!change?.oldResult && (
-          <Txt
+          <ThemedText
             variant="caption"
             tone="muted"
             aria-label={`was ${change.oldResult}`}
@@ -64,15 +65,15 @@ function Row({
             style={styles.struck}
           >
             {change.oldResult}
-          </Txt>
+          </ThemedText>
         )}
-        <Txt
+        <ThemedText
           testID="line-result"
           variant={shown?.failed ? 'smallStrong' : 'figure'}
           tone={shown?.failed ? 'error' : 'text'}
         >
           {shown?.result}
-        </Txt>
+        </ThemedText>
       </View>
     </>
   );
@@ -88,13 +89,13 @@ function Row({
       ]}
     >
       {usable ? (
-        <Tap
+        <Touchable
           aria-label={`Use L${number} ${line.label}, ${shown?.result}`}
           style={styles.head}
           onPress={() => dispatch(pressFormulaKey({ line: number }))}
         >
           {head}
-        </Tap>
+        </Touchable>
       ) : (
         <View style={styles.head}>{head}</View>
       )}
@@ -102,7 +103,7 @@ function Row({
         replayId={replayId}
         line={line}
         index={index}
-        inHand={role === 'inHand'}
+        edited={role === 'edited'}
         inserts={usable && wantsOperand}
         onMenu={onMenu}
       />
@@ -114,15 +115,17 @@ function Row({
             </Tag>
           ))}
           {!!remarks && (
-            <Txt variant="caption" tone="muted" style={styles.remarks}>
+            <ThemedText variant="caption" tone="muted" style={styles.remarks}>
               {remarks}
-            </Txt>
+            </ThemedText>
           )}
-          {shown?.note && <Txt variant="captionStrong">{shown.note}</Txt>}
+          {shown?.note && (
+            <ThemedText variant="captionStrong">{shown.note}</ThemedText>
+          )}
           {!!shown?.cause && (
-            <Txt variant="caption" tone="error" style={styles.remarks}>
+            <ThemedText variant="caption" tone="error" style={styles.remarks}>
               {plainText(shown.cause)}
-            </Txt>
+            </ThemedText>
           )}
         </View>
       )}

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { TextButton } from '../../../components/Buttons';
-import { Overlay } from '../../../components/Overlay';
-import { Txt } from '../../../components/Txt';
+import { TextButton } from '../../../components/buttons/TextButton';
+import { Overlay } from '../../../components/overlays/Overlay';
+import { ThemedText } from '../../../components/text/ThemedText';
 import { QR_CODE, useStyles } from '../styles/Editor.styles';
 
 /** A denser code is too fine for a camera to read off a phone's screen. */
@@ -39,19 +39,24 @@ export function LinkSheet({
         </View>
       )}
       {qrCode && !fits && (
-        <Txt>
+        <ThemedText>
           This Replay is too long for a QR code. Share its link instead.
-        </Txt>
+        </ThemedText>
       )}
       {!qrCode && (
-        <Txt selectable testID="link" variant="small" style={styles.link}>
+        <ThemedText
+          selectable
+          testID="link"
+          variant="small"
+          style={styles.link}
+        >
           {link}
-        </Txt>
+        </ThemedText>
       )}
       {!!remarks && (
-        <Txt variant="small" tone="muted">
+        <ThemedText variant="small" tone="muted">
           {remarks}
-        </Txt>
+        </ThemedText>
       )}
       <TextButton label="Done" onPress={onClose} />
     </Overlay>

@@ -22,7 +22,7 @@ export const useStyles = themed(({ colors, type, textScale }) => {
     changed: { backgroundColor: colors.changedGround },
     idle: {},
     usable: {},
-    inHand: {},
+    edited: {},
     used: { borderLeftColor: colors.mark, backgroundColor: colors.tint },
     head: {
       flexDirection: 'row',
@@ -71,7 +71,7 @@ export const useStyles = themed(({ colors, type, textScale }) => {
       borderWidth: stroke.thin,
       borderColor: colors.border,
     },
-    formulaInHand: { borderColor: colors.mark, borderWidth: stroke.thick },
+    editedFormula: { borderColor: colors.mark, borderWidth: stroke.thick },
     foot: {
       flexDirection: 'row',
       flexWrap: 'wrap',

@@ -3,10 +3,10 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
-import { TextButton } from '../../../components/Buttons';
-import { Overlay } from '../../../components/Overlay';
-import { Tap } from '../../../components/Tap';
-import { Txt } from '../../../components/Txt';
+import { TextButton } from '../../../components/buttons/TextButton';
+import { Touchable } from '../../../components/buttons/Touchable';
+import { Overlay } from '../../../components/overlays/Overlay';
+import { ThemedText } from '../../../components/text/ThemedText';
 import { formatDay, localDay, noonOf } from '../../../core/calendar';
 import { useTheme } from '../../../theme/theme';
 import { useStyles } from '../styles/Replays.styles';
@@ -36,16 +36,16 @@ export function DayField({ label, day, onChange }: Props) {
   };
   return (
     <View style={styles.day}>
-      <Txt variant="overline" tone="muted">
+      <ThemedText variant="overline" tone="muted">
         {label}
-      </Txt>
-      <Tap
+      </ThemedText>
+      <Touchable
         aria-label={`${label}: ${shown}`}
         style={styles.dayButton}
         onPress={pick}
       >
-        <Txt>{shown}</Txt>
-      </Tap>
+        <ThemedText>{shown}</ThemedText>
+      </Touchable>
       {open && (
         <Overlay title={label} onClose={() => setOpen(false)}>
           <DateTimePicker

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Txt } from '../../../components/Txt';
+import { ThemedText } from '../../../components/text/ThemedText';
 import { useTheme } from '../../../theme/theme';
 import { browserDayInput, useStyles } from '../styles/Replays.styles';
 
@@ -12,9 +12,9 @@ interface Props {
 export function DayField({ label, day, onChange }: Props) {
   return (
     <View style={useStyles().day}>
-      <Txt variant="overline" tone="muted">
+      <ThemedText variant="overline" tone="muted">
         {label}
-      </Txt>
+      </ThemedText>
       <input
         type="date"
         aria-label={label}

@@ -1,72 +1,15 @@
-import { useState } from 'react';
-import { ButtonRow, TextButton } from '../../../components/Buttons';
-import { Field } from '../../../components/Field';
-import { Overlay } from '../../../components/Overlay';
-import {
-  decodeLink,
-  holdsLink,
-  LINK_PROBLEMS,
-} from '../../../core/link/decode';
-import { readClipboard } from '../../../services/clipboard';
+import { Overlay } from '../../../components/overlays/Overlay';
+import { PasteLinkForm } from './PasteLinkForm';
 
-interface Props {
+export interface PasteLinkProps {
   onOpen(text: string): void;
   onClose(): void;
 }
 
-function Form({ onOpen, onClose }: Props) {
-  const [text, setText] = useState('');
-  const [error, setError] = useState<string | null>(null);
-
-  function open(message: string) {
-    const link = decodeLink(message);
-    setText(message);
-    if (link.ok) {
-      onClose();
-      onOpen(message);
-    } else {
-      setError(
-        holdsLink(message)
-          ? LINK_PROBLEMS[link.error]
-          : 'There is no Replay link in this text.',
-      );
-    }
-  }
-
-  const paste = () =>
-    readClipboard().then(open, () =>
-      setError(
-        'The clipboard could not be read. Paste into the field instead.',
-      ),
-    );
-
-  return (
-    <>
-      <Field
-        multiline
-        autoCapitalize="none"
-        autoCorrect={false}
-        label="Link or message"
-        hint="The whole message is fine."
-        error={error}
-        value={text}
-        onChangeText={typed => {
-          setText(typed);
-          setError(null);
-        }}
-      />
-      <ButtonRow>
-        <TextButton look="outlined" label="From clipboard" onPress={paste} />
-        <TextButton label="Open" onPress={() => open(text)} />
-      </ButtonRow>
-    </>
-  );
-}
-
-export function PasteLink(props: Props) {
+export function PasteLink(props: PasteLinkProps) {
   return (
     <Overlay title="Paste a link" onClose={props.onClose}>
-      <Form {...props} />
+      <PasteLinkForm {...props} />
     </Overlay>
   );
 }

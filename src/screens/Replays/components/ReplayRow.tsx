@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
-import { Row } from '../../../components/Row';
-import { Txt } from '../../../components/Txt';
+import { ListRow } from '../../../components/layout/ListRow';
+import { ThemedText } from '../../../components/text/ThemedText';
 import { localDay, nameDay } from '../../../core/calendar';
 import { titleOf, type Replay } from '../../../core/replay/model';
-import { presentSheet } from '../../../core/replay/presentSheet';
-import { counted } from '../../../core/words';
-import { useFrontSelector } from '../../../hooks/useStore';
+import { presentContent } from '../../../core/replay/presentContent';
+import { counted } from '../../../core/text';
+import { useFocusedSelector } from '../../../hooks/useStore';
 import {
   draftRepository,
   replayRepository,
 } from '../../../repositories/replays';
-import { numberStyle } from '../../../services/region';
-import { selectReplay } from '../../../store/replaySelectors';
+import { numberStyle } from '../../../services/device/region';
+import { selectReplay } from '../../../store/replays/selectors';
 import type { State } from '../../../store/state';
 import { useStyles } from '../styles/Replays.styles';
 
@@ -38,7 +38,7 @@ function headlineOf(replay: Replay) {
     ['Per person', 'Total']
       .map(label => labels.lastIndexOf(label))
       .find(at => at >= 0) ?? labels.length - 1;
-  const shown = presentSheet(replay, numberStyle)[index];
+  const shown = presentContent(replay, numberStyle)[index];
   return { label: labels[index], result: shown?.result };
 }
 
@@ -46,8 +46,8 @@ export const ReplayRow = memo(
   ({ id, today }: { id: string; today: string }) => {
     const navigation = useNavigation();
     const styles = useStyles();
-    const replay = useFrontSelector(state => selectReplay(state, id));
-    const status = useFrontSelector(state => statusOf(state, id));
+    const replay = useFocusedSelector(state => selectReplay(state, id));
+    const status = useFocusedSelector(state => statusOf(state, id));
     const headline = useMemo(() => replay && headlineOf(replay), [replay]);
     if (!replay) {
       return null;
@@ -59,16 +59,16 @@ export const ReplayRow = memo(
       counted(replay.lines.length, 'line'),
     ];
     return (
-      <Row
+      <ListRow
         title={titleOf(replay)}
         detail={facts.filter(Boolean).join(' · ')}
         onPress={() => navigation.navigate('Editor', { id })}
         end={
           <View style={styles.headline}>
-            <Txt variant="figure">{headline?.result}</Txt>
-            <Txt variant="caption" tone="muted">
+            <ThemedText variant="figure">{headline?.result}</ThemedText>
+            <ThemedText variant="caption" tone="muted">
               {headline?.label}
-            </Txt>
+            </ThemedText>
           </View>
         }
       />

@@ -1,6 +1,7 @@
-import { TextButton } from '../../../components/Buttons';
-import { FieldRow, SearchField } from '../../../components/Field';
-import { Txt } from '../../../components/Txt';
+import { TextButton } from '../../../components/buttons/TextButton';
+import { FieldRow } from '../../../components/fields/FieldRow';
+import { SearchField } from '../../../components/fields/SearchField';
+import { ThemedText } from '../../../components/text/ThemedText';
 import type { ReplayFilter } from '../../../core/replay/search';
 import { DayField } from './DayField';
 
@@ -34,9 +35,9 @@ export function ReplaySearch({
         />
       </FieldRow>
       {!!to && from > to && (
-        <Txt role="alert" variant="caption" tone="error">
+        <ThemedText role="alert" variant="caption" tone="error">
           The first date is after the second.
-        </Txt>
+        </ThemedText>
       )}
       {!!(from || to) && (
         <TextButton

@@ -2,8 +2,8 @@ import { useCallback } from 'react';
 import { FormulaPad } from '../../../components/keypad/FormulaPad';
 import type { Input } from '../../../core/keypad/keys';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { pressCorrectionKey } from '../../../store/tapeActions';
-import { correctionChanged } from '../../../store/tapeViewSlice';
+import { pressCorrectionKey } from '../../../store/tape/actions';
+import { correctionChanged } from '../../../store/tape/viewSlice';
 
 /** Corrects an entry where it stands. The tape changes only at Done. */
 export function CorrectionPad() {

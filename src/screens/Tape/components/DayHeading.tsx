@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { Overline } from '../../../components/Panel';
+import { SectionTitle } from '../../../components/layout/SectionTitle';
 import type { TapeEntry } from '../../../core/tape/tape';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { entriesToggled } from '../../../store/tapeViewSlice';
+import { entriesToggled } from '../../../store/tape/viewSlice';
 import { useStyles } from '../styles/Tape.styles';
 import { SelectBox } from './SelectBox';
 
@@ -25,7 +25,7 @@ export function DayHeading({
         selected={selected}
         onPress={() => dispatch(entriesToggled(entries))}
       />
-      <Overline>{title}</Overline>
+      <SectionTitle>{title}</SectionTitle>
     </View>
   );
 }

@@ -1,18 +1,20 @@
 import { useCallback, useEffect, useMemo, useRef } from 'react';
-import { Blank } from '../../../components/Blank';
-import { GroupedList, type ListHandle } from '../../../components/GroupedList';
+import {
+  GroupedList,
+  type ListHandle,
+} from '../../../components/layout/GroupedList';
+import { EmptyMessage } from '../../../components/messages/EmptyMessage';
 import { nameDay } from '../../../core/calendar';
 import { groupByDay, type TapeEntry } from '../../../core/tape/tape';
 import {
   useAppDispatch,
   useAppSelector,
-  useFrontSelector,
+  useFocusedSelector,
 } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
-import { selectTape } from '../../../store/selectors';
-import { startCorrection } from '../../../store/tapeActions';
-import { selectListed } from '../../../store/tapeSelectors';
-import { entriesToggled } from '../../../store/tapeViewSlice';
+import { startCorrection } from '../../../store/tape/actions';
+import { selectListed, selectTape } from '../../../store/tape/selectors';
+import { entriesToggled } from '../../../store/tape/viewSlice';
 import { DayHeading } from './DayHeading';
 import { TapeRow } from './TapeRow';
 
@@ -37,9 +39,9 @@ export function EntryList({ onNote, onMenu }: Props) {
   const dispatch = useAppDispatch();
   const today = useToday();
   const list = useRef<ListHandle>(null);
-  const isEmpty = useFrontSelector(state => selectTape(state).length === 0);
-  const listed = useFrontSelector(selectListed);
-  const filter = useFrontSelector(state => state.tapeView.filter);
+  const isEmpty = useFocusedSelector(state => selectTape(state).length === 0);
+  const listed = useFocusedSelector(selectListed);
+  const filter = useFocusedSelector(state => state.tapeView.filter);
   const selected = useAppSelector(state => state.tapeView.selected);
   const correctingId = useAppSelector(state => state.tapeView.correction?.id);
   const groups = useMemo(
@@ -75,7 +77,7 @@ export function EntryList({ onNote, onMenu }: Props) {
       idOf={entry => entry.id}
       footer={
         listed.length > 0 ? undefined : (
-          <Blank {...(isEmpty ? NO_ENTRIES : NO_MATCH)} />
+          <EmptyMessage {...(isEmpty ? NO_ENTRIES : NO_MATCH)} />
         )
       }
       renderTitle={(title, entries) => (

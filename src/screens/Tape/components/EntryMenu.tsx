@@ -1,9 +1,9 @@
-import { MenuSheet } from '../../../components/Overlay';
+import { MenuSheet } from '../../../components/overlays/MenuSheet';
 import { localize } from '../../../core/amount/style';
 import type { TapeEntry } from '../../../core/tape/tape';
 import { useAppDispatch } from '../../../hooks/useStore';
-import { numberStyle } from '../../../services/region';
-import { startCorrection } from '../../../store/tapeActions';
+import { numberStyle } from '../../../services/device/region';
+import { startCorrection } from '../../../store/tape/actions';
 import { useTapeActions } from '../useTapeActions';
 
 interface Props {

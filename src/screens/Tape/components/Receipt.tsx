@@ -5,10 +5,10 @@ import { captureRef } from 'react-native-view-shot';
 import { receiptPages } from '../../../core/tape/receipt';
 import type { TapeEntry } from '../../../core/tape/tape';
 import { useAppDispatch } from '../../../hooks/useStore';
-import { numberStyle } from '../../../services/region';
-import { shareFiles } from '../../../services/share';
-import type { SharedFile } from '../../../services/sharedFile';
-import { toasted } from '../../../store/uiSlice';
+import { numberStyle } from '../../../services/device/region';
+import { shareFiles } from '../../../services/sharing/share';
+import type { SharedFile } from '../../../services/sharing/sharedFile';
+import { toastShown } from '../../../store/ui/slice';
 import { PAPER, styles } from '../styles/Receipt.styles';
 
 const TORN_EDGE = `M0 0${`l${PAPER.tooth} ${PAPER.tooth}l${PAPER.tooth} -${PAPER.tooth}`.repeat(
@@ -27,7 +27,7 @@ export function Receipt({
   onDone,
 }: ReceiptContent & { onDone(): void }) {
   const dispatch = useAppDispatch();
-  const sheet = useRef<View>(null);
+  const receipt = useRef<View>(null);
   const [pages] = useState(() =>
     receiptPages(entries, numberStyle, withSubtotal),
   );
@@ -41,7 +41,7 @@ export function Receipt({
     }
     captured.current = number;
     try {
-      const content = await captureRef(sheet, {
+      const content = await captureRef(receipt, {
         format: 'png',
         result: 'base64',
       });
@@ -57,7 +57,7 @@ export function Receipt({
       }
       await shareFiles([...images, image]);
     } catch {
-      dispatch(toasted('The tape could not be shared'));
+      dispatch(toastShown('The tape could not be shared'));
     }
     onDone();
   }
@@ -66,7 +66,7 @@ export function Receipt({
     <View aria-hidden style={styles.offstage}>
       <View
         key={number}
-        ref={sheet}
+        ref={receipt}
         testID="receipt"
         collapsable={false}
         style={styles.desk}

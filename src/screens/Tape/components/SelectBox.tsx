@@ -1,5 +1,5 @@
-import { Icon } from '../../../components/Icon';
-import { Tap } from '../../../components/Tap';
+import { Touchable } from '../../../components/buttons/Touchable';
+import { Icon } from '../../../components/text/Icon';
 import { useStyles } from '../styles/Tape.styles';
 
 interface Props {
@@ -20,7 +20,7 @@ const ICONS = {
 
 export function SelectBox({ role, label, selected, onPress }: Props) {
   return (
-    <Tap
+    <Touchable
       role={role}
       aria-label={label}
       {...(role === 'checkbox' ? { 'aria-checked': selected } : { selected })}
@@ -31,6 +31,6 @@ export function SelectBox({ role, label, selected, onPress }: Props) {
         name={ICONS[role][selected ? 1 : 0]}
         tone={selected ? 'accent' : 'muted'}
       />
-    </Tap>
+    </Touchable>
   );
 }

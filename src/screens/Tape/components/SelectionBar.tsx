@@ -1,15 +1,15 @@
-import { TextButton } from '../../../components/Buttons';
-import { TotalBar } from '../../../components/TotalBar';
+import { TextButton } from '../../../components/buttons/TextButton';
+import { TotalBar } from '../../../components/layout/TotalBar';
 import { localize } from '../../../core/amount/style';
 import { subtotalOf, type TapeEntry } from '../../../core/tape/tape';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { numberStyle } from '../../../services/region';
-import { selectListed } from '../../../store/tapeSelectors';
+import { numberStyle } from '../../../services/device/region';
+import { selectListed } from '../../../store/tape/selectors';
 import {
   selectionCleared,
   subtotalToggled,
-} from '../../../store/tapeViewSlice';
+} from '../../../store/tape/viewSlice';
 import { useTapeActions } from '../useTapeActions';
 
 /** The sum of the selection, live. Subtotal lists just what is in it. */

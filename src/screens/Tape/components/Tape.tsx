@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { SearchField } from '../../../components/Field';
-import { Frame } from '../../../components/Frame';
-import { TextPrompt } from '../../../components/TextPrompt';
+import { SearchField } from '../../../components/fields/SearchField';
+import { ScreenFrame } from '../../../components/layout/ScreenFrame';
+import { TextPrompt } from '../../../components/overlays/TextPrompt';
 import {
   describeEntry,
   MAX_NOTE,
@@ -11,13 +11,12 @@ import {
 import {
   useAppDispatch,
   useAppSelector,
-  useFrontSelector,
+  useFocusedSelector,
 } from '../../../hooks/useStore';
-import { numberStyle } from '../../../services/region';
-import { selectTape } from '../../../store/selectors';
-import { noteWritten } from '../../../store/tapeSlice';
-import { selectSelection } from '../../../store/tapeSelectors';
-import { tapeSearched } from '../../../store/tapeViewSlice';
+import { numberStyle } from '../../../services/device/region';
+import { selectSelection, selectTape } from '../../../store/tape/selectors';
+import { noteWritten } from '../../../store/tape/slice';
+import { tapeSearched } from '../../../store/tape/viewSlice';
 import { useStyles } from '../styles/Tape.styles';
 import { CorrectionPad } from './CorrectionPad';
 import { EntryList } from './EntryList';
@@ -29,15 +28,15 @@ import { TapeActions } from './TapeActions';
 export function Tape({ besideKeypad }: { besideKeypad?: boolean }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const isEmpty = useFrontSelector(state => selectTape(state).length === 0);
-  const selection = useFrontSelector(selectSelection);
+  const isEmpty = useFocusedSelector(state => selectTape(state).length === 0);
+  const selection = useFocusedSelector(selectSelection);
   const query = useAppSelector(state => state.tapeView.filter.query);
   const correcting = useAppSelector(state => !!state.tapeView.correction);
   const [inMenu, setInMenu] = useState<TapeEntry | null>(null);
   const [noting, setNoting] = useState<TapeEntry | null>(null);
 
   return (
-    <Frame
+    <ScreenFrame
       title="Tape"
       pane={besideKeypad}
       actions={!isEmpty && <TapeActions />}
@@ -75,6 +74,6 @@ export function Tape({ besideKeypad }: { besideKeypad?: boolean }) {
           onClose={() => setNoting(null)}
         />
       )}
-    </Frame>
+    </ScreenFrame>
   );
 }

@@ -1,8 +1,11 @@
 import { useState } from 'react';
-import { IconButton } from '../../../components/Buttons';
-import { useAppDispatch, useFrontSelector } from '../../../hooks/useStore';
-import { selectListed, selectSelection } from '../../../store/tapeSelectors';
-import { entriesToggled, selectionCleared } from '../../../store/tapeViewSlice';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { useAppDispatch, useFocusedSelector } from '../../../hooks/useStore';
+import { selectListed, selectSelection } from '../../../store/tape/selectors';
+import {
+  entriesToggled,
+  selectionCleared,
+} from '../../../store/tape/viewSlice';
 import { useTapeActions } from '../useTapeActions';
 import { Receipt, type ReceiptContent } from './Receipt';
 
@@ -10,8 +13,8 @@ import { Receipt, type ReceiptContent } from './Receipt';
 export function TapeActions() {
   const dispatch = useAppDispatch();
   const { remove, clear } = useTapeActions();
-  const listed = useFrontSelector(selectListed);
-  const selection = useFrontSelector(selectSelection);
+  const listed = useFocusedSelector(selectListed);
+  const selection = useFocusedSelector(selectSelection);
   const [sharing, setSharing] = useState<ReceiptContent | null>(null);
   const selecting = selection.length > 0;
   const toShare = selecting ? selection : listed;

@@ -1,14 +1,14 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { IconButton } from '../../../components/Buttons';
-import { Txt } from '../../../components/Txt';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { ThemedText } from '../../../components/text/ThemedText';
 import { localize, localizeFormula } from '../../../core/amount/style';
-import { wrappable } from '../../../core/keypad/spans';
-import { speak } from '../../../core/keypad/speech';
+import { wrappable } from '../../../core/display/spans';
+import { speak } from '../../../core/display/speech';
 import { bareNumber, type TapeEntry } from '../../../core/tape/tape';
 import { useTaps } from '../../../hooks/useGestures';
-import { formatTime, numberStyle } from '../../../services/region';
+import { formatTime, numberStyle } from '../../../services/device/region';
 import { useStyles } from '../styles/Tape.styles';
 import { SelectBox } from './SelectBox';
 
@@ -69,21 +69,21 @@ export const TapeRow = memo(
             onAccessibilityAction={() => onNote(entry)}
             style={[styles.body, correcting && styles.inset]}
           >
-            <Txt fits={formula} style={styles.right}>
+            <ThemedText fits={formula} style={styles.right}>
               {!number && `${formula} = `}
-              <Txt variant="figure">
+              <ThemedText variant="figure">
                 {localize(number ?? result, numberStyle)}
-              </Txt>
-            </Txt>
-            <Txt variant="caption" tone="muted" style={styles.right}>
+              </ThemedText>
+            </ThemedText>
+            <ThemedText variant="caption" tone="muted" style={styles.right}>
               {time}
               {note && ' · '}
               {note && (
-                <Txt variant="captionStrong" tone="accent">
+                <ThemedText variant="captionStrong" tone="accent">
                   {note}
-                </Txt>
+                </ThemedText>
               )}
-            </Txt>
+            </ThemedText>
           </View>
         </GestureDetector>
         {!correcting && (

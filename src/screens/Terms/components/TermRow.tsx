@@ -1,16 +1,16 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { Tap } from '../../../components/Tap';
-import { Txt } from '../../../components/Txt';
+import { Touchable } from '../../../components/buttons/Touchable';
+import { ThemedText } from '../../../components/text/ThemedText';
 import { localize } from '../../../core/amount/style';
-import { wrappable } from '../../../core/keypad/spans';
-import { speak } from '../../../core/keypad/speech';
+import { wrappable } from '../../../core/display/spans';
+import { speak } from '../../../core/display/speech';
 import {
   runningTotal,
   withDecimalsOf,
   type Term,
-} from '../../../core/keypad/terms';
-import { numberStyle } from '../../../services/region';
+} from '../../../core/display/terms';
+import { numberStyle } from '../../../services/device/region';
 import { useStyles } from '../styles/Terms.styles';
 
 interface Props {
@@ -33,28 +33,28 @@ export function TermRow({ formula, term, number, current, onPress }: Props) {
     number > 1 && /^[+−×÷]/.test(term.text) ? term.text.charAt(0) : '';
   const shown = wrappable(term.text.slice(operator.length), numberStyle);
   return (
-    <Tap
+    <Touchable
       testID="term"
       aria-label={`Term ${number}: ${words}, running total ${shownTotal}`}
       style={[styles.row, current && styles.current]}
       onPress={onPress}
     >
-      <Txt variant="captionStrong" tone="accent">
+      <ThemedText variant="captionStrong" tone="accent">
         {number}
-      </Txt>
+      </ThemedText>
       <View style={styles.figures}>
-        <Txt variant="strong" fits={shown} style={styles.term}>
+        <ThemedText variant="strong" fits={shown} style={styles.term}>
           {operator ? `${operator} ${shown}` : shown}
-        </Txt>
-        <Txt
+        </ThemedText>
+        <ThemedText
           variant="small"
           tone={total.ok ? 'muted' : 'error'}
           fits={shownTotal}
           style={styles.total}
         >
           {shownTotal}
-        </Txt>
+        </ThemedText>
       </View>
-    </Tap>
+    </Touchable>
   );
 }

@@ -1,0 +1,111 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { View } from 'react-native';
+import { SectionTitle } from './SectionTitle';
+import { useStyles } from './styles/Panel.styles';
+
+interface Group<T> {
+  title?: string;
+  rows: T[];
+}
+
+type Item<T> = Required<Group<T>> | { row: T; first: boolean; last: boolean };
+
+export interface ListHandle {
+  toTop(): void;
+  /** Scrolls the row with this id, if any, to the top. */
+  reveal(id: string | undefined): void;
+}
+
+interface Props<T> {
+  ref?: Ref<ListHandle>;
+  groups: Group<T>[];
+  idOf(row: T): string;
+  renderRow(row: T): ReactElement;
+  renderTitle?(title: string, rows: T[]): ReactElement;
+  header?: ReactElement;
+  footer?: ReactElement;
+}
+
+/** Holding the visible rows in place would hide a new one at the top. */
+const NEW_ROWS_SHOW = { disabled: true };
+
+/** A search draws its rows afresh, so few are drawn beyond the screen. In points. */
+const ROWS_AHEAD = 80;
+
+/** A long list as one card a group, under small upper-case titles. */
+export function GroupedList<T>({
+  ref,
+  groups,
+  idOf,
+  renderRow,
+  renderTitle = title => <SectionTitle>{title}</SectionTitle>,
+  header,
+  footer,
+}: Props<T>) {
+  const styles = useStyles();
+  const list = useRef<FlashListRef<Item<T>>>(null);
+  useImperativeHandle(ref, () => ({
+    toTop: () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    reveal(id) {
+      const index = items.findIndex(
+        item => 'row' in item && idOf(item.row) === id,
+      );
+      if (index >= 0) {
+        list.current?.scrollToIndex({ index, animated: false });
+      }
+    },
+  }));
+  const items = useMemo(
+    () =>
+      groups.flatMap(({ title, rows }): Item<T>[] =>
+        rows.length === 0
+          ? []
+          : [
+              ...(title ? [{ title, rows }] : []),
+              ...rows.map((row, index) => ({
+                row,
+                first: index === 0,
+                last: index === rows.length - 1,
+              })),
+            ],
+      ),
+    [groups],
+  );
+  return (
+    <FlashList
+      ref={list}
+      testID="list"
+      drawDistance={ROWS_AHEAD}
+      data={items}
+      keyExtractor={item => ('row' in item ? idOf(item.row) : item.title)}
+      getItemType={item => ('row' in item ? 'row' : 'title')}
+      maintainVisibleContentPosition={NEW_ROWS_SHOW}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      renderItem={({ item }) =>
+        'title' in item ? (
+          renderTitle(item.title, item.rows)
+        ) : (
+          <View
+            style={[
+              styles.slice,
+              item.first && styles.first,
+              item.last && styles.last,
+            ]}
+          >
+            {renderRow(item.row)}
+          </View>
+        )
+      }
+    />
+  );
+}

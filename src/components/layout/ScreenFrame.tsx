@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { Appbar } from 'react-native-paper';
+import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+import { useTheme } from '../../theme/theme';
+import { IconButton } from '../buttons/IconButton';
+import { StorageNotice } from '../messages/StorageNotice';
+import { Toast } from '../messages/Toast';
+import { ThemedText } from '../text/ThemedText';
+import { useStyles } from './styles/ScreenFrame.styles';
+
+/** A longer title is set smaller, so that the bar leaves room for the screen. */
+const SHORT_TITLE = 20;
+
+interface Props {
+  title?: string;
+  /** Only a screen that covers the tabs has a way back. */
+  onBack?(): void;
+  actions?: ReactNode;
+  footer?: ReactNode;
+  /** A keypad that stays put: below the body, or beside it in landscape. */
+  dock?: ReactNode;
+  /** The body takes a tablet's whole width, and places messages itself. */
+  bare?: boolean;
+  /** It stands inside another screen, which has the safe areas and messages. */
+  pane?: boolean;
+  children: ReactNode;
+}
+
+/** A screen: safe areas, app bar, body and a footer bar for its main buttons. */
+export function ScreenFrame({
+  title,
+  onBack,
+  actions,
+  footer,
+  dock,
+  bare,
+  pane,
+  children,
+}: Props) {
+  const styles = useStyles();
+  const { landscape } = useTheme();
+  const showsMessages = !bare && !pane;
+  const besideTabs: Edge = landscape ? 'bottom' : 'left';
+  const edges: Edge[] | undefined = onBack
+    ? undefined
+    : ['top', 'right', besideTabs];
+  return (
+    <SafeAreaView edges={pane ? [] : edges} style={styles.frame}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.fill, !bare && styles.column]}
+      >
+        {title && (
+          <Appbar style={styles.bar}>
+            {onBack && (
+              <IconButton icon="arrow-left" label="Back" onPress={onBack} />
+            )}
+            <ThemedText
+              role="heading"
+              aria-level={pane ? 2 : 1}
+              variant={title.length > SHORT_TITLE ? 'longTitle' : 'title'}
+              style={[styles.title, !onBack && styles.inset]}
+            >
+              {title}
+            </ThemedText>
+            {actions}
+          </Appbar>
+        )}
+        <View style={styles.docked}>
+          <View style={styles.body}>
+            {showsMessages && <StorageNotice style={styles.notice} />}
+            <View style={styles.fill}>{children}</View>
+            {showsMessages && <Toast />}
+          </View>
+          {dock}
+        </View>
+        {!!footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}

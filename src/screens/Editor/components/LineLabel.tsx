@@ -1,0 +1,71 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { PlainInput } from '../../../components/fields/PlainInput';
+import { Tag } from '../../../components/messages/Tag';
+import { ThemedText } from '../../../components/text/ThemedText';
+import { MAX_LABEL } from '../../../core/link/payload';
+import { changeLine } from '../../../core/replay/lines';
+import type { Line } from '../../../core/replay/model';
+import { clip, oneLine } from '../../../core/text';
+import { useAppDispatch } from '../../../hooks/useStore';
+import { editLines, finishEditing } from '../../../store/editor/actions';
+import { toastShown } from '../../../store/ui/slice';
+import { useStyles } from '../styles/Line.styles';
+
+export interface LineProps {
+  replayId: string;
+  line: Line;
+}
+
+export const LineLabel = memo(
+  ({
+    replayId,
+    line,
+    number,
+    editable,
+  }: LineProps & { number: number; editable: boolean }) => {
+    const styles = useStyles();
+    const dispatch = useAppDispatch();
+    const relabel = (text: string) => {
+      const label = clip(oneLine(text), MAX_LABEL);
+      dispatch(
+        editLines(
+          replayId,
+          lines => changeLine(lines, line.id, { label }),
+          `label ${line.id}`,
+        ),
+      );
+      if (label !== oneLine(text)) {
+        dispatch(toastShown(`A label holds ${MAX_LABEL} characters`));
+      }
+    };
+    return (
+      <View style={styles.naming}>
+        <Tag>{`L${number}`}</Tag>
+        <View style={styles.labelBox}>
+          {/* The text wraps and sets the height; the input lies over it. */}
+          <ThemedText
+            aria-hidden={editable}
+            style={[styles.label, editable && styles.unseen]}
+          >
+            {line.label || ' '}
+          </ThemedText>
+          {editable && (
+            <PlainInput
+              multiline
+              blurOnSubmit
+              scrollEnabled={false}
+              returnKeyType="done"
+              aria-label={`Label of L${number}`}
+              placeholder="Label"
+              value={line.label}
+              onFocus={() => dispatch(finishEditing())}
+              onChangeText={relabel}
+              style={[styles.label, styles.labelInput]}
+            />
+          )}
+        </View>
+      </View>
+    );
+  },
+);

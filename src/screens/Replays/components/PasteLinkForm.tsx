@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
+import { TextButton } from '../../../components/buttons/TextButton';
+import { Field } from '../../../components/fields/Field';
+import {
+  decodeLink,
+  holdsLink,
+  LINK_PROBLEMS,
+} from '../../../core/link/decode';
+import { readClipboard } from '../../../services/device/clipboard';
+import type { PasteLinkProps } from './PasteLink';
+
+export function PasteLinkForm({ onOpen, onClose }: PasteLinkProps) {
+  const [text, setText] = useState('');
+  const [error, setError] = useState<string | null>(null);
+
+  function open(message: string) {
+    const link = decodeLink(message);
+    setText(message);
+    if (link.ok) {
+      onClose();
+      onOpen(message);
+    } else {
+      setError(
+        holdsLink(message)
+          ? LINK_PROBLEMS[link.error]
+          : 'There is no Replay link in this text.',
+      );
+    }
+  }
+
+  const paste = () =>
+    readClipboard().then(open, () =>
+      setError(
+        'The clipboard could not be read. Paste into the field instead.',
+      ),
+    );
+
+  return (
+    <>
+      <Field
+        multiline
+        autoCapitalize="none"
+        autoCorrect={false}
+        label="Link or message"
+        hint="The whole message is fine."
+        error={error}
+        value={text}
+        onChangeText={typed => {
+          setText(typed);
+          setError(null);
+        }}
+      />
+      <ButtonRow>
+        <TextButton look="outlined" label="From clipboard" onPress={paste} />
+        <TextButton label="Open" onPress={() => open(text)} />
+      </ButtonRow>
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { replayLink } from '../../core/link/address';
+import { payloadOf } from '../../core/link/exchange';
+import { toCsv } from '../../core/replay/csv';
+import type { Replay } from '../../core/replay/model';
+import { fold } from '../../core/text';
+import { linkBase } from '../../services/sharing/linkBase';
+import { shareFiles } from '../../services/sharing/share';
+import type { Thunk } from '../state';
+import { toastShown } from '../ui/slice';
+import { selectCanSave, selectReplay } from './selectors';
+import {
+  draftDiscarded,
+  draftSaved,
+  replyApplied,
+  revisionShared,
+  travelled,
+} from './slice';
+
+const NOT_STORED = 'Not stored yet: this device refused the write.';
+
+/** False if the free limit stands in the way. */
+export const saveReplay =
+  (id: string): Thunk<boolean> =>
+  (dispatch, getState, storage) => {
+    if (!selectCanSave(getState(), id)) {
+      return false;
+    }
+    dispatch(draftSaved(id));
+    storage
+      .flush()
+      .then(stored => dispatch(toastShown(stored ? 'Saved' : NOT_STORED)));
+    return true;
+  };
+
+export const applyReply =
+  (replyId: string, before: Replay, after: Replay): Thunk =>
+  (dispatch, _, storage) => {
+    dispatch(replyApplied({ before, after }));
+    dispatch(draftDiscarded(replyId));
+    const undo = travelled({ id: after.id, way: 'undo' });
+    storage
+      .flush()
+      .then(stored =>
+        dispatch(toastShown(stored ? 'Applied' : NOT_STORED, undo)),
+      );
+  };
+
+function linkTo(replay: Replay | undefined): string | null {
+  try {
+    return replay ? replayLink(linkBase, payloadOf(replay)) : null;
+  } catch {
+    return null;
+  }
+}
+
+/** The link to a Replay as it stands, with its snapshot stored. Null if too big. */
+export const createLink =
+  (id: string): Thunk<Promise<string | null>> =>
+  async (dispatch, getState, storage) => {
+    const linkNow = () => linkTo(selectReplay(getState(), id));
+    if (linkNow() === null) {
+      dispatch(
+        toastShown(
+          'Too big for a link, which holds 32 KiB. Shorten the formulas.',
+        ),
+      );
+      return null;
+    }
+    dispatch(revisionShared(id));
+    const link = linkNow();
+    await storage.flush();
+    return link;
+  };
+
+/** Safe in a file name, and in the file: address that the share sheet is given. */
+const fileName = (replay: Replay) =>
+  fold(replay.name)
+    .match(/[a-z0-9]+/g)
+    ?.join('-') ?? 'replay';
+
+export const exportCsv =
+  (replay: Replay): Thunk<Promise<void>> =>
+  async dispatch => {
+    const name = `${fileName(replay)}.csv`;
+    await shareFiles([
+      { name, type: 'text/csv', content: toCsv(replay), encoding: 'utf8' },
+    ]).catch(() => dispatch(toastShown('The file could not be shared')));
+  };

@@ -1,0 +1,142 @@
+import {
+  compareRepository,
+  tapeRepository,
+  tipRepository,
+} from '../../repositories/calculator';
+import type { Batch } from '../../repositories/database';
+import { keypadRepository, memoryRepository } from '../../repositories/keypad';
+import { entitlementRepository } from '../../repositories/purchases';
+import { rateRepository } from '../../repositories/rates';
+import {
+  draftRepository,
+  replayRepository,
+  snapshotRepository,
+  unevenRepository,
+} from '../../repositories/replays';
+import { ONLY, type Repository } from '../../repositories/repository';
+import { settingsRepository } from '../../repositories/settings';
+import type { State } from '../state';
+
+/** Ties one kind of record to its place in the state. */
+interface Binding {
+  /** Adds what has to be written to get from one state to the next. */
+  diff(before: State, after: State, batch: Batch): void;
+  /** Takes this kind's records in, and lists the keys that it cannot read. */
+  load(state: State, batch: Batch, unreadable: string[]): State;
+}
+
+function many<T>(
+  repository: Repository<T>,
+  get: (state: State) => Record<string, T>,
+  set: (state: State, records: Record<string, T>) => State,
+): Binding {
+  const prefix = repository.keyOf('');
+  return {
+    diff(before, after, batch) {
+      const [old, now] = [get(before), get(after)];
+      for (const id of old === now ? [] : Object.keys({ ...old, ...now })) {
+        const value = now[id];
+        if (value !== old[id]) {
+          batch[prefix + id] =
+            value === undefined ? '' : repository.encode(value);
+        }
+      }
+    },
+    load(state, batch, unreadable) {
+      const own = Object.entries(batch).filter(([key]) =>
+        key.startsWith(prefix),
+      );
+      const records = { ...get(state) };
+      for (const [key, text] of own) {
+        const id = key.slice(prefix.length);
+        const value = repository.decode(text);
+        if (value !== undefined) {
+          records[id] = value;
+        } else if (text === '') {
+          delete records[id];
+        } else {
+          unreadable.push(key);
+        }
+      }
+      return own.length > 0 ? set(state, records) : state;
+    },
+  };
+}
+
+function one<T>(
+  repository: Repository<T>,
+  get: (state: State) => T | undefined,
+  set: (state: State, value: T) => State,
+): Binding {
+  return many(
+    repository,
+    (state): Record<string, T> => {
+      const value = get(state);
+      return value === undefined ? {} : { [ONLY]: value };
+    },
+    (state, { [ONLY]: value }) =>
+      value === undefined ? state : set(state, value),
+  );
+}
+
+/** The getter and setter of a whole slice. */
+const slice = <Name extends keyof State>(name: Name) =>
+  [
+    (state: State) => state[name],
+    (state: State, value: State[Name]): State => ({ ...state, [name]: value }),
+  ] as const;
+
+/** The getter and setter of one field of a slice. */
+const field = <Name extends keyof State, Key extends keyof State[Name]>(
+  name: Name,
+  key: Key,
+) =>
+  [
+    (state: State) => state[name][key],
+    (state: State, value: State[Name][Key]): State => ({
+      ...state,
+      [name]: Object.assign({}, state[name], { [key]: value }),
+    }),
+  ] as const;
+
+/** What every tab of the browser build sees alike. */
+const shared = [
+  many(tapeRepository, ...slice('tape')),
+  many(replayRepository, ...field('replays', 'saved')),
+  many(draftRepository, ...field('replays', 'drafts')),
+  many(snapshotRepository, ...field('replays', 'snapshots')),
+  one(memoryRepository, ...field('keypad', 'memories')),
+  one(entitlementRepository, ...field('purchases', 'owned')),
+  one(rateRepository, ...field('rates', 'set')),
+];
+
+const all = [
+  ...shared,
+  one(settingsRepository, ...slice('settings')),
+  one(
+    keypadRepository,
+    state => state.keypad,
+    (state, keypad) => ({ ...state, keypad: { ...state.keypad, ...keypad } }),
+  ),
+  one(tipRepository, ...field('forms', 'tip')),
+  one(compareRepository, ...field('forms', 'compare')),
+  one(unevenRepository, ...field('forms', 'uneven')),
+];
+
+export function changedRecords(before: State, after: State): Batch {
+  const batch: Batch = {};
+  all.forEach(binding => binding.diff(before, after, batch));
+  return batch;
+}
+
+export function loadRecords(blank: State, stored: Batch) {
+  const unreadable: string[] = [];
+  const state = all.reduce(
+    (sum, { load }) => load(sum, stored, unreadable),
+    blank,
+  );
+  return { state, unreadable };
+}
+
+export const loadSharedRecords = (state: State, batch: Batch): State =>
+  shared.reduce((sum, { load }) => load(sum, batch, []), state);
