@@ -71,7 +71,7 @@ module.exports = {
     },
     forbidImports(
       ['src/screens/**'],
-      ['**/navigation/*', '!**/navigation/routes'],
+      ['**/navigation/*', '!**/navigation/routes', '**/repositories/*'],
       oneWay,
     ),
     ...[2, 3, 4].map(rank =>

@@ -106,6 +106,7 @@ test('a bill that was shared but never saved takes its reply, and APPLY can be u
   const link = await app.share();
   await app.press('Back');
   await app.sendBill('12');
+  await app.press('Replace');
   await apply(app, await correctInViewer(device, link, 1, '100'));
   await expect(app.results().last()).toHaveText('30');
   await app.toast.getByRole('button').click();

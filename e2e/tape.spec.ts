@@ -31,7 +31,7 @@ test('REPLAY on a selection has notes as labels and a total', async ({
   await app.press(/^More for 4 times/, 'Add note');
   await app.field('Note').fill('Coffees');
   await page.keyboard.press('Enter');
-  await app.text('4×2.5 = 10').click();
+  await app.id('list').getByText('4×2.5 = 10').click();
   await page.getByRole('checkbox').first().click();
   await expect(app.text('2 selected')).toBeVisible();
   await app.press('REPLAY');

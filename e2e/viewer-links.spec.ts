@@ -166,3 +166,16 @@ test('with no link, the page opens one from a pasted message', async ({
   await paste(`Have a look: ${link.replace(/.{9}$/, '\n> $&')}. Thanks!`);
   await expectResults(page, ['90', '18', '108', '4', '27']);
 });
+
+test('the page carries the licence of each library inside it', async ({
+  request,
+}) => {
+  const html = await (await request.get('/r/')).text();
+  const notices = html.slice(html.lastIndexOf('<!--'));
+  expect(notices.match(/^\S+(?= \d+\.\d+\.\d+, )/gm)).toEqual([
+    'decimal.js',
+    'pako',
+    'valibot',
+  ]);
+  expect(notices.match(/Permission is hereby granted/g)).toHaveLength(3);
+});

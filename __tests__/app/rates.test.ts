@@ -1,11 +1,11 @@
 import { createServer } from 'node:http';
 import { AppState, DeviceEventEmitter } from 'react-native';
 import { parseRates } from '../../src/core';
-import { billing } from '../../src/services/billing';
+import { localBilling } from '../../src/services/localBilling';
 import { createRateSource } from '../../src/services/rateSource';
+import { watchRates } from '../../src/store/converter/rateSchedule';
 import { openStore } from '../../src/store/openStore';
 import { buy, restorePurchases } from '../../src/store/purchases/actions';
-import { watchRates } from '../../src/store/converter/rateSchedule';
 import { ecbFeed } from '../fixtures/ecbFeed';
 import { phone, record, resetPhone, stored } from './support/phone';
 
@@ -26,7 +26,7 @@ let store, stop;
 
 async function start(source, records) {
   resetPhone(records);
-  ({ store } = await openStore());
+  ({ store } = await openStore(localBilling));
   stop = watchRates(store, source);
 }
 
@@ -34,7 +34,7 @@ const owner = { 'entitlements/current': record(['converter']) };
 
 afterEach(() => {
   stop();
-  billing.outcome = 'succeed';
+  localBilling.outcome = 'succeed';
   jest.useRealTimers();
 });
 
@@ -207,23 +207,23 @@ describe('the schedule', () => {
   test('none before a purchase, one at it, and none once the converter is lost', async () => {
     await start(source, {});
     for (const outcome of ['fail', 'cancel']) {
-      billing.outcome = outcome;
+      localBilling.outcome = outcome;
       await store.dispatch(buy('converter'));
     }
     expect(await requestsAfter(9 * HOUR)).toBe(0);
 
-    billing.outcome = 'succeed';
+    localBilling.outcome = 'succeed';
     const doubleTap = await Promise.all([
       store.dispatch(buy('converter')),
       store.dispatch(buy('converter')),
     ]);
     expect([doubleTap, await requestsAfter(0)]).toEqual([[true, false], 1]);
 
-    await billing.refundAll();
-    billing.outcome = 'fail';
+    await localBilling.refundAll();
+    localBilling.outcome = 'fail';
     await store.dispatch(restorePurchases());
     expect(store.getState().purchases.owned).toEqual(['converter']);
-    billing.outcome = 'succeed';
+    localBilling.outcome = 'succeed';
     await store.dispatch(restorePurchases());
     expect([
       store.getState().purchases.owned,

@@ -1,23 +1,24 @@
 import { decodeLink } from '../../src/core';
 import { newReplay } from '../../src/core/replay/model';
 import { tipTemplate } from '../../src/core/replay/templates';
+import { localBilling } from '../../src/services/localBilling';
 import { openStore } from '../../src/store/openStore';
 import { createLink } from '../../src/store/replays/actions';
 import {
+  contentEdited,
   draftDiscarded,
   draftOpened,
   draftSaved,
   replayDeleted,
-  contentEdited,
-  travelled,
+  undone,
 } from '../../src/store/replays/slice';
-import { resetPhone, stored } from './support/phone';
+import { phone, resetPhone, stored } from './support/phone';
 
 let dispatch;
 
 beforeEach(async () => {
   resetPhone();
-  ({ dispatch } = (await openStore()).store);
+  ({ dispatch } = (await openStore(localBilling)).store);
 });
 
 function openBill() {
@@ -35,7 +36,7 @@ test('the revision rises with each changed share, and never falls after undo or 
   expect([await share(id), await share(id)]).toEqual([1, 1]);
   rename(id, 'Second');
   expect(await share(id)).toBe(2);
-  dispatch(travelled({ id, way: 'undo' }));
+  dispatch(undone(id));
   expect(await share(id)).toBe(3);
   rename(id, 'Fourth');
   expect(await share(id)).toBe(4);
@@ -64,4 +65,15 @@ test('a Replay too big for a link is refused, and pushes out no snapshot', async
   dispatch(contentEdited({ id, change: { lines } }));
   expect(await dispatch(createLink(id))).toBeNull();
   expect(stored('snapshot/')).toEqual([]);
+});
+
+test('a revision that could not be stored is not handed out', async () => {
+  jest.useFakeTimers();
+  const id = openBill();
+  phone.fault = () => {
+    throw new Error('Storage refused');
+  };
+  expect(await dispatch(createLink(id))).toBeNull();
+  phone.fault = () => {};
+  expect(await share(id)).toBe(1);
 });

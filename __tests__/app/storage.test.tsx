@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 import * as v from 'valibot';
 import { payloadOf, receive } from '../../src/core/link/exchange';
 import { changeLine } from '../../src/core/replay/lines';
-import { newReplay, contentOf } from '../../src/core/replay/model';
+import { contentOf, newReplay } from '../../src/core/replay/model';
 import { tipTemplate } from '../../src/core/replay/templates';
+import { returningSettings } from '../../src/core/settings';
 import { defineRepository } from '../../src/repositories/repository';
 import {
   button,
@@ -114,6 +115,66 @@ test.each([
     ).toEqual([text, `${text} `]);
   },
 );
+
+describe.each([
+  [
+    'settings',
+    { ...returningSettings, haptics: false },
+    { haptics: false, mode: 'scientific' },
+  ],
+  [
+    'memories',
+    { selected: 'M1', values: { M2: '7' } },
+    { values: { M1: '5', M2: '7' } },
+  ],
+  ['entitlements', ['converter'], ['converter', 'replay_pro']],
+])('unreadable %s', (name, data, joined) => {
+  const key = `${name}/current`;
+  const future = record(data, 99);
+
+  async function changeEverything() {
+    resetPhone({ ...settingsRecord(), [key]: future });
+    await startApp();
+    await press('Scientific', '5', /^M\+/);
+    await goTo('Replays');
+    await press('0/3 saved', 'Buy Replay Pro, No charge');
+    await restartApp();
+  }
+
+  test('stay where they are, while the changes since are kept too', async () => {
+    await changeEverything();
+    expect(phone.disk.get(key)).toBe(future);
+    expect(button('sine')).toBeTruthy();
+    expect(screen.getByLabelText('M1 in use')).toBeTruthy();
+    await goTo('Replays');
+    expect(screen.queryByText('0/3')).toBeNull();
+  });
+
+  test('come back in a version that can read them', async () => {
+    await changeEverything();
+    phone.disk.forEach(
+      (text, at) => text === future && phone.disk.set(at, record(data)),
+    );
+    await restartApp();
+    expect(stored(key)).toMatchObject([joined].flat());
+    expect([...stored('aside/'), ...stored('instead/')]).toEqual([]);
+  });
+});
+
+test('a copy whose original was overwritten is loaded again, and purchases come from billing', async () => {
+  resetPhone({
+    ...settingsRecord(),
+    'aside/memories/current/abcdefghij': record({
+      selected: 'M1',
+      values: { M1: '7' },
+    }),
+    'entitlements/current': '{',
+    'receipt/converter': record('converter'),
+  });
+  await startApp();
+  await press(/^MR/, 'Convert');
+  expect([shownResult(), !!button('Swap')]).toEqual(['7', true]);
+});
 
 describe('a kill at each write', () => {
   const replyRecords = {

@@ -9,8 +9,8 @@ import {
 import { DICTIONARY } from '../../src/core/link/compression';
 import {
   decodeLink,
-  holdsLink,
   LINK_PROBLEMS,
+  readPasted,
 } from '../../src/core/link/decode';
 import { encodeFragment } from '../../src/core/link/encode';
 import { clip, plainText } from '../../src/core/text';
@@ -36,13 +36,13 @@ describe('reading', () => {
     expect(decodeLink(text)).toEqual(
       payload ? opened(payload) : { ok: false, error },
     );
-    expect(holdsLink(text)).toBe(true);
+    expect(readPasted(text).problem).toBe(LINK_PROBLEMS[error]);
   });
 
   test.each(['', 'Table #4', `${SITE}r/`, `${SITE}rates#top`, '/r?a b#c'])(
     '%j holds no link',
     text => {
-      expect(holdsLink(text)).toBe(false);
+      expect(readPasted(text).problem).toMatch(/no Replay link/);
       expect(decodeLink(text)).toEqual(DAMAGED);
     },
   );

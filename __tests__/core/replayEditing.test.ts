@@ -34,6 +34,15 @@ describe('references follow their line', () => {
     expect(resultsOf(lines).slice(3)).toEqual(['Missing line', '—']);
   });
 
+  test('references past the end wait for the lines that are added there', () => {
+    const waiting = insertLine(linesOf('L2+L3'), 0, newLine('', '1'));
+    const lines = ['20', '300'].reduce(
+      (all, formula) => insertLine(all, all.length, newLine('', formula)),
+      removeLine(waiting, 0),
+    );
+    expect(resultsOf(lines)).toEqual(['320', '20', '300']);
+  });
+
   test('moves and inserts never change a result', () => {
     const operand = fc.oneof(
       fc.nat(99).map(String),
@@ -54,7 +63,7 @@ describe('references follow their line', () => {
             (lines, [move, a, b]) =>
               move
                 ? moveLine(lines, a % lines.length, b % lines.length)
-                : insertLine(lines, a % (lines.length + 1), newLine('', '7')),
+                : insertLine(lines, a % lines.length, newLine('', '7')),
             before,
           );
           const results = resultsOf(after);

@@ -10,7 +10,7 @@ export function layoutFaults() {
   const isShown = element =>
     element.checkVisibility({ opacityProperty: true }) &&
     !element.closest(
-      '[inert], [aria-hidden="true"], [aria-label="Dismiss"], #announcer',
+      '[inert], [aria-hidden="true"], [aria-label="Close modal"], [aria-label="Close menu"], #announcer',
     );
 
   const controls = [

@@ -31,6 +31,7 @@ export async function fingerOn(page) {
     },
     /** `between` waits for what the first tap brings. */
     async doubleTap(locator, between = async () => {}) {
+      await locator.scrollIntoViewIfNeeded();
       const point = await centreOf(locator);
       await tapAt(point, pause());
       await between();

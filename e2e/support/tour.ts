@@ -56,6 +56,10 @@ export async function tour(
   await app.press('Delete line');
   await stop('question');
   await app.press('Cancel', 'More');
+  await expect(app.id('menu-surface')).toHaveCSS(
+    'transform',
+    'matrix(1, 0, 0, 1, 0, 0)',
+  );
   await stop('editor menu');
   await app.press('Show QR code');
   await stop('QR code');

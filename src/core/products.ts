@@ -1,14 +1,17 @@
-export const THEME_IDS = [
-  'indigo',
-  'midnight',
-  'amber',
-  'phosphor',
-  'desk',
-  'lagoon',
-  'rose',
-] as const;
+/** The stores know a product by its id for good, so an id never changes. */
+const THEMES = {
+  indigo: { name: 'Indigo', product: 'theme_1' },
+  midnight: { name: 'Midnight', product: 'theme_2' },
+  amber: { name: 'Amber', product: 'theme_3' },
+  phosphor: { name: 'Phosphor', product: 'theme_4' },
+  desk: { name: 'Desk', product: 'theme_5' },
+  lagoon: { name: 'Lagoon', product: 'theme_6' },
+  rose: { name: 'Rose', product: 'theme_7' },
+} as const;
 
-export type ThemeId = (typeof THEME_IDS)[number];
+export type ThemeId = keyof typeof THEMES;
+
+export const THEME_IDS = Object.keys(THEMES) as ThemeId[];
 
 export const INCLUDED_THEME: ThemeId = 'indigo';
 
@@ -16,14 +19,12 @@ export type ProductId =
   | 'replay_pro'
   | 'converter'
   | 'theme_bundle'
-  | `theme_${number}`;
+  | (typeof THEMES)[ThemeId]['product'];
 
-/** Themes are numbered from 1, the included one, in the order above. */
 export const themeProduct = (theme: ThemeId): ProductId =>
-  `theme_${THEME_IDS.indexOf(theme) + 1}`;
+  THEMES[theme].product;
 
-export const themeName = (theme: ThemeId): string =>
-  theme.charAt(0).toUpperCase() + theme.slice(1);
+export const themeName = (theme: ThemeId): string => THEMES[theme].name;
 
 export function owns(owned: readonly string[], product: ProductId): boolean {
   return (

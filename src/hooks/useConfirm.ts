@@ -1,16 +1,7 @@
 import { createContext, useContext } from 'react';
+import type { Ask } from '../store/ui/question';
 
-export interface Question {
-  title: string;
-  message: string;
-  yes: string;
-  no?: string;
-  destructive?: boolean;
-}
-
-export const ConfirmContext = createContext<
-  (question: Question) => Promise<boolean>
->(() =>
+export const ConfirmContext = createContext<Ask>(() =>
   Promise.reject(new Error('A question needs a ConfirmProvider above it.')),
 );
 

@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useContext, useEffect, useEffectEvent } from 'react';
 import { onHardwareKey } from '../services/device/hardwareKeys';
-import { useAppSelector } from './useStore';
+import { CoveredContext } from './useOverlay';
 
 /** Listens only while the screen is in front, with nothing open over it. */
 export function useHardwareKeys(listener: (name: string) => void): void {
   const focused = useIsFocused();
-  const covered = useAppSelector(state => state.ui.overlays > 0);
+  const covered = useContext(CoveredContext);
   const onKey = useEffectEvent(listener);
   useEffect(
     () =>

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { localBilling } from '../services/localBilling';
 import { ecbRates } from '../services/rateSource';
 import { watchRates } from '../store/converter/rateSchedule';
 import { openStore, type Store } from '../store/openStore';
@@ -9,7 +10,7 @@ export function useOpenedStore() {
   const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {
-    const stopping = openStore().then(
+    const stopping = openStore(localBilling).then(
       ({ store, close }) => {
         setState(store);
         return [close, watchRates(store, ecbRates)];

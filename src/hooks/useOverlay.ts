@@ -1,24 +1,42 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import { overlaysChanged } from '../store/ui/slice';
-import { useAppDispatch, useAppSelector } from './useStore';
+import { addListener } from '@reduxjs/toolkit';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useLayoutEffect,
+  type ReactNode,
+} from 'react';
+import { launched } from '../store/ui/slice';
+import { useAppDispatch } from './useStore';
 
-/** Counts an overlay as open, and closes it when a link or quick action arrives. */
-export function useOverlay(onClose: () => void): void {
+/** Draws an overlay. `open` is false while it leaves. */
+export type DrawOverlay = (open: boolean) => ReactNode;
+
+export const OverlayContext = createContext<{
+  show(id: string, draw: DrawOverlay): void;
+  hide(id: string): void;
+} | null>(null);
+
+/** Whether a dialog, sheet or menu is open. */
+export const CoveredContext = createContext(false);
+
+/**
+ * Draws an overlay for as long as the caller is mounted, and closes it when a
+ * link or quick action arrives. What it draws is outside navigation and a render
+ * late, so a text field's state belongs in there.
+ */
+export function useOverlay(draw: DrawOverlay, onClose: () => void): void {
+  const id = useId();
+  const overlays = useContext(OverlayContext);
   const dispatch = useAppDispatch();
-  const launches = useAppSelector(state => state.ui.launches);
-  const [openedAt] = useState(launches);
   const close = useEffectEvent(onClose);
-
-  useEffect(() => {
-    dispatch(overlaysChanged(1));
-    return () => {
-      dispatch(overlaysChanged(-1));
-    };
-  }, [dispatch]);
-
-  useEffect(() => {
-    if (launches !== openedAt) {
-      close();
-    }
-  }, [launches, openedAt]);
+  useLayoutEffect(() => overlays?.show(id, draw));
+  useLayoutEffect(() => () => overlays?.hide(id), [overlays, id]);
+  useEffect(
+    () =>
+      dispatch(addListener({ actionCreator: launched, effect: () => close() })),
+    [dispatch],
+  );
 }

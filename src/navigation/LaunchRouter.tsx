@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { Keyboard } from 'react-native';
 import type { LaunchIntent } from '../core/launch';
+import { decodeLink, LINK_PROBLEMS } from '../core/link/decode';
 import { useOpenReplay } from '../hooks/useOpenReplay';
 import { useAppDispatch } from '../hooks/useStore';
 import {
@@ -30,9 +31,13 @@ export function LaunchRouter() {
       navigation.dispatch(StackActions.popTo('Tabs', { screen }));
       return;
     }
-    const message = await openLink(intent.url);
-    if (message) {
-      navigation.navigate('LinkProblem', { message });
+    const link = decodeLink(intent.url);
+    if (link.ok) {
+      await openLink(link.payload);
+    } else {
+      navigation.navigate('LinkProblem', {
+        message: LINK_PROBLEMS[link.error],
+      });
     }
   });
 

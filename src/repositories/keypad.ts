@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 import { asOperand } from '../core/amount/parse';
 import { keypadSchema } from '../core/keypad/keypad';
-import { memoriesSchema } from '../core/keypad/memory';
-import { decimal, defineRepository } from './repository';
+import { memoriesSchema, type Memories } from '../core/keypad/memory';
+import { decimal } from '../core/schema';
+import { defineRepository, type Repository } from './repository';
 
 /** The keypad is written at every key, so only its latest undo steps are. */
 const STORED_UNDO_STEPS = 10;
@@ -37,6 +38,10 @@ const memories1 = v.looseObject({
   values: v.record(v.string(), v.pipe(decimal, v.transform(asOperand))),
 });
 
-export const memoryRepository = defineRepository('memories', memoriesSchema, [
-  v.parser(memories1),
-]);
+export const memoryRepository: Repository<Memories> = {
+  ...defineRepository('memories', memoriesSchema, [v.parser(memories1)]),
+  recover: (recovered, since) => ({
+    ...since,
+    values: { ...recovered.values, ...since.values },
+  }),
+};

@@ -10,6 +10,8 @@ export interface Repository<T> {
   encode(value: T): string;
   /** Undefined if the record is corrupt, or from a newer version. */
   decode(text: string): T | undefined;
+  /** Joins a record that can be read again with the one that was written in its place. */
+  recover?(recovered: T, since: T): T;
 }
 
 /** The id of a record of which there is only one. */
@@ -44,7 +46,3 @@ export function defineRepository<T>(
     },
   };
 }
-
-export const moment = v.pipe(v.string(), v.isoTimestamp());
-export const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
-export const decimal = v.pipe(v.string(), v.regex(/^-?\d+(\.\d+)?(E-?\d+)?$/));

@@ -16,7 +16,10 @@ interface WriteQueue {
   stop(): void;
 }
 
-export function createWriteQueue(reports: Reports): WriteQueue {
+export function createWriteQueue(
+  keyToWrite: (key: string) => string,
+  reports: Reports,
+): WriteQueue {
   let pending: Batch = {};
   let latest = Promise.resolve(true);
   let retry: ReturnType<typeof setTimeout> | undefined;
@@ -30,7 +33,11 @@ export function createWriteQueue(reports: Reports): WriteQueue {
     pending = {};
     clearTimeout(retry);
     try {
-      await writeBatch(batch);
+      await writeBatch(
+        Object.fromEntries(
+          Object.entries(batch).map(([key, text]) => [keyToWrite(key), text]),
+        ),
+      );
     } catch {
       pending = { ...batch, ...pending };
       reports.onUnwritten(Object.keys(pending));

@@ -1,7 +1,7 @@
 import axios from 'axios';
 import { Platform } from 'react-native';
 import { MAX_FEED_BYTES, parseRates } from '../core/convert/rates';
-import type { RateSet } from '../repositories/rates';
+import type { RateSet } from '../core/convert/rateSet';
 import { ECB_FEED, FEED_RELAY } from './ecbFeed';
 
 const TIME_LIMIT_MS = 10_000;

@@ -1,22 +1,21 @@
 import {
   configureStore,
   createAction,
+  createListenerMiddleware,
   type Middleware,
   type Reducer,
 } from '@reduxjs/toolkit';
+import { returningSettings } from '../core/settings';
 import { readAll, type Batch } from '../repositories/database';
 import { ONLY } from '../repositories/repository';
-import { countSetAside, setAside } from '../repositories/setAside';
 import { settingsRepository } from '../repositories/settings';
 import { createWriteQueue } from '../repositories/writeQueue';
+import type { Billing } from '../services/billing';
 import { joinOtherTabs } from '../services/otherTabs';
-import { returningSettings } from './settings/slice';
+import { readOwned } from './purchases/actions';
 import { slices, type State } from './state';
-import {
-  changedRecords,
-  loadRecords,
-  loadSharedRecords,
-} from './storage/records';
+import { changedRecords, loadSharedRecords } from './storage/records';
+import { loadStorage } from './storage/recovery';
 import { setAsideChanged, toastShown, writesFailed } from './ui/slice';
 
 const otherTabWrote = createAction<Batch>('storage/otherTabWrote');
@@ -27,17 +26,17 @@ const reducer: Reducer<State> = (state, action) =>
     : slices(state, action);
 
 /** Rejects if storage cannot be read. Nothing is written before it has been. */
-export async function openStore() {
+export async function openStore(billing: Billing) {
   const stored = await readAll();
   const blank = slices(undefined, { type: 'storage/opened' });
   const returning = settingsRepository.keyOf(ONLY) in stored;
-  const { state, unreadable } = loadRecords(
+  const { state, writes, setAside, keyToWrite } = loadStorage(
     returning ? { ...blank, settings: returningSettings } : blank,
     stored,
   );
 
   const tabs = joinOtherTabs(batch => store.dispatch(otherTabWrote(batch)));
-  const queue = createWriteQueue({
+  const queue = createWriteQueue(keyToWrite, {
     onWritten: batch => tabs?.tell(batch),
     onUnwritten: (keys): void => {
       store.dispatch(writesFailed(keys));
@@ -58,23 +57,26 @@ export async function openStore() {
 
   const store = configureStore({
     reducer,
-    preloadedState: state,
+    // The guide is only for someone who has no settings yet.
+    preloadedState: {
+      ...state,
+      settings: { ...state.settings, guideDone: returning },
+    },
     devTools: false,
     middleware: defaults =>
       defaults({
-        thunk: { extraArgument: { flush: queue.flush } },
+        thunk: { extraArgument: { flush: queue.flush, billing } },
         // These walk every saved Replay at every key press.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(persist),
+      })
+        .prepend(createListenerMiddleware().middleware)
+        .concat(persist),
   });
 
-  const copies = setAside(unreadable, stored);
-  const unreported = countSetAside(copies);
-  queue.add(copies);
-  store.dispatch(
-    setAsideChanged({ total: countSetAside(stored) + unreported, unreported }),
-  );
+  queue.add(writes);
+  store.dispatch(setAsideChanged(setAside));
+  store.dispatch(readOwned());
 
   return { store, close: queue.stop };
 }

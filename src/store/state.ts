@@ -3,6 +3,7 @@ import {
   type ThunkAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import type { Billing } from '../services/billing';
 import { formsSlice } from './calculator/formsSlice';
 import { keypadReducer } from './calculator/keypadSlice';
 import { ratesSlice } from './converter/ratesSlice';
@@ -29,7 +30,8 @@ export const slices = combineReducers({
 
 export type State = ReturnType<typeof slices>;
 
-interface Storage {
+interface Dependencies {
+  billing: Billing;
   /** Whether every change so far is on the device. */
   flush(): Promise<boolean>;
 }
@@ -37,6 +39,6 @@ interface Storage {
 export type Thunk<Result = void> = ThunkAction<
   Result,
   State,
-  Storage,
+  Dependencies,
   UnknownAction
 >;

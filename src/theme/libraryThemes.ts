@@ -38,5 +38,7 @@ export const navigationTheme = (colors: Palette) => ({
     ...DefaultTheme.colors,
     background: colors.ground,
     card: colors.surface,
+    border: colors.border,
+    text: colors.text,
   },
 });

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import type { Plugin } from 'vite';
+import { licenceComment } from './licences';
 
 interface Options {
   /** Goes before the bundled styles. */
@@ -41,8 +42,10 @@ export function singleFile({ css, icon, maxGzipBytes }: Options): Plugin {
       }
       let script = '';
       let style = css;
+      const modules: string[] = [];
       for (const [name, file] of Object.entries(bundle)) {
         if (file.type === 'chunk') {
+          modules.push(...file.moduleIds);
           script += file.code.replace(/<(?=\/script|!--)/gi, '\\x3c');
         } else if (name.endsWith('.css')) {
           style += file.source;
@@ -63,7 +66,8 @@ export function singleFile({ css, icon, maxGzipBytes }: Options): Plugin {
       ].join('\n');
       page.source = String(page.source)
         .replace(EXTERNAL_TAGS, '')
-        .replace('</head>', () => head);
+        .replace('</head>', () => head)
+        .concat(licenceComment(modules));
 
       const size = gzipSync(page.source).length;
       if (size > maxGzipBytes) {

@@ -1,4 +1,5 @@
 import { APP_LINK_BASE, replayLink } from '../../src/core/link/address';
+import { payloadOf, receive } from '../../src/core/link/exchange';
 import type { LinkPayload } from '../../src/core/link/payload';
 import type { Row } from './rows';
 
@@ -17,22 +18,23 @@ export function writeReply(
   received: LinkPayload,
   rows: Row[],
 ): Reply {
-  const l: LinkPayload['l'] = [];
-  for (const [index, { line, formula }] of rows.entries()) {
-    if (formula === null) {
-      return {
-        ok: false,
-        problem: `Finish the number in L${line.number} first.`,
-      };
-    }
-    l.push([received.l[index]?.[0] ?? '', formula]);
+  const unfinished = rows.find(row => row.formula === null);
+  if (unfinished) {
+    return {
+      ok: false,
+      problem: `Finish the number in L${unfinished.line.number} first.`,
+    };
   }
-  // A link that names no Replay and no revision leaves `o` nothing to point into.
-  const answerable = received.i !== undefined || received.r !== undefined;
-  const o =
-    received.o ?? (answerable ? rows.map(row => row.line.number) : undefined);
+  const replay = receive(received);
+  const lines = replay.lines.map((line, index) => ({
+    ...line,
+    formula: rows[index]?.formula ?? line.formula,
+  }));
   try {
-    return { ok: true, link: replayLink(base, { ...received, l, o }) };
+    return {
+      ok: true,
+      link: replayLink(base, payloadOf({ ...replay, lines })),
+    };
   } catch (tooLarge) {
     return { ok: false, problem: (tooLarge as Error).message };
   }

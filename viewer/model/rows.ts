@@ -40,10 +40,8 @@ const UNREADABLE_FORMULA = '?';
 /** The most characters that a field shows at once on the smallest screen. */
 const FIELD_CAPACITY = 12;
 
-const NO_RESULT = '—';
-
 const UNREADABLE = {
-  result: NO_RESULT,
+  result: '—',
   failed: true,
   waiting: false,
   was: '',
@@ -62,7 +60,7 @@ function spelledOut(line: Line, formula: string, edits: Edits): string {
     : '';
 }
 
-export function openReplay(payload: LinkPayload): Rows {
+export function openRows(payload: LinkPayload): Rows {
   const lines = payload.l.map(readLine);
   const present = (formulas: string[]) =>
     presentLines(payload.k, formulas, numberStyle);
@@ -88,7 +86,7 @@ export function openReplay(payload: LinkPayload): Rows {
         received,
         result: now.result,
         failed: now.failed,
-        waiting: now.result === NO_RESULT,
+        waiting: now.waiting,
         was: now.failed || now.result === before ? '' : before,
         working: now.working || spelledOut(line, formula, edits),
         note: now.note ?? '',

@@ -1,8 +1,4 @@
-import {
-  decodeLink,
-  holdsLink,
-  LINK_PROBLEMS,
-} from '../../src/core/link/decode';
+import { LINK_PROBLEMS, readPasted } from '../../src/core/link/decode';
 import { encodeFragment } from '../../src/core/link/encode';
 import { element, pageHeader } from './dom';
 import { openInApp } from './toolbar';
@@ -43,13 +39,11 @@ function pasteCard(): HTMLElement {
 
   message.oninput = () => problem.replaceChildren();
   open.onclick = () => {
-    const link = decodeLink(message.value);
+    const link = readPasted(message.value);
     if (link.ok) {
       location.hash = encodeFragment(link.payload);
     } else {
-      problem.textContent = holdsLink(message.value)
-        ? LINK_PROBLEMS[link.error]
-        : 'There is no Replay link in this text.';
+      problem.textContent = link.problem;
     }
   };
 

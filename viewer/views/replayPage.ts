@@ -1,7 +1,7 @@
 import type { LinkPayload } from '../../src/core/link/payload';
 import { plainText } from '../../src/core/text';
 import type { Edits, Field } from '../model/line';
-import { openReplay } from '../model/rows';
+import { openRows } from '../model/rows';
 import { loadEdits, saveEdits } from '../model/savedEdits';
 import { announcer } from './announcer';
 import { copyBar } from './copyBar';
@@ -29,7 +29,7 @@ export function replayPage(
   payload: LinkPayload,
   fragment: string,
 ): HTMLElement {
-  const { lines, rowsFor } = openReplay(payload);
+  const { lines, rowsFor } = openRows(payload);
   let edits = loadEdits(fragment);
   let rows = rowsFor(edits);
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions, View } from 'react-native';
 import { App } from '../../../App';
-import { returningSettings } from '../../../src/store/settings/slice';
+import { returningSettings } from '../../../src/core/settings';
 import { record } from './phone';
 
 const size = { width: 390, height: 844, scale: 3, fontScale: 1 };
@@ -36,8 +36,9 @@ export async function press(...names) {
   }
 }
 
+/** On iOS a tab is a button. */
 export async function goTo(name) {
-  fireEvent.press(screen.getByRole('tab', { name }));
+  fireEvent.press(screen.getByRole(/^(tab|button)$/, { name }));
   await settle();
 }
 

@@ -1,4 +1,5 @@
 import { speakSymbol } from '../../core/display/speech';
+import { FUNCTIONS } from '../../core/formula/functions';
 import { isNumberKey, type Key } from '../../core/keypad/keys';
 import { numberStyle } from '../../services/device/region';
 import type { IconName } from '../text/Icon';
@@ -24,14 +25,11 @@ const SPECIAL: Partial<Record<Key, Partial<Face>>> = {
   '^': { label: 'xʸ' },
   'e^': { label: 'eˣ', name: 'e to the power of' },
   '1/x': { name: 'reciprocal' },
-  sinr: { label: 'sin' },
-  cosr: { label: 'cos' },
-  tanr: { label: 'tan' },
 };
 
 export const faceOf = (key: Key, look?: Face['look']): Face => ({
   look: look ?? (isNumberKey(key) ? 'digit' : 'operator'),
-  label: key,
+  label: FUNCTIONS.get(key)?.key?.label ?? key,
   name: speakSymbol(key),
   ...SPECIAL[key],
 });

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { InertView } from '../app/InertView';
 import { Touchable } from '../buttons/Touchable';
 import { Icon, type IconName } from '../text/Icon';
 import { ThemedText, type Tone } from '../text/ThemedText';
@@ -48,11 +50,10 @@ export function ListRow({
       </SpaceBetween>
       {selected && <Icon name="check" tone="accent" />}
       {isSwitch && (
-        <Icon
-          name={checked ? 'toggle-switch' : 'toggle-switch-off-outline'}
-          tone={checked ? 'accent' : 'muted'}
-          size="lg"
-        />
+        // The whole row is the control.
+        <InertView inert style={styles.untouchable}>
+          <Switch value={checked} />
+        </InertView>
       )}
     </>
   );

@@ -1,9 +1,10 @@
 import { useCallback, useState, type ReactNode } from 'react';
-import { ConfirmContext, type Question } from '../../hooks/useConfirm';
+import { ConfirmContext } from '../../hooks/useConfirm';
+import type { Question } from '../../store/ui/question';
 import { ButtonRow } from '../buttons/ButtonRow';
 import { TextButton } from '../buttons/TextButton';
 import { ThemedText } from '../text/ThemedText';
-import { Overlay } from './Overlay';
+import { DialogBox } from './DialogBox';
 
 interface Asked extends Question {
   serial: number;
@@ -34,9 +35,8 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
     <ConfirmContext value={ask}>
       {children}
       {open && (
-        <Overlay
+        <DialogBox
           key={open.serial}
-          form="dialog"
           title={open.title}
           onClose={() => answer(false)}
         >
@@ -53,7 +53,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
               onPress={() => answer(true)}
             />
           </ButtonRow>
-        </Overlay>
+        </DialogBox>
       )}
     </ConfirmContext>
   );

@@ -1,28 +1,11 @@
-import { ListRow, type ListRowProps } from '../layout/ListRow';
-import { Overlay } from './Overlay';
+import { MenuItems, type MenuProps } from './MenuItems';
+import { Sheet } from './Sheet';
 
-interface Props {
-  title: string;
-  items: (ListRowProps | false)[];
-  onClose(): void;
-}
-
-export function MenuSheet({ title, items, onClose }: Props) {
+/** A menu under a title that names what it acts on. */
+export function MenuSheet(props: MenuProps) {
   return (
-    <Overlay title={title} flush onClose={onClose}>
-      {items.map(
-        item =>
-          item && (
-            <ListRow
-              key={item.title}
-              {...item}
-              onPress={() => {
-                onClose();
-                item.onPress?.();
-              }}
-            />
-          ),
-      )}
-    </Overlay>
+    <Sheet title={props.title} flush onClose={props.onClose}>
+      <MenuItems {...props} />
+    </Sheet>
   );
 }

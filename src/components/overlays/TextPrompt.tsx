@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { ThemedText } from '../text/ThemedText';
-import { Overlay } from './Overlay';
+import { DialogBox } from './DialogBox';
 import { TextPromptForm } from './TextPromptForm';
 
 export interface TextPromptProps {
@@ -25,7 +25,7 @@ export function TextPrompt(props: TextPromptProps) {
     props.onClose();
   };
   return (
-    <Overlay form="dialog" title={props.title} onClose={done}>
+    <DialogBox title={props.title} onClose={done}>
       {props.subject && (
         <ThemedText variant="small" tone="muted" fits={props.subject}>
           {props.subject}
@@ -36,6 +36,6 @@ export function TextPrompt(props: TextPromptProps) {
         onType={typed => (text.current = typed)}
         onDone={done}
       />
-    </Overlay>
+    </DialogBox>
   );
 }

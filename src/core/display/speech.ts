@@ -1,4 +1,5 @@
 import { ungrouped, type NumberStyle } from '../amount/style';
+import { FUNCTIONS } from '../formula/functions';
 import { referenceOf, tokenize } from '../formula/tokens';
 
 const WORDS = new Map(
@@ -12,22 +13,12 @@ const WORDS = new Map(
     '²': 'squared',
     '(': 'open bracket',
     ')': 'close bracket',
-    '√': 'square root',
     π: 'pi',
-    sin: 'sine',
-    cos: 'cosine',
-    tan: 'tangent',
-    sinr: 'sine in radians',
-    cosr: 'cosine in radians',
-    tanr: 'tangent in radians',
-    ln: 'natural logarithm',
-    log: 'logarithm base 10',
-    cents: 'rounded to cents',
   }),
 );
 
 export const speakSymbol = (symbol: string): string =>
-  WORDS.get(symbol) ?? symbol;
+  WORDS.get(symbol) ?? FUNCTIONS.get(symbol)?.spoken ?? symbol;
 
 /** A formula, or a result, as a screen reader should say it. */
 export const speak = (formula: string, style: NumberStyle): string =>

@@ -1,3 +1,4 @@
+import { FUNCTIONS } from './functions';
 import { tokenize, type Token } from './tokens';
 
 export const MAX_FORMULA_LENGTH = 10_000;
@@ -10,7 +11,9 @@ export function costlySteps(tokens: Token[]): Token[] {
   for (let index = 0; index < tokens.length; index++) {
     const token = tokens[index]!;
     if (
-      token.kind === 'function' ? token.text !== 'cents' : token.text === '^'
+      token.kind === 'function'
+        ? FUNCTIONS.get(token.text)?.costly
+        : token.text === '^'
     ) {
       costly.push(token);
     }

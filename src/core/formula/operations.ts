@@ -1,6 +1,5 @@
 import {
   add,
-  cents,
   divide,
   multiply,
   negate,
@@ -8,15 +7,8 @@ import {
   subtract,
 } from '../number/arithmetic';
 import { power } from '../number/power';
-import { commonLog, naturalLog, squareRoot } from '../number/scientific';
-import {
-  cosine,
-  fromDegrees,
-  fromRadians,
-  sine,
-  tangent,
-} from '../number/trigonometry';
 import type { Value } from '../number/value';
+import { FUNCTIONS } from './functions';
 
 /** How tightly a step binds: a higher one runs first. */
 export const BINDS = {
@@ -60,19 +52,6 @@ export const RELATIVE = new Map([
   [MINUS, binary(BINDS.sum, (a, share) => subtract(a, multiply(a, share)))],
 ]);
 
-const FUNCTIONS: Record<string, (operand: Value) => Value> = {
-  '√': squareRoot,
-  sin: angle => sine(fromDegrees(angle)),
-  cos: angle => cosine(fromDegrees(angle)),
-  tan: angle => tangent(fromDegrees(angle)),
-  sinr: angle => sine(fromRadians(angle)),
-  cosr: angle => cosine(fromRadians(angle)),
-  tanr: angle => tangent(fromRadians(angle)),
-  ln: naturalLog,
-  log: commonLog,
-  cents,
-};
-
 /** Every operator, postfix and function, by the text of its token. */
 export const OPERATIONS = new Map<string, Operation>([
   ['+', PLUS],
@@ -82,7 +61,7 @@ export const OPERATIONS = new Map<string, Operation>([
   ['^', binary(BINDS.power, power)],
   ['%', PERCENT],
   ['²', unary(BINDS.postfix, a => multiply(a, a))],
-  ...Object.entries(FUNCTIONS).map(
-    ([name, apply]) => [name, unary(BINDS.function, apply)] as const,
+  ...[...FUNCTIONS].map(
+    ([name, { evaluate }]) => [name, unary(BINDS.function, evaluate)] as const,
   ),
 ]);

@@ -1,3 +1,5 @@
+import { FUNCTIONS } from './functions';
+
 export type TokenKind =
   | 'number'
   | 'constant'
@@ -22,7 +24,6 @@ const SYMBOL_SPELLINGS: [TokenKind, ...string[]][] = [
   ['operator', '+', '−-', '×*xX', '÷/', '^'],
   ['postfix', '%', '²'],
   ['constant', 'πΠ', 'e'],
-  ['function', '√'],
   ['open', '('],
   ['close', ')'],
 ];
@@ -38,7 +39,11 @@ for (const [kind, ...symbols] of SYMBOL_SPELLINGS) {
 
 const NUMBER = /(?:\d+\.?\d*|\.\d+)(?:[Ee][-−+]?\d+)?/y;
 const REFERENCE = /L\d+/iy;
-const FUNCTION = /(?:sin|cos|tan)r?|ln|log|cents/iy;
+/** Longest first, so that `sinr` is not `sin` and an `r`. */
+const FUNCTION = new RegExp(
+  [...FUNCTIONS.keys()].sort((a, b) => b.length - a.length).join('|'),
+  'iy',
+);
 const CODE_POINT = /[\ud800-\udbff][\udc00-\udfff]|\S/y;
 
 function match(
@@ -70,13 +75,18 @@ function wordAt(formula: string, start: number): Token | null {
 
 /** The token that starts at an index, or null at a space. */
 function tokenAt(formula: string, start: number): Token | null {
-  const symbol = SYMBOLS.get(formula.charAt(start));
+  const first = formula.charAt(start);
+  // Words go first, because `e` and `x` are symbols too. None starts below A.
+  const word = first >= 'A' && wordAt(formula, start);
+  if (word) {
+    return word;
+  }
+  const symbol = SYMBOLS.get(first);
   if (symbol) {
     return { kind: symbol.kind, text: symbol.text, start, end: start + 1 };
   }
   return (
     match('number', NUMBER, formula, start) ??
-    wordAt(formula, start) ??
     match('invalid', CODE_POINT, formula, start)
   );
 }

@@ -1,3 +1,5 @@
+import type { FunctionName } from '../formula/functions';
+
 const DIGITS = ['0', '1', '2', '3', '4', '5', '6', '7', '8', '9'] as const;
 const OPERATORS = ['+', '−', '×', '÷', '^'] as const;
 
@@ -5,12 +7,7 @@ type Digit = (typeof DIGITS)[number];
 export type Operator = (typeof OPERATORS)[number];
 
 /** Keys that write their own text and an opening bracket. */
-export type FunctionKey =
-  | `${'sin' | 'cos' | 'tan'}${'' | 'r'}`
-  | 'ln'
-  | 'log'
-  | '√'
-  | 'e^';
+export type FunctionKey = FunctionName | 'e^';
 
 export type WritingKey =
   | Digit

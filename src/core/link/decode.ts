@@ -55,7 +55,19 @@ export function decodeLink(text: string): DecodedLink {
   return { ok: false, error };
 }
 
-/** Whether the text has anything shaped like a Replay link, valid or not. */
-export function holdsLink(text: string): boolean {
-  return findFragments(text).length > 0;
+/** Reads what someone pasted, in the app or the viewer, and words any problem. */
+export function readPasted(
+  text: string,
+): { ok: true; payload: LinkPayload } | { ok: false; problem: string } {
+  const link = decodeLink(text);
+  if (link.ok) {
+    return link;
+  }
+  return {
+    ok: false,
+    problem:
+      findFragments(text).length > 0
+        ? LINK_PROBLEMS[link.error]
+        : 'There is no Replay link in this text.',
+  };
 }

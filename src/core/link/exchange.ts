@@ -42,6 +42,11 @@ export function payloadOf(replay: Replay): LinkPayload {
     ...content,
     ...(received.revision > 0 && { r: received.revision }),
     ...(replay.sourceId !== null && { i: replay.sourceId }),
-    o: lines.map(({ id }) => positionOfId(id) ?? id),
+    // A link that names no Replay and no revision leaves `o` nothing to point into.
+    ...((received.revision > 0 ||
+      received.isReply ||
+      replay.sourceId !== null) && {
+      o: lines.map(({ id }) => positionOfId(id) ?? id),
+    }),
   };
 }

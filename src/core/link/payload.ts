@@ -1,28 +1,5 @@
 import * as v from 'valibot';
-
-export const MAX_LINES = 50;
-/** In code points, as is MAX_LABEL. */
-export const MAX_NAME = 60;
-export const MAX_LABEL = 40;
-
-/** What a link carries. docs/link-format.md defines each key. */
-export interface LinkPayload {
-  v: 1;
-  /** The name. */
-  n: string;
-  k: 'general' | 'bill';
-  /** A label and a formula for each line. */
-  l: [string, string][];
-  /** The owner's revision that this is, or was edited from. */
-  r?: number;
-  /** The owner's Replay id. */
-  i?: string;
-  /** In a reply: each line's position in revision `r`, or its id if it is new. */
-  o?: (number | string)[];
-}
-
-const textUpTo = (codePoints: number) =>
-  v.pipe(v.string(), v.maxCodePoints(codePoints));
+import { contentSchema, lineSchema, MAX_LINES } from '../replay/model';
 
 const ordinal = v.pipe(v.number(), v.safeInteger(), v.minValue(1));
 
@@ -31,13 +8,16 @@ const origin = v.union([
   v.pipe(v.string(), v.regex(/^[A-Za-z0-9]{6}$/)),
 ]);
 
-export const payloadSchema: v.GenericSchema<unknown, LinkPayload> = v.pipe(
+/** What a link carries. docs/link-format.md defines each key. */
+export const payloadSchema = v.pipe(
   v.object({
     v: v.literal(1),
-    n: textUpTo(MAX_NAME),
-    k: v.picklist(['general', 'bill']),
+    n: contentSchema.entries.name,
+    k: contentSchema.entries.kind,
     l: v.pipe(
-      v.array(v.strictTuple([textUpTo(MAX_LABEL), v.string()])),
+      v.array(
+        v.strictTuple([lineSchema.entries.label, lineSchema.entries.formula]),
+      ),
       v.minLength(1),
       v.maxLength(MAX_LINES),
     ),
@@ -49,6 +29,8 @@ export const payloadSchema: v.GenericSchema<unknown, LinkPayload> = v.pipe(
     ({ l, o }) => !o || (o.length === l.length && new Set(o).size === o.length),
   ),
 );
+
+export type LinkPayload = v.InferOutput<typeof payloadSchema>;
 
 /** Any payload of a later version, whatever else it holds. */
 export const newerPayloadSchema = v.object({

@@ -1,7 +1,11 @@
 import type { NumberStyle } from '../amount/style';
-import { MAX_LINES } from '../link/payload';
 import { byId } from '../replay/binding';
-import { sameLink, type Replay, type Content } from '../replay/model';
+import {
+  MAX_LINES,
+  sameLink,
+  type Content,
+  type Replay,
+} from '../replay/model';
 import {
   compareContents,
   describeLines,

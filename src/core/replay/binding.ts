@@ -1,7 +1,7 @@
 import { referenceOf, tokenize } from '../formula/tokens';
-import type { Line } from './model';
+import { MAX_LINES, type Line } from './model';
 
-/** A reference to a line by its id. A missing line has the id "". */
+/** A reference to a line by its id. A deleted line has the id "", and one past the end "+1", "+2" and so on. */
 interface Reference {
   id: string;
 }
@@ -31,7 +31,10 @@ function bindFormula(formula: string, lines: { id: string }[]): BoundFormula {
     if (token.kind !== 'reference') {
       return token.text;
     }
-    const id = lines[referenceOf(token) - 1]?.id ?? '';
+    const beyond = referenceOf(token) - lines.length;
+    const id =
+      lines[referenceOf(token) - 1]?.id ??
+      (beyond > 0 && beyond <= MAX_LINES ? `+${beyond}` : '');
     parts.push(formula.slice(copied, token.start), { id });
     uses.push(id);
     copied = token.end;
@@ -52,12 +55,12 @@ export const bind = (lines: Line[]): BoundLine[] =>
 /** Numbers the references by where their lines now stand: L0 if nowhere. */
 export function unbind(lines: BoundLine[]): Line[] {
   const numbers = new Map(lines.map(({ id }, index) => [id, index + 1]));
+  const numberOf = (id: string) =>
+    id.startsWith('+') ? lines.length + Number(id) : numbers.get(id) ?? 0;
   return lines.map(line => ({
     ...line,
     formula: line.formula.parts
-      .map(part =>
-        typeof part === 'string' ? part : `L${numbers.get(part.id) ?? 0}`,
-      )
+      .map(part => (typeof part === 'string' ? part : `L${numberOf(part.id)}`))
       .join(''),
   }));
 }

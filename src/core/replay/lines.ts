@@ -1,4 +1,4 @@
-import { bind, sumOfLines, unbind, type BoundLine } from './binding';
+import { bind, boundSum, unbind, type BoundLine } from './binding';
 import { nameLine, newLine, type Line } from './model';
 
 function rearrange(lines: Line[], change: (bound: BoundLine[]) => void) {
@@ -7,8 +7,11 @@ function rearrange(lines: Line[], change: (bound: BoundLine[]) => void) {
   return unbind(bound);
 }
 
+/** A line at the end becomes what references to its number were waiting for. */
 export const insertLine = (lines: Line[], index: number, line: Line): Line[] =>
-  rearrange(lines, bound => bound.splice(index, 0, ...bind([line])));
+  index >= lines.length
+    ? [...lines, line]
+    : rearrange(lines, bound => bound.splice(index, 0, ...bind([line])));
 
 export const removeLine = (lines: Line[], index: number): Line[] =>
   rearrange(lines, bound => bound.splice(index, 1));
@@ -41,8 +44,10 @@ export function appendSum(lines: Line[]): Line[] {
       formula.isPlainSum && formula.uses.length > 1 ? formula.uses : [],
     ),
   );
-  const terms = lines.flatMap(({ id, formula }, index) =>
-    formula.trim() && !summed.has(id) ? [index + 1] : [],
+  const terms = lines.flatMap(({ id, formula }) =>
+    formula.trim() && !summed.has(id) ? [id] : [],
   );
-  return [...unbind(bind(lines)), newLine('Total', sumOfLines(terms))];
+  return rearrange(lines, bound =>
+    bound.push({ ...newLine('Total'), formula: boundSum(terms) }),
+  );
 }

@@ -1,56 +1,55 @@
+import * as v from 'valibot';
 import { newLineId, newRecordId } from '../ids';
+import { count, moment } from '../schema';
 
-export const FREE_REPLAYS = 3;
+export const MAX_LINES = 50;
+/** In code points, as is MAX_LABEL. */
+export const MAX_NAME = 60;
+export const MAX_LABEL = 40;
 
-export interface Line {
-  id: string;
-  label: string;
-  formula: string;
-}
+const textUpTo = (codePoints: number) =>
+  v.pipe(v.string(), v.maxCodePoints(codePoints));
+
+export const lineSchema = v.object({
+  id: v.string(),
+  label: textUpTo(MAX_LABEL),
+  formula: v.string(),
+});
 
 /** What a person sees and edits. Results are derived, never stored. */
-export interface Content {
-  name: string;
-  kind: 'general' | 'bill';
-  lines: Line[];
-}
+export const contentSchema = v.object({
+  name: textUpTo(MAX_NAME),
+  kind: v.picklist(['general', 'bill']),
+  lines: v.pipe(v.array(lineSchema), v.minLength(1), v.maxLength(MAX_LINES)),
+});
 
 /** A link's content, with the line ids that the link implies. */
-export interface ReceivedLink {
+const receivedLinkSchema = v.object({
   /** The owner's revision, or 0 if the link names none. */
-  revision: number;
-  isReply: boolean;
-  sheet: Content;
-}
+  revision: count,
+  isReply: v.boolean(),
+  sheet: contentSchema,
+});
 
-export interface Replay extends Content {
-  id: string;
-  createdAt: string;
-  updatedAt: string;
-  origin: 'local' | 'received';
-  sourceId: string | null;
+export const replaySchema = v.object({
+  ...contentSchema.entries,
+  id: v.string(),
+  createdAt: moment,
+  updatedAt: moment,
+  origin: v.picklist(['local', 'received']),
+  sourceId: v.nullable(v.string()),
   /** The link that a received Replay came from. */
-  received: ReceivedLink | null;
+  received: v.nullable(receivedLinkSchema),
   /** The latest replies that were merged into it. */
-  applied: ReceivedLink[];
+  applied: v.array(receivedLinkSchema),
   /** The highest revision that its owner has shared, or 0. */
-  revision: number;
-}
+  revision: count,
+});
 
-/** A Replay as it stood when it was shared. */
-export interface Snapshot {
-  replayId: string;
-  revision: number;
-  /** Sharing order over all Replays. */
-  position: number;
-  sheet: Content;
-}
-
-export interface Draft {
-  replay: Replay;
-  /** Whether replacing it would lose something typed. */
-  changed: boolean;
-}
+export type Line = v.InferOutput<typeof lineSchema>;
+export type Content = v.InferOutput<typeof contentSchema>;
+export type ReceivedLink = v.InferOutput<typeof receivedLinkSchema>;
+export type Replay = v.InferOutput<typeof replaySchema>;
 
 export const newLine = (label = '', formula = ''): Line => ({
   id: newLineId(),
@@ -92,6 +91,9 @@ export const sameContent = (a: Content, b: Content): boolean =>
 
 export const sameLink = (a: ReceivedLink, b: ReceivedLink): boolean =>
   a.revision === b.revision && sameContent(a.sheet, b.sheet);
+
+export const latestFirst = (a: Replay, b: Replay): number =>
+  a.updatedAt < b.updatedAt ? 1 : -1;
 
 export const formulasOf = ({ lines }: Content): string[] =>
   lines.map(line => line.formula);

@@ -14,6 +14,8 @@ export interface ShownLine {
   /** The twelve digits with a dot; '' if the line failed or is empty. */
   plain: string;
   failed: boolean;
+  /** It has no result only because another line has none. */
+  waiting: boolean;
   cause: string | null;
   /** "86.35 × 18% = 15.543": with the full value where the result hides digits. */
   working: string | null;
@@ -99,6 +101,7 @@ export function presentLines(
       result: outcome.ok ? localize(shown, style) : outcome.error,
       plain,
       failed: !outcome.ok,
+      waiting: !outcome.ok && outcome.error === '—',
       cause: outcome.ok ? null : outcome.cause,
       working: hidesDigits && steps !== full ? `${steps} = ${full}` : steps,
       note: note && localizeFormula(note, style),

@@ -1,10 +1,9 @@
 import type { Term } from '../display/terms';
-import { MAX_LABEL, MAX_NAME } from '../link/payload';
 import type { TapeEntry } from '../tape/tape';
 import { clip } from '../text';
 import { sumOfLines } from './binding';
 import { appendSum } from './lines';
-import { newLine, titleOf, type Content } from './model';
+import { MAX_LABEL, MAX_NAME, newLine, titleOf, type Content } from './model';
 
 export const blankTemplate = (): Content => ({
   name: 'Replay',

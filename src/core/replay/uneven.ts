@@ -1,10 +1,9 @@
 import type { NumberStyle } from '../amount/style';
 import { calculate } from '../formula/calculate';
 import { fromTyped } from '../formula/typed';
-import { MAX_LABEL } from '../link/payload';
 import { clip, oneLine } from '../text';
 import { sumOfLines } from './binding';
-import { newLine, type Content } from './model';
+import { MAX_LABEL, newLine, type Content } from './model';
 
 export interface Extra {
   text: string;

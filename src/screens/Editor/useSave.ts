@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAppDispatch } from '../../hooks/useStore';
-import { finishEditing } from '../../store/editor/actions';
+import { editingEnded } from '../../store/editor/slice';
 import { saveReplay } from '../../store/replays/actions';
 
 /** SAVE, which opens the Store when the free Replays are used up. */
@@ -8,7 +8,7 @@ export function useSave(id: string): () => void {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   return () => {
-    dispatch(finishEditing());
+    dispatch(editingEnded());
     if (!dispatch(saveReplay(id))) {
       navigation.navigate('Store', { product: 'replay_pro', thenSave: id });
     }

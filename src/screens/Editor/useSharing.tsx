@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { writeClipboard } from '../../services/device/clipboard';
 import { linkBase } from '../../services/sharing/linkBase';
 import { hasShareSheet, shareText } from '../../services/sharing/share';
-import { finishEditing } from '../../store/editor/actions';
+import { editingEnded } from '../../store/editor/slice';
 import { createLink } from '../../store/replays/actions';
 import { settingsChanged } from '../../store/settings/slice';
 import { guideMoved, toastShown } from '../../store/ui/slice';
@@ -29,7 +29,7 @@ export function useSharing(replay: Replay) {
       return;
     }
     busy.current = true;
-    dispatch(finishEditing());
+    dispatch(editingEnded());
     dispatch(guideMoved(null));
     const link = await dispatch(createLink(replay.id));
     busy.current = false;

@@ -11,7 +11,7 @@ import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { EmptyMessage } from '../../components/messages/EmptyMessage';
 import { Tag } from '../../components/messages/Tag';
 import { Icon } from '../../components/text/Icon';
-import { FREE_REPLAYS } from '../../core/replay/model';
+import { FREE_REPLAYS } from '../../core/library/saving';
 import { noFilter, searchReplays } from '../../core/replay/search';
 import { blankTemplate } from '../../core/replay/templates';
 import { useOpenReplay } from '../../hooks/useOpenReplay';

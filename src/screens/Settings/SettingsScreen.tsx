@@ -7,11 +7,9 @@ import { ThemedText } from '../../components/text/ThemedText';
 import { themeName } from '../../core/products';
 import { counted } from '../../core/text';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { readSetAside } from '../../repositories/setAside';
-import { shareFiles } from '../../services/sharing/share';
 import { selectThemeId } from '../../store/purchases/selectors';
 import { settingsChanged } from '../../store/settings/slice';
-import { toastShown } from '../../store/ui/slice';
+import { exportSetAside } from '../../store/storage/actions';
 
 const PRIVACY = [
   'Your tape, memories, Replays and settings stay on this device. There is no account, no advertising and no tracking, and so no backup either.',
@@ -25,22 +23,6 @@ export function SettingsScreen() {
   const haptics = useAppSelector(state => state.settings.haptics);
   const themeId = useAppSelector(selectThemeId);
   const setAside = useAppSelector(state => state.ui.setAside.total);
-
-  async function exportSetAside() {
-    try {
-      const content = JSON.stringify(await readSetAside(), null, 2);
-      await shareFiles([
-        {
-          name: 'set-aside.json',
-          type: 'application/json',
-          content,
-          encoding: 'utf8',
-        },
-      ]);
-    } catch {
-      dispatch(toastShown('The records could not be shared'));
-    }
-  }
 
   return (
     <ScreenFrame title="Settings">
@@ -69,7 +51,7 @@ export function SettingsScreen() {
               icon="file-alert-outline"
               title={`Export ${counted(setAside, 'unreadable record')}`}
               detail="Damaged, or written by a newer version of the app. They are kept as they were."
-              onPress={exportSetAside}
+              onPress={() => dispatch(exportSetAside())}
             />
           )}
         </Panel>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'react-redux';
 import type { Input } from '../../core/keypad/keys';
-import { MAX_LINES } from '../../core/link/payload';
+import { MAX_LINES } from '../../core/replay/model';
 import { fromTape } from '../../core/replay/templates';
 import type { TapeEntry } from '../../core/tape/tape';
 import { counted } from '../../core/text';

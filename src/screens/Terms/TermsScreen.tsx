@@ -7,7 +7,7 @@ import { TotalBar } from '../../components/layout/TotalBar';
 import { ThemedText } from '../../components/text/ThemedText';
 import { localize } from '../../core/amount/style';
 import { withDecimalsOf, type Term } from '../../core/display/terms';
-import { MAX_LINES } from '../../core/link/payload';
+import { MAX_LINES } from '../../core/replay/model';
 import { fromTerms } from '../../core/replay/templates';
 import { counted } from '../../core/text';
 import { useOpenReplay } from '../../hooks/useOpenReplay';

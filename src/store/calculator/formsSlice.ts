@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { CompareForm, TipForm } from '../../core/money/forms';
 import { blankUnevenForm, type UnevenForm } from '../../core/replay/uneven';
-import type { CompareForm, TipForm } from '../../repositories/calculator';
 
 interface Forms {
   tip: TipForm;

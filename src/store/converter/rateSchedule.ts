@@ -1,3 +1,4 @@
+import { addListener } from '@reduxjs/toolkit';
 import {
   inForeground,
   onConnection,
@@ -9,6 +10,7 @@ import { selectHasConverter } from '../purchases/selectors';
 import {
   connectionChanged,
   ratesArrived,
+  ratesRequested,
   rateStatusChanged,
 } from './ratesSlice';
 
@@ -20,7 +22,6 @@ const LONGEST_RETRY_MS = 30 * 60 * 1000;
 function keepFresh(store: Store, source: RateSource): () => void {
   const stop = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let demands = store.getState().rates.demands;
   let connectionKnown = false;
   let inFlight = false;
   let due = true;
@@ -83,13 +84,15 @@ function keepFresh(store: Store, source: RateSource): () => void {
       }
       check();
     }),
-    store.subscribe(() => {
-      if (store.getState().rates.demands !== demands) {
-        demands = store.getState().rates.demands;
-        [due, notBefore] = [true, 0];
-        check();
-      }
-    }),
+    store.dispatch(
+      addListener({
+        actionCreator: ratesRequested,
+        effect() {
+          [due, notBefore] = [true, 0];
+          check();
+        },
+      }),
+    ),
   ];
 
   return () => {

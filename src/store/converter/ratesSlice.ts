@@ -1,5 +1,9 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { RateSet } from '../../repositories/rates';
+import {
+  createAction,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import type { RateSet } from '../../core/convert/rateSet';
 
 type RateStatus = 'loading' | 'live' | 'failed';
 
@@ -7,16 +11,16 @@ interface Rates {
   set: RateSet | undefined;
   status: RateStatus;
   online: boolean;
-  /** Counts the reasons to fetch at once: a retry, a purchase, a restore. */
-  demands: number;
 }
 
 const initialState: Rates = {
   set: undefined,
   status: 'loading',
   online: true,
-  demands: 0,
 };
+
+/** A reason to fetch at once: Retry, or a restore. */
+export const ratesRequested = createAction('rates/requested');
 
 export const ratesSlice = createSlice({
   name: 'rates',
@@ -32,15 +36,8 @@ export const ratesSlice = createSlice({
     connectionChanged(state, { payload }: PayloadAction<boolean>) {
       state.online = payload;
     },
-    ratesDemanded(state) {
-      state.demands += 1;
-    },
   },
 });
 
-export const {
-  ratesArrived,
-  rateStatusChanged,
-  connectionChanged,
-  ratesDemanded,
-} = ratesSlice.actions;
+export const { ratesArrived, rateStatusChanged, connectionChanged } =
+  ratesSlice.actions;

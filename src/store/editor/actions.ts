@@ -1,36 +1,17 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { complete } from '../../core/formula/structure';
 import { newRecordId } from '../../core/ids';
 import { edit } from '../../core/keypad/edit';
-import { entryOf, entryToEdit, type Entry } from '../../core/keypad/entry';
+import { entryToEdit, type Entry } from '../../core/keypad/entry';
 import type { Input } from '../../core/keypad/keys';
 import { FORMULA_FULL } from '../../core/keypad/preview';
-import { MAX_LINES } from '../../core/link/payload';
 import { appendSum, changeLine, insertLine } from '../../core/replay/lines';
-import { newLine, type Line } from '../../core/replay/model';
+import { MAX_LINES, newLine, type Line } from '../../core/replay/model';
 import { selectReplay } from '../replays/selectors';
-import { contentEdited, travelled } from '../replays/slice';
-import type { State, Thunk } from '../state';
+import { contentEdited, undone } from '../replays/slice';
+import type { Thunk } from '../state';
 import { toastShown } from '../ui/slice';
-import { lineTaken, type EditedLine } from './slice';
-
-const editedFormula = (state: State) => {
-  const { edited } = state.editor;
-  const lines = edited && selectReplay(state, edited.replayId)?.lines;
-  return lines?.find(line => line.id === edited?.lineId)?.formula;
-};
-
-export const selectEditedLine = createSelector(
-  [(state: State) => state.editor.edited, editedFormula],
-  (edited, formula): EditedLine | null => {
-    if (!edited || formula === undefined) {
-      return null;
-    }
-    return formula === edited.entry.formula
-      ? edited
-      : { ...edited, entry: entryOf(formula) };
-  },
-);
+import { selectEditedLine } from './selectors';
+import { editingEnded, lineEditChanged } from './slice';
 
 export const editLines =
   (
@@ -54,7 +35,7 @@ export const writeFormula =
     const edited = selectEditedLine(getState());
     if (edited) {
       const { replayId, lineId } = edited;
-      const { formula } = entry;
+      const formula = complete(entry.formula);
       // Clearing is a step of its own, so that undo brings back what it removed.
       const run = formula ? edited.run : undefined;
       dispatch(
@@ -64,25 +45,15 @@ export const writeFormula =
           run,
         ),
       );
-      dispatch(lineTaken({ ...edited, entry, asText }));
+      dispatch(lineEditChanged({ ...edited, entry, asText }));
     }
   };
-
-/** Ends the editing as = would: no trailing operator, and brackets closed. */
-export const finishEditing = (): Thunk => (dispatch, getState) => {
-  const edited = selectEditedLine(getState());
-  if (edited) {
-    dispatch(writeFormula(entryOf(complete(edited.entry.formula)), false));
-  }
-  dispatch(lineTaken(null));
-};
 
 export const startEditing =
   (replayId: string, { id, formula }: Line): Thunk =>
   dispatch => {
-    dispatch(finishEditing());
     dispatch(
-      lineTaken({
+      lineEditChanged({
         replayId,
         lineId: id,
         entry: entryToEdit(formula),
@@ -97,9 +68,9 @@ export const pressFormulaKey =
   (dispatch, getState) => {
     const edited = selectEditedLine(getState());
     if (!edited || input === '=') {
-      dispatch(finishEditing());
+      dispatch(editingEnded());
     } else if (input === 'undo') {
-      dispatch(travelled({ id: edited.replayId, way: 'undo' }));
+      dispatch(undone(edited.replayId));
     } else {
       const entry = edit(edited.entry, input);
       dispatch(writeFormula(entry, false));
@@ -114,7 +85,7 @@ export const addLine =
   (id: string, index = MAX_LINES): Thunk =>
   dispatch => {
     const line = newLine();
-    dispatch(finishEditing());
+    dispatch(editingEnded());
     if (dispatch(editLines(id, lines => insertLine(lines, index, line)))) {
       dispatch(startEditing(id, line));
     }
@@ -123,6 +94,6 @@ export const addLine =
 export const addSumLine =
   (id: string): Thunk =>
   dispatch => {
-    dispatch(finishEditing());
+    dispatch(editingEnded());
     dispatch(editLines(id, appendSum));
   };

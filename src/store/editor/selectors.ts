@@ -1,25 +1,37 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import { complete } from '../../core/formula/structure';
-import { changeLine } from '../../core/replay/lines';
+import { entryOf } from '../../core/keypad/entry';
+import type { ShownLine } from '../../core/replay/present';
 import { presentContent } from '../../core/replay/presentContent';
 import { numberStyle } from '../../services/device/region';
 import { selectReplay } from '../replays/selectors';
 import type { State } from '../state';
+import type { EditedLine } from './slice';
 
-/** A Replay's results. The line in hand shows those of its finished part. */
-export const selectShownLines = createSelector(
-  [selectReplay, (state: State) => state.editor.edited?.lineId],
-  (replay, edited) => {
-    if (!replay) {
-      return [];
+const editedFormula = (state: State) => {
+  const { edited } = state.editor;
+  const lines = edited && selectReplay(state, edited.replayId)?.lines;
+  return lines?.find(line => line.id === edited?.lineId)?.formula;
+};
+
+export const selectEditedLine = createSelector(
+  [(state: State) => state.editor.edited, editedFormula],
+  (edited, formula): EditedLine | null => {
+    if (!edited || formula === undefined) {
+      return null;
     }
-    const line = replay.lines.find(({ id }) => id === edited);
-    const formula = line && complete(line.formula);
-    const lines =
-      line && formula !== line.formula
-        ? changeLine(replay.lines, line.id, { formula })
-        : replay.lines;
-    return presentContent({ ...replay, lines }, numberStyle);
+    // An undo changes the line from outside.
+    const typed = edited.entry.formula;
+    return formula === typed || formula === complete(typed)
+      ? edited
+      : { ...edited, entry: entryOf(formula) };
   },
-  { memoize: lruMemoize, argsMemoize: lruMemoize },
 );
+
+export function selectShownLines(
+  state: State,
+  id: string,
+): ShownLine[] | undefined {
+  const replay = selectReplay(state, id);
+  return replay && presentContent(replay, numberStyle);
+}

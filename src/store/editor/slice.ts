@@ -5,7 +5,7 @@ import type { Entry } from '../../core/keypad/entry';
 export interface EditedLine {
   replayId: string;
   lineId: string;
-  /** The caret. Its formula is behind the line's after an undo. */
+  /** As typed. The draft holds its finished part, so any way of leaving finishes it. */
   entry: Entry;
   /** Names this spell of editing, which is one step for undo. */
   run: string;
@@ -19,10 +19,11 @@ export const editorSlice = createSlice({
   name: 'editor',
   initialState,
   reducers: {
-    lineTaken: (_, { payload }: PayloadAction<EditedLine | null>) => ({
+    lineEditChanged: (_, { payload }: PayloadAction<EditedLine>) => ({
       edited: payload,
     }),
+    editingEnded: () => initialState,
   },
 });
 
-export const { lineTaken } = editorSlice.actions;
+export const { lineEditChanged, editingEnded } = editorSlice.actions;

@@ -1,3 +1,4 @@
+import { canSave } from '../../core/library/saving';
 import { replayLink } from '../../core/link/address';
 import { payloadOf } from '../../core/link/exchange';
 import { toCsv } from '../../core/replay/csv';
@@ -5,15 +6,17 @@ import type { Replay } from '../../core/replay/model';
 import { fold } from '../../core/text';
 import { linkBase } from '../../services/sharing/linkBase';
 import { shareFiles } from '../../services/sharing/share';
+import { selectIsPro } from '../purchases/selectors';
 import type { Thunk } from '../state';
 import { toastShown } from '../ui/slice';
-import { selectCanSave, selectReplay } from './selectors';
+import { selectReplay } from './selectors';
 import {
   draftDiscarded,
   draftSaved,
+  replayShared,
   replyApplied,
-  revisionShared,
-  travelled,
+  saveRefused,
+  undone,
 } from './slice';
 
 const NOT_STORED = 'Not stored yet: this device refused the write.';
@@ -22,7 +25,8 @@ const NOT_STORED = 'Not stored yet: this device refused the write.';
 export const saveReplay =
   (id: string): Thunk<boolean> =>
   (dispatch, getState, storage) => {
-    if (!selectCanSave(getState(), id)) {
+    if (!canSave(getState().replays, id, selectIsPro(getState()))) {
+      dispatch(saveRefused(id));
       return false;
     }
     dispatch(draftSaved(id));
@@ -37,7 +41,7 @@ export const applyReply =
   (dispatch, _, storage) => {
     dispatch(replyApplied({ before, after }));
     dispatch(draftDiscarded(replyId));
-    const undo = travelled({ id: after.id, way: 'undo' });
+    const undo = undone(after.id);
     storage
       .flush()
       .then(stored =>
@@ -53,7 +57,7 @@ function linkTo(replay: Replay | undefined): string | null {
   }
 }
 
-/** The link to a Replay as it stands, with its snapshot stored. Null if too big. */
+/** The link to a Replay as it stands, with its snapshot stored. Null if there can be none. */
 export const createLink =
   (id: string): Thunk<Promise<string | null>> =>
   async (dispatch, getState, storage) => {
@@ -66,9 +70,13 @@ export const createLink =
       );
       return null;
     }
-    dispatch(revisionShared(id));
+    dispatch(replayShared(id));
     const link = linkNow();
-    await storage.flush();
+    // After a restart, a revision that was never stored would be given out again.
+    if (!(await storage.flush()) && !selectReplay(getState(), id)?.received) {
+      dispatch(toastShown('Not shared: this device refused to store it.'));
+      return null;
+    }
     return link;
   };
 

@@ -1,33 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { INCLUDED_THEME } from '../../core/products';
-import type { Settings } from '../../repositories/settings';
-
-/** They are never written as they are: the first change ends the first launch. */
-const firstLaunch: Settings = {
-  mode: 'tip',
-  themeId: INCLUDED_THEME,
-  guideDone: false,
-  haptics: true,
-  radians: false,
-  linkNoticeSeen: false,
-  converterTab: 'currency',
-  lastConversion: {
-    currency: { from: 'EUR', to: 'USD' },
-    unit: { from: 'km', to: 'mi' },
-  },
-  recentChoices: [],
-};
-
-/** For someone whose settings exist but cannot be read. */
-export const returningSettings: Settings = {
-  ...firstLaunch,
-  mode: 'basic',
-  guideDone: true,
-};
+import { firstSettings, type Settings } from '../../core/settings';
 
 export const settingsSlice = createSlice({
   name: 'settings',
-  initialState: firstLaunch,
+  initialState: firstSettings,
   reducers: {
     settingsChanged: (
       state,
@@ -35,7 +11,6 @@ export const settingsSlice = createSlice({
     ) => ({
       ...state,
       ...payload,
-      guideDone: true,
     }),
   },
 });

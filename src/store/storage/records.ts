@@ -19,10 +19,11 @@ import type { State } from '../state';
 
 /** Ties one kind of record to its place in the state. */
 interface Binding {
+  repository: Repository<unknown>;
   /** Adds what has to be written to get from one state to the next. */
   diff(before: State, after: State, batch: Batch): void;
-  /** Takes this kind's records in, and lists the keys that it cannot read. */
-  load(state: State, batch: Batch, unreadable: string[]): State;
+  /** Takes this kind's records in, and adds those that it cannot read to `unreadable`. */
+  load(state: State, batch: Batch, unreadable?: Batch): State;
 }
 
 function many<T>(
@@ -32,6 +33,7 @@ function many<T>(
 ): Binding {
   const prefix = repository.keyOf('');
   return {
+    repository,
     diff(before, after, batch) {
       const [old, now] = [get(before), get(after)];
       for (const id of old === now ? [] : Object.keys({ ...old, ...now })) {
@@ -42,7 +44,7 @@ function many<T>(
         }
       }
     },
-    load(state, batch, unreadable) {
+    load(state, batch, unreadable = {}) {
       const own = Object.entries(batch).filter(([key]) =>
         key.startsWith(prefix),
       );
@@ -55,7 +57,7 @@ function many<T>(
         } else if (text === '') {
           delete records[id];
         } else {
-          unreadable.push(key);
+          unreadable[key] = text;
         }
       }
       return own.length > 0 ? set(state, records) : state;
@@ -129,14 +131,15 @@ export function changedRecords(before: State, after: State): Batch {
   return batch;
 }
 
-export function loadRecords(blank: State, stored: Batch) {
-  const unreadable: string[] = [];
-  const state = all.reduce(
-    (sum, { load }) => load(sum, stored, unreadable),
-    blank,
-  );
-  return { state, unreadable };
-}
+export const repositoryOf = (key: string): Repository<unknown> | undefined =>
+  all.find(({ repository }) => key.startsWith(repository.keyOf('')))
+    ?.repository;
+
+export const loadRecords = (
+  state: State,
+  batch: Batch,
+  unreadable?: Batch,
+): State => all.reduce((sum, { load }) => load(sum, batch, unreadable), state);
 
 export const loadSharedRecords = (state: State, batch: Batch): State =>
-  shared.reduce((sum, { load }) => load(sum, batch, []), state);
+  shared.reduce((sum, { load }) => load(sum, batch), state);

@@ -16,7 +16,7 @@ export const prepareQuickAction =
         dispatch(keyPressed('clear'));
         break;
       case 'split':
-        dispatch(settingsChanged({ mode: 'tip' }));
+        dispatch(settingsChanged({ mode: 'tip', guideDone: true }));
         if (bill !== '0') {
           dispatch(tipChanged({ bill: '0' }));
           dispatch(toastShown('New bill', tipChanged({ bill })));

@@ -7,9 +7,8 @@ import {
 } from '@reduxjs/toolkit';
 import { tipChanged, unevenChanged } from '../calculator/formsSlice';
 import { keyPressed } from '../calculator/keypadSlice';
-import { lineTaken } from '../editor/slice';
-import { contentEdited, travelled } from '../replays/slice';
-import { settingsChanged } from '../settings/slice';
+import { lineEditChanged } from '../editor/slice';
+import { contentEdited, redone, replayRenamed, undone } from '../replays/slice';
 
 interface Toast {
   id: string;
@@ -23,10 +22,6 @@ type GuideStep = 'send' | 'share';
 interface Ui {
   toast: Toast | null;
   guideStep: GuideStep | null;
-  /** How many dialogs, sheets and menus are open. */
-  overlays: number;
-  /** Counts quick actions and links. Whatever is open closes when it changes. */
-  launches: number;
   /** Whether whatever the app was opened for has been shown. */
   routed: boolean;
   /** Keys of records that storage has refused so far. */
@@ -37,22 +32,21 @@ interface Ui {
 const initialState: Ui = {
   toast: null,
   guideStep: null,
-  overlays: 0,
-  launches: 0,
   routed: false,
   unwritten: [],
   setAside: { total: 0, unreported: 0 },
 };
 
-const isTyping = (action: UnknownAction) =>
-  isAnyOf(
-    keyPressed,
-    tipChanged,
-    unevenChanged,
-    contentEdited,
-    travelled,
-  )(action) ||
-  (lineTaken.match(action) && action.payload !== null);
+const isTyping = isAnyOf(
+  keyPressed,
+  tipChanged,
+  unevenChanged,
+  contentEdited,
+  replayRenamed,
+  undone,
+  redone,
+  lineEditChanged,
+);
 
 export const uiSlice = createSlice({
   name: 'ui',
@@ -74,11 +68,8 @@ export const uiSlice = createSlice({
     guideMoved(ui, { payload }: PayloadAction<GuideStep | null>) {
       ui.guideStep = payload;
     },
-    overlaysChanged(ui, { payload }: PayloadAction<1 | -1>) {
-      ui.overlays += payload;
-    },
+    /** A link or a quick action has arrived. Whatever is open closes. */
     launched(ui) {
-      ui.launches += 1;
       ui.guideStep = null;
     },
     launchRouted(ui) {
@@ -93,11 +84,6 @@ export const uiSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(settingsChanged, (ui, { payload }) => {
-        if (payload.mode) {
-          ui.guideStep = null;
-        }
-      })
       // It is out of date by then, and its Undo would take the typing with it.
       .addMatcher(isTyping, ui => {
         ui.toast = null;
@@ -108,7 +94,6 @@ export const {
   toastShown,
   toastEnded,
   guideMoved,
-  overlaysChanged,
   launched,
   launchRouted,
   writesFailed,

@@ -11,6 +11,7 @@ export const useStyles = themed(({ colors }) => ({
     paddingVertical: space.sm,
   },
   selected: { backgroundColor: colors.tint },
+  untouchable: { pointerEvents: 'none' },
   words: { flexGrow: 1, flexShrink: 1 },
   spread: {
     flexGrow: 1,

@@ -1,31 +1,49 @@
 import { themed } from '../../../theme/theme';
 import { radius, space, touchTarget } from '../../../theme/tokens';
 
-const WIDEST = 480;
-const topCorners = {
-  borderTopLeftRadius: radius.lg,
-  borderTopRightRadius: radius.lg,
-};
+/** As long as Paper takes to fade a modal's backdrop. */
+export const OVERLAY_MS = 220;
 
-export const useStyles = themed(({ colors }) => ({
-  cover: { position: 'absolute', inset: 0 },
+const WIDEST = 480;
+
+export const useStyles = themed(({ colors, viewport }) => ({
+  cover: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  leaving: { pointerEvents: 'none' },
   fill: { flex: 1, minWidth: 0 },
-  middle: { alignItems: 'center', padding: space.md },
+  dialog: {
+    alignSelf: 'center',
+    width: Math.min(WIDEST, viewport.width - 2 * space.md),
+    maxHeight: '94%',
+    marginHorizontal: 0,
+    marginVertical: 0,
+    borderRadius: radius.lg,
+    backgroundColor: colors.surface,
+  },
+  menu: {
+    maxWidth: viewport.width - 2 * space.md,
+    borderRadius: radius.lg,
+    backgroundColor: colors.surface,
+  },
   bottom: {
     alignItems: 'center',
     justifyContent: 'flex-end',
     marginBottom: 0,
     paddingTop: touchTarget,
   },
-  surface: {
-    backgroundColor: colors.surface,
+  sheetRoom: {
     width: '100%',
     maxWidth: WIDEST,
     maxHeight: '100%',
+    boxShadow: 'none',
+    shadowColor: 'transparent',
   },
-  dialog: { borderRadius: radius.lg },
-  sheet: topCorners,
-  tallSheet: { ...topCorners, flex: 1 },
+  sheet: {
+    flexGrow: 1,
+    flexShrink: 1,
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+  },
   scope: { flexGrow: 1, flexShrink: 1, outlineWidth: 0, outlineStyle: 'solid' },
   header: {
     flexDirection: 'row',

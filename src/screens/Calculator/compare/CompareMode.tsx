@@ -13,9 +13,9 @@ import {
   comparePrices,
   type PriceComparison,
 } from '../../../core/money/compare';
+import type { CompareForm } from '../../../core/money/forms';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import type { CompareForm } from '../../../repositories/calculator';
 import { numberStyle } from '../../../services/device/region';
 import { compareChanged } from '../../../store/calculator/formsSlice';
 import { ChoiceField, type Choice } from '../components/ChoiceField';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Touchable } from '../../../components/buttons/Touchable';
-import { Overlay } from '../../../components/overlays/Overlay';
+import { Sheet } from '../../../components/overlays/Sheet';
 import { ThemedText } from '../../../components/text/ThemedText';
 import { useStyles } from '../styles/ChoiceField.styles';
 import { ChoiceList } from './ChoiceList';
@@ -45,14 +45,9 @@ export function ChoiceField<Id extends string>(props: ChoiceProps<Id>) {
         )}
       </Touchable>
       {open && (
-        <Overlay
-          flush
-          form="tallSheet"
-          title={label}
-          onClose={() => setOpen(false)}
-        >
+        <Sheet flush tall title={label} onClose={() => setOpen(false)}>
           <ChoiceList {...props} onChoose={choose} />
-        </Overlay>
+        </Sheet>
       )}
     </>
   );

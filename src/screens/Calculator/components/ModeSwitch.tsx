@@ -4,8 +4,8 @@ import {
   type Segment,
 } from '../../../components/buttons/SegmentedControl';
 import { TextScaleLimit } from '../../../components/text/TextScaleLimit';
+import type { Mode } from '../../../core/settings';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import type { Mode } from '../../../repositories/settings';
 import { selectHasConverter } from '../../../store/purchases/selectors';
 import { settingsChanged } from '../../../store/settings/slice';
 import { useLayout } from '../layout';

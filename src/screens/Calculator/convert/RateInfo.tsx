@@ -9,7 +9,7 @@ import { crossRate } from '../../../core/convert/currency';
 import { ECB_NOTICE } from '../../../core/convert/ecbNotice';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { numberStyle } from '../../../services/device/region';
-import { ratesDemanded } from '../../../store/converter/ratesSlice';
+import { ratesRequested } from '../../../store/converter/ratesSlice';
 import { useStyles } from '../styles/Convert.styles';
 
 /** Where the rate comes from, how old it is, and a retry when it is not live. */
@@ -23,7 +23,7 @@ export function RateInfo({ from, to }: { from: string; to: string }) {
       icon="refresh"
       tone="changed"
       label="Retry"
-      onPress={() => dispatch(ratesDemanded())}
+      onPress={() => dispatch(ratesRequested())}
     />
   );
   if (!set) {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { KeyCap } from '../../../components/keypad/KeyCap';
 import type { KeyCell } from '../../../components/keypad/KeyGrid';
+import { functionKeys } from '../../../core/formula/functions';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useLayout } from '../layout';
 import { useStyles } from '../styles/Calculator.styles';
@@ -13,8 +14,8 @@ const MEMORY = (['nextMemory', 'M+', 'M−', 'MR'] as const).map(key => (
   <MemoryKey key={key} memoryKey={key} />
 ));
 const EDITING: KeyCell[] = ['undo', 'left', 'right', '(', ')'];
-const LOGS: KeyCell[] = ['ln', 'log', 'e^'];
-const POWERS: KeyCell[] = ['√', '²', '^'];
+const LOGS: KeyCell[] = [...functionKeys('logarithms'), 'e^'];
+const POWERS: KeyCell[] = [...functionKeys('roots'), '²', '^'];
 const ANGLE = <AngleKey key="angle" />;
 
 const inRowsOf = (columns: number, keys: KeyCell[]) =>
@@ -28,9 +29,7 @@ export function ToolKeys({ scientific }: { scientific: boolean }) {
   const { sideBySide, foldedColumns, toolHeight } = useLayout();
   const radians = useAppSelector(state => state.settings.radians);
   const [showsMore, setShowsMore] = useState(false);
-  const trig: KeyCell[] = radians
-    ? ['sinr', 'cosr', 'tanr']
-    : ['sin', 'cos', 'tan'];
+  const trig = functionKeys(radians ? 'radians' : 'degrees');
 
   function rows(): KeyCell[][] {
     if (!scientific && !sideBySide) {

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { TextButton } from '../../../components/buttons/TextButton';
-import { Overlay } from '../../../components/overlays/Overlay';
+import { Sheet } from '../../../components/overlays/Sheet';
 import { ThemedText } from '../../../components/text/ThemedText';
+import type { TipForm } from '../../../core/money/forms';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import type { TipForm } from '../../../repositories/calculator';
 import { tipChanged } from '../../../store/calculator/formsSlice';
 import { settingsChanged } from '../../../store/settings/slice';
 import { guideMoved } from '../../../store/ui/slice';
@@ -25,7 +25,7 @@ export function GuideOffer() {
     dispatch(guideMoved('send'));
   };
   return due && focused ? (
-    <Overlay title="Split a bill, send the proof" onClose={skip}>
+    <Sheet title="Split a bill, send the proof" onClose={skip}>
       <ThemedText>
         Work out the tip and each share, then send it as a link. Friends see
         every line recalculated on their own phone, with or without the app.
@@ -39,6 +39,6 @@ export function GuideOffer() {
         />
       </ButtonRow>
       <TextButton look="bare" label="Skip" onPress={skip} />
-    </Overlay>
+    </Sheet>
   ) : null;
 }

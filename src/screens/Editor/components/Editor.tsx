@@ -3,8 +3,8 @@ import { useCallback } from 'react';
 import { ScreenFrame } from '../../../components/layout/ScreenFrame';
 import { titleOf, type Replay } from '../../../core/replay/model';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { selectEditedLine } from '../../../store/editor/actions';
-import { lineTaken } from '../../../store/editor/slice';
+import { selectEditedLine } from '../../../store/editor/selectors';
+import { editingEnded } from '../../../store/editor/slice';
 import { useTheme } from '../../../theme/theme';
 import { ReceivedNotice } from '../review/ReceivedNotice';
 import { ReviewDetails } from '../review/ReviewDetails';
@@ -24,7 +24,7 @@ export function Editor({ replay, onBack }: { replay: Replay; onBack(): void }) {
   useFocusEffect(
     useCallback(
       () => () => {
-        dispatch(lineTaken(null));
+        dispatch(editingEnded());
       },
       [dispatch],
     ),

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { IconButton } from '../../../components/buttons/IconButton';
-import { MenuSheet } from '../../../components/overlays/MenuSheet';
+import { AppBarMenu } from '../../../components/overlays/AppBarMenu';
 import { TextPrompt } from '../../../components/overlays/TextPrompt';
-import { MAX_NAME } from '../../../core/link/payload';
-import { titleOf, type Replay } from '../../../core/replay/model';
-import { copyOf } from '../../../core/replay/templates';
+import { MAX_NAME, titleOf, type Replay } from '../../../core/replay/model';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useOpenReplay } from '../../../hooks/useOpenReplay';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
@@ -13,9 +11,10 @@ import { selectIsPro } from '../../../store/purchases/selectors';
 import { exportCsv } from '../../../store/replays/actions';
 import {
   draftDiscarded,
+  redone,
   replayDeleted,
   replayRenamed,
-  travelled,
+  undone,
 } from '../../../store/replays/slice';
 import { useSave } from '../useSave';
 
@@ -34,7 +33,7 @@ export function EditorActions({ replay, reviewing, onQrCode, onGone }: Props) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const save = useSave(id);
-  const { openNew } = useOpenReplay();
+  const { duplicate } = useOpenReplay();
   const [open, setOpen] = useState<'menu' | 'rename' | null>(null);
   const isPro = useAppSelector(selectIsPro);
   const isSaved = useAppSelector(state => id in state.replays.saved);
@@ -85,28 +84,25 @@ export function EditorActions({ replay, reviewing, onQrCode, onGone }: Props) {
 
   return (
     <>
-      {(canUndo || canRedo) && (
-        <IconButton
-          icon="undo"
-          label="Undo"
-          disabled={!canUndo}
-          onPress={() => dispatch(travelled({ id, way: 'undo' }))}
-        />
-      )}
-      {canRedo ? (
-        <IconButton
-          icon="redo"
-          label="Redo"
-          onPress={() => dispatch(travelled({ id, way: 'redo' }))}
-        />
-      ) : null}
+      <IconButton
+        icon="undo"
+        label="Undo"
+        disabled={!canUndo}
+        onPress={() => dispatch(undone(id))}
+      />
+      <IconButton
+        icon="redo"
+        label="Redo"
+        disabled={!canRedo}
+        onPress={() => dispatch(redone(id))}
+      />
       <IconButton
         icon="dots-vertical"
         label="More"
         onPress={() => setOpen('menu')}
       />
       {open === 'menu' && (
-        <MenuSheet
+        <AppBarMenu
           title={titleOf(replay)}
           onClose={() => setOpen(null)}
           items={[
@@ -125,7 +121,7 @@ export function EditorActions({ replay, reviewing, onQrCode, onGone }: Props) {
             {
               icon: 'content-copy',
               title: 'DUPLICATE',
-              ...pro(() => openNew(copyOf(replay), true)),
+              ...pro(() => duplicate(replay)),
             },
             {
               icon: 'table-arrow-right',

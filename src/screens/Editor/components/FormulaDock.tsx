@@ -4,12 +4,11 @@ import type { Input } from '../../../core/keypad/keys';
 import type { Replay } from '../../../core/replay/model';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { pressFormulaKey, writeFormula } from '../../../store/editor/actions';
 import {
-  pressFormulaKey,
   selectEditedLine,
-  writeFormula,
-} from '../../../store/editor/actions';
-import { selectShownLines } from '../../../store/editor/selectors';
+  selectShownLines,
+} from '../../../store/editor/selectors';
 
 /** The formula being edited and its keypad. It stays put while the lines scroll. */
 export function FormulaDock({ replay }: { replay: Replay }) {
@@ -18,7 +17,7 @@ export function FormulaDock({ replay }: { replay: Replay }) {
   const index = replay.lines.findIndex(line => line.id === edited?.lineId);
   const name = `L${index + 1}`;
   const shown = useAppSelector(
-    state => selectShownLines(state, replay.id)[index],
+    state => selectShownLines(state, replay.id)?.[index],
   );
   const onInput = useCallback(
     (input: Input) => dispatch(pressFormulaKey(input)),

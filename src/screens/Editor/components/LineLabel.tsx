@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { PlainInput } from '../../../components/fields/PlainInput';
 import { Tag } from '../../../components/messages/Tag';
 import { ThemedText } from '../../../components/text/ThemedText';
-import { MAX_LABEL } from '../../../core/link/payload';
 import { changeLine } from '../../../core/replay/lines';
-import type { Line } from '../../../core/replay/model';
+import { MAX_LABEL, type Line } from '../../../core/replay/model';
 import { clip, oneLine } from '../../../core/text';
 import { useAppDispatch } from '../../../hooks/useStore';
-import { editLines, finishEditing } from '../../../store/editor/actions';
+import { editLines } from '../../../store/editor/actions';
+import { editingEnded } from '../../../store/editor/slice';
 import { toastShown } from '../../../store/ui/slice';
 import { useStyles } from '../styles/Line.styles';
 
@@ -59,7 +59,7 @@ export const LineLabel = memo(
               aria-label={`Label of L${number}`}
               placeholder="Label"
               value={line.label}
-              onFocus={() => dispatch(finishEditing())}
+              onFocus={() => dispatch(editingEnded())}
               onChangeText={relabel}
               style={[styles.label, styles.labelInput]}
             />

@@ -4,12 +4,12 @@ import { Panel } from '../../../components/layout/Panel';
 import { ScrollPage } from '../../../components/layout/ScrollPage';
 import { endsOperand } from '../../../core/formula/structure';
 import { aroundCaret } from '../../../core/keypad/entry';
-import { MAX_LINES } from '../../../core/link/payload';
 import type { Changes } from '../../../core/merge/changes';
-import type { Replay } from '../../../core/replay/model';
+import { MAX_LINES, type Replay } from '../../../core/replay/model';
+import { presentContent } from '../../../core/replay/presentContent';
 import { useAppSelector } from '../../../hooks/useStore';
-import { selectEditedLine } from '../../../store/editor/actions';
-import { selectShownLines } from '../../../store/editor/selectors';
+import { numberStyle } from '../../../services/device/region';
+import { selectEditedLine } from '../../../store/editor/selectors';
 import { useStyles } from '../styles/Editor.styles';
 import { useReveal } from '../useReveal';
 import { AddButtons } from './AddButtons';
@@ -28,7 +28,7 @@ interface Props {
 
 export function LineList({ replay, changes, above, below }: Props) {
   const styles = useStyles();
-  const shown = useAppSelector(state => selectShownLines(state, replay.id));
+  const shown = presentContent(replay, numberStyle);
   const edited = useAppSelector(selectEditedLine);
   const [inMenu, setInMenu] = useState<number | null>(null);
   const { scrollProps, content, rowRef, isNear } = useReveal();

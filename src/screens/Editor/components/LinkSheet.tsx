@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { TextButton } from '../../../components/buttons/TextButton';
-import { Overlay } from '../../../components/overlays/Overlay';
+import { Sheet } from '../../../components/overlays/Sheet';
 import { ThemedText } from '../../../components/text/ThemedText';
 import { QR_CODE, useStyles } from '../styles/Editor.styles';
 
@@ -27,7 +27,7 @@ export function LinkSheet({
   const fits = link.length <= LONGEST_QR_LINK;
   const linkTitle = copied ? 'Link copied' : 'Copy this link';
   return (
-    <Overlay title={qrCode ? 'Scan to open' : linkTitle} onClose={onClose}>
+    <Sheet title={qrCode ? 'Scan to open' : linkTitle} onClose={onClose}>
       {qrCode && fits && (
         <View
           accessible
@@ -59,6 +59,6 @@ export function LinkSheet({
         </ThemedText>
       )}
       <TextButton label="Done" onPress={onClose} />
-    </Overlay>
+    </Sheet>
   );
 }

@@ -3,10 +3,12 @@ import { compareContents } from '../../../core/merge/changes';
 import type { Choices, Side } from '../../../core/merge/merge';
 import { reviewReply } from '../../../core/merge/review';
 import type { Replay } from '../../../core/replay/model';
+import { useConfirm } from '../../../hooks/useConfirm';
 import { useOpenReplay } from '../../../hooks/useOpenReplay';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { numberStyle } from '../../../services/device/region';
 import { applyReply } from '../../../store/replays/actions';
+import { makeRoomFor } from '../../../store/replays/opening';
 import { selectMergeInput } from '../../../store/replays/selectors';
 import { draftDiscarded } from '../../../store/replays/slice';
 import { toastShown } from '../../../store/ui/slice';
@@ -14,7 +16,8 @@ import { toastShown } from '../../../store/ui/slice';
 /** What a received Replay changes, and APPLY if its original is on this device. */
 export function useReview(replay: Replay) {
   const dispatch = useAppDispatch();
-  const { show, makeRoomFor } = useOpenReplay();
+  const { show } = useOpenReplay();
+  const confirm = useConfirm();
   const input = useAppSelector(state => selectMergeInput(state, replay.id));
   const [choices, setChoices] = useState<Choices>({});
   const review = useMemo(
@@ -40,7 +43,7 @@ export function useReview(replay: Replay) {
       show(original.id);
       dispatch(draftDiscarded(replay.id));
       dispatch(toastShown('Already applied. Nothing changed.'));
-    } else if (await makeRoomFor(original)) {
+    } else if (await dispatch(makeRoomFor(original, confirm))) {
       dispatch(applyReply(replay.id, original, review.apply()));
       show(original.id);
     }

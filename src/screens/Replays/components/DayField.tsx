@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { Platform, View } from 'react-native';
 import { TextButton } from '../../../components/buttons/TextButton';
 import { Touchable } from '../../../components/buttons/Touchable';
-import { Overlay } from '../../../components/overlays/Overlay';
+import { Sheet } from '../../../components/overlays/Sheet';
 import { ThemedText } from '../../../components/text/ThemedText';
 import { formatDay, localDay, noonOf } from '../../../core/calendar';
 import { useTheme } from '../../../theme/theme';
@@ -47,7 +47,7 @@ export function DayField({ label, day, onChange }: Props) {
         <ThemedText>{shown}</ThemedText>
       </Touchable>
       {open && (
-        <Overlay title={label} onClose={() => setOpen(false)}>
+        <Sheet title={label} onClose={() => setOpen(false)}>
           <DateTimePicker
             display="inline"
             value={value}
@@ -56,7 +56,7 @@ export function DayField({ label, day, onChange }: Props) {
             onValueChange={onValueChange}
           />
           <TextButton label="Done" onPress={done} />
-        </Overlay>
+        </Sheet>
       )}
     </View>
   );

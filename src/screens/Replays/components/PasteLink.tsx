@@ -1,15 +1,16 @@
-import { Overlay } from '../../../components/overlays/Overlay';
+import { Sheet } from '../../../components/overlays/Sheet';
+import type { LinkPayload } from '../../../core/link/payload';
 import { PasteLinkForm } from './PasteLinkForm';
 
 export interface PasteLinkProps {
-  onOpen(text: string): void;
+  onOpen(payload: LinkPayload): void;
   onClose(): void;
 }
 
 export function PasteLink(props: PasteLinkProps) {
   return (
-    <Overlay title="Paste a link" onClose={props.onClose}>
+    <Sheet title="Paste a link" onClose={props.onClose}>
       <PasteLinkForm {...props} />
-    </Overlay>
+    </Sheet>
   );
 }

@@ -2,11 +2,7 @@ import { useState } from 'react';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { TextButton } from '../../../components/buttons/TextButton';
 import { Field } from '../../../components/fields/Field';
-import {
-  decodeLink,
-  holdsLink,
-  LINK_PROBLEMS,
-} from '../../../core/link/decode';
+import { readPasted } from '../../../core/link/decode';
 import { readClipboard } from '../../../services/device/clipboard';
 import type { PasteLinkProps } from './PasteLink';
 
@@ -15,17 +11,13 @@ export function PasteLinkForm({ onOpen, onClose }: PasteLinkProps) {
   const [error, setError] = useState<string | null>(null);
 
   function open(message: string) {
-    const link = decodeLink(message);
+    const link = readPasted(message);
     setText(message);
     if (link.ok) {
       onClose();
-      onOpen(message);
+      onOpen(link.payload);
     } else {
-      setError(
-        holdsLink(message)
-          ? LINK_PROBLEMS[link.error]
-          : 'There is no Replay link in this text.',
-      );
+      setError(link.problem);
     }
   }
 

@@ -8,38 +8,27 @@ import { titleOf, type Replay } from '../../../core/replay/model';
 import { presentContent } from '../../../core/replay/presentContent';
 import { counted } from '../../../core/text';
 import { useFocusedSelector } from '../../../hooks/useStore';
-import {
-  draftRepository,
-  replayRepository,
-} from '../../../repositories/replays';
 import { numberStyle } from '../../../services/device/region';
-import { selectReplay } from '../../../store/replays/selectors';
-import type { State } from '../../../store/state';
+import {
+  selectReplay,
+  selectSaveStatus,
+} from '../../../store/replays/selectors';
 import { useStyles } from '../styles/Replays.styles';
 
-function statusOf({ replays, ui }: State, id: string): string | null {
-  if (
-    [replayRepository, draftRepository].some(({ keyOf }) =>
-      ui.unwritten.includes(keyOf(id)),
-    )
-  ) {
-    return 'Not stored yet';
-  }
-  if (!replays.saved[id]) {
-    return 'Not saved';
-  }
-  return replays.drafts[id] ? 'Unsaved edits' : null;
-}
+const STATUS = {
+  notStored: 'Not stored yet',
+  unsaved: 'Not saved',
+  edited: 'Unsaved edits',
+  saved: null,
+};
 
-/** The share of an even split, else the total, else the last line. */
+/** A Replay's answer is its last line. */
 function headlineOf(replay: Replay) {
-  const labels = replay.lines.map(line => line.label);
-  const index =
-    ['Per person', 'Total']
-      .map(label => labels.lastIndexOf(label))
-      .find(at => at >= 0) ?? labels.length - 1;
-  const shown = presentContent(replay, numberStyle)[index];
-  return { label: labels[index], result: shown?.result };
+  const last = replay.lines.length - 1;
+  return {
+    label: replay.lines[last]?.label,
+    result: presentContent(replay, numberStyle)[last]?.result,
+  };
 }
 
 export const ReplayRow = memo(
@@ -47,14 +36,14 @@ export const ReplayRow = memo(
     const navigation = useNavigation();
     const styles = useStyles();
     const replay = useFocusedSelector(state => selectReplay(state, id));
-    const status = useFocusedSelector(state => statusOf(state, id));
+    const status = useFocusedSelector(state => selectSaveStatus(state, id));
     const headline = useMemo(() => replay && headlineOf(replay), [replay]);
     if (!replay) {
       return null;
     }
     const facts = [
       nameDay(localDay(replay.createdAt), today),
-      status,
+      STATUS[status],
       replay.received && 'Received',
       counted(replay.lines.length, 'line'),
     ];
