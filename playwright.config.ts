@@ -1,8 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './e2e/support/chromium';
 
-const SITE_PORT = 5181;
-const FEED_PORT = 5182;
+const SITE_PORT = Number(process.env.PORT ?? 5181);
+const FEED_PORT = SITE_PORT + 1;
 
 export default defineConfig({
   testDir: 'e2e',

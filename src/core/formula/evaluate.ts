@@ -15,11 +15,19 @@ import {
 } from './operations';
 import type { Token } from './tokens';
 
+/** A value, and whether its whole formula is a percentage. */
+export interface Operand {
+  value: Value;
+  isPercentage: boolean;
+}
+
 /** The value is null for an empty formula. */
-type Evaluation = { ok: true; value: Value | null } | Failure;
+type Evaluation =
+  | { ok: true; value: Value | null; isPercentage: boolean }
+  | Failure;
 
 /** Gives the value of a reference, or throws `NoAnswer`. */
-type Resolve = (reference: Token) => Value;
+type Resolve = (reference: Token) => Operand;
 
 /** Operator precedence on explicit stacks, so depth costs no recursion. */
 interface Machine {
@@ -90,9 +98,11 @@ function takeBeforeOperand({ waiting }: Machine, { text, start }: Token): void {
   }
 }
 
-function valueOfName(token: Token, resolve: Resolve): Value {
+function valueOfName(machine: Machine, token: Token, resolve: Resolve): Value {
   if (token.kind === 'reference') {
-    return resolve(token);
+    const { value, isPercentage } = resolve(token);
+    machine.isPercentage = isPercentage;
+    return value;
   }
   return token.text === 'π' ? PI : EULER;
 }
@@ -119,15 +129,17 @@ function runTokens(machine: Machine, tokens: Token[], resolve: Resolve): void {
         machine.values.push(
           kind === 'number'
             ? valueOfLiteral(text)
-            : valueOfName(token, resolve),
+            : valueOfName(machine, token, resolve),
         );
       } else {
         takeBeforeOperand(machine, token);
       }
     }
   }
+  runWaiting(machine, BINDS.bracket);
   while (machine.waiting.length > 0) {
     closeBracket(machine);
+    runWaiting(machine, BINDS.bracket);
   }
 }
 
@@ -144,5 +156,9 @@ export function evaluate(tokens: Token[], resolve: Resolve): Evaluation {
   } catch (thrown) {
     return failure(causeOf(thrown), machine.position);
   }
-  return { ok: true, value: machine.values[0] ?? null };
+  return {
+    ok: true,
+    value: machine.values[0] ?? null,
+    isPercentage: machine.isPercentage,
+  };
 }

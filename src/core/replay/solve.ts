@@ -1,4 +1,4 @@
-import { evaluate } from '../formula/evaluate';
+import { evaluate, type Operand } from '../formula/evaluate';
 import type { Failure } from '../formula/failure';
 import { fullAllowance, parse, type Parsed } from '../formula/parse';
 import { referenceOf, type Token } from '../formula/tokens';
@@ -8,7 +8,9 @@ export interface LineFailure extends Omit<Failure, 'error'> {
   error: 'Error' | 'Circular reference' | 'Missing line' | '—';
 }
 
-type Outcome = { ok: true; value: Value | null } | LineFailure;
+type Outcome =
+  | { ok: true; value: Value | null; isPercentage: boolean }
+  | LineFailure;
 
 export interface SolvedLine {
   /** Empty for a line that is blank or does not parse. */
@@ -63,13 +65,13 @@ function solveLine({ tokens, links }: Line): Outcome {
         : `${missing.text} is empty or doesn't exist`;
     return fault('Missing line', cause, missing);
   }
-  const values: Value[] = [];
+  const values: Operand[] = [];
   for (const { token, target } of links) {
     const outcome = target?.outcome;
     if (!outcome?.ok || !outcome.value) {
       return fault('—', `${token.text} has no result`, token);
     }
-    values.push(outcome.value);
+    values.push({ value: outcome.value, isPercentage: outcome.isPercentage });
   }
   // The evaluator meets references in the order in which they are written.
   let next = 0;
