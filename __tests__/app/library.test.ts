@@ -1,8 +1,6 @@
 import fc from 'fast-check';
 import { decodeLink } from '../../src/core';
-import { receive } from '../../src/core/link/exchange';
-import { reviewReply } from '../../src/core/merge/review';
-import { newReplay } from '../../src/core/replay/model';
+import { newReplay, receive } from '../../src/core/library/replay';
 import { tipTemplate } from '../../src/core/replay/templates';
 import { localBilling } from '../../src/services/localBilling';
 import { pressFormulaKey, startEditing } from '../../src/store/editor/actions';

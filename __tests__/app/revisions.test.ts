@@ -1,5 +1,5 @@
 import { decodeLink } from '../../src/core';
-import { newReplay } from '../../src/core/replay/model';
+import { newReplay } from '../../src/core/library/replay';
 import { tipTemplate } from '../../src/core/replay/templates';
 import { localBilling } from '../../src/services/localBilling';
 import { openStore } from '../../src/store/openStore';

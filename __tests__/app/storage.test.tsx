@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import * as v from 'valibot';
-import { payloadOf, receive } from '../../src/core/link/exchange';
+import { newReplay, receive } from '../../src/core/library/replay';
+import { payloadOf } from '../../src/core/link/packing';
 import { changeLine } from '../../src/core/replay/lines';
-import { contentOf, newReplay } from '../../src/core/replay/model';
+import { contentOf } from '../../src/core/replay/model';
 import { tipTemplate } from '../../src/core/replay/templates';
 import { returningSettings } from '../../src/core/settings';
 import { defineRepository } from '../../src/repositories/repository';

@@ -7,11 +7,7 @@ import {
   replayLink,
 } from '../../src/core/link/address';
 import { DICTIONARY } from '../../src/core/link/compression';
-import {
-  decodeLink,
-  LINK_PROBLEMS,
-  readPasted,
-} from '../../src/core/link/decode';
+import { decodeLink, LINK_PROBLEMS } from '../../src/core/link/decode';
 import { encodeFragment } from '../../src/core/link/encode';
 import { clip, plainText } from '../../src/core/text';
 import cases from '../cases/links.json';

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { recalculate } from '../../src/core';
 import { toCsv } from '../../src/core/replay/csv';
 import {
-  appendSum,
   dependentsOf,
   insertLine,
   moveLine,
@@ -10,7 +9,6 @@ import {
 } from '../../src/core/replay/lines';
 import { newLine } from '../../src/core/replay/model';
 import { presentLines } from '../../src/core/replay/present';
-import { formProblem, fromUnevenForm } from '../../src/core/replay/uneven';
 
 const ENGLISH = { decimal: '.', group: ',' };
 const linesOf = (...formulas) => formulas.map(formula => newLine('', formula));

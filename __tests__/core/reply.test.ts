@@ -1,15 +1,15 @@
 import fc from 'fast-check';
 import { decodeLink } from '../../src/core';
+import { newReplay, receive } from '../../src/core/library/replay';
 import { replayLink } from '../../src/core/link/address';
-import { payloadOf, receive } from '../../src/core/link/exchange';
+import { payloadOf } from '../../src/core/link/packing';
 import {
   changeLine,
   insertLine,
   moveLine,
   removeLine,
 } from '../../src/core/replay/lines';
-import { newLine, newReplay } from '../../src/core/replay/model';
-import { reviewReply } from '../../src/core/merge/review';
+import { newLine } from '../../src/core/replay/model';
 
 const ENGLISH = { decimal: '.', group: ',' };
 

@@ -1,4 +1,5 @@
 export { parseAmount } from './amount/parse';
+export { linkFor, workOut } from './bill/plainBill';
 export { parseRates } from './convert/rates';
 export { convertUnit } from './convert/units';
 export { calculate } from './formula/calculate';

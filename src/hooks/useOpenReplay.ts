@@ -1,14 +1,23 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { receive } from '../core/link/exchange';
-import type { LinkPayload } from '../core/link/payload';
-import { newReplay, type Content, type Replay } from '../core/replay/model';
-import { duplicateReplay, openReplay } from '../store/replays/opening';
+import { useStore } from 'react-redux';
+import { copyIncluding } from '../core/library/incoming';
+import { newReplay, type Replay } from '../core/library/replay';
+import type { Link } from '../core/link/link';
+import type { Content } from '../core/replay/model';
+import {
+  duplicateReplay,
+  openIncoming,
+  openReplay,
+} from '../store/replays/opening';
+import type { State } from '../store/state';
+import { toastShown } from '../store/ui/slice';
 import { useConfirm } from './useConfirm';
 import { useAppDispatch } from './useStore';
 
 /** Every way into the editor. Each answers whether it got there. */
 export function useOpenReplay() {
   const dispatch = useAppDispatch();
+  const store = useStore<State>();
   const navigation = useNavigation();
   const confirm = useConfirm();
 
@@ -20,15 +29,23 @@ export function useOpenReplay() {
     return !!id;
   }
 
-  const open = (replay: Replay, changed: boolean) =>
-    dispatch(openReplay({ replay, changed }, confirm)).then(show);
+  async function openLink(link: Link): Promise<boolean> {
+    const known = copyIncluding(store.getState().replays, link);
+    const opened = show(await dispatch(openIncoming(link, confirm)));
+    if (known && known.received?.version.id !== link.version.id) {
+      dispatch(toastShown('Already included. Nothing changed.'));
+    }
+    return opened;
+  }
 
   return {
     show,
-    openLink: (payload: LinkPayload) => open(receive(payload), false),
+    openLink,
     /** `typed` marks content that exists nowhere else. */
     openNew: (content: Content, typed = false) =>
-      open(newReplay(content), typed),
+      dispatch(
+        openReplay({ replay: newReplay(content), isProtected: typed }, confirm),
+      ).then(show),
     duplicate: (replay: Replay) =>
       dispatch(duplicateReplay(replay, confirm)).then(show),
   };

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { Keyboard } from 'react-native';
 import type { LaunchIntent } from '../core/launch';
-import { decodeLink, LINK_PROBLEMS } from '../core/link/decode';
+import { readLinks } from '../core/link/decode';
 import { useOpenReplay } from '../hooks/useOpenReplay';
 import { useAppDispatch } from '../hooks/useStore';
 import {
@@ -31,13 +31,14 @@ export function LaunchRouter() {
       navigation.dispatch(StackActions.popTo('Tabs', { screen }));
       return;
     }
-    const link = decodeLink(intent.url);
-    if (link.ok) {
-      await openLink(link.payload);
+    const {
+      links: [link],
+      problem,
+    } = readLinks(intent.url);
+    if (link) {
+      await openLink(link);
     } else {
-      navigation.navigate('LinkProblem', {
-        message: LINK_PROBLEMS[link.error],
-      });
+      navigation.navigate('LinkProblem', { message: problem ?? '' });
     }
   });
 

@@ -6,7 +6,6 @@ import { LinkProblemScreen } from '../screens/LinkProblem/LinkProblemScreen';
 import { StoreScreen } from '../screens/Store/StoreScreen';
 import { TermsScreen } from '../screens/Terms/TermsScreen';
 import { ThemesScreen } from '../screens/Themes/ThemesScreen';
-import { UnevenScreen } from '../screens/Uneven/UnevenScreen';
 import { navigationTheme } from '../theme/libraryThemes';
 import { useTheme } from '../theme/theme';
 import { LaunchRouter } from './LaunchRouter';
@@ -28,7 +27,6 @@ export function Navigator() {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Editor" component={EditorScreen} />
         <Stack.Screen name="Terms" component={TermsScreen} />
-        <Stack.Screen name="Uneven" component={UnevenScreen} />
         <Stack.Screen name="LinkProblem" component={LinkProblemScreen} />
         <Stack.Screen name="Themes" component={ThemesScreen} />
         <Stack.Screen name="Store" component={StoreScreen} />

@@ -13,7 +13,6 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Editor: { id: string };
   Terms: undefined;
-  Uneven: undefined;
   LinkProblem: { message: string };
   Themes: undefined;
   /** Buying `product` goes back, and saves the Replay `thenSave` on the way. */

@@ -1,20 +1,37 @@
 import * as v from 'valibot';
-import { draftSchema, snapshotSchema } from '../core/library/library';
-import { replaySchema } from '../core/replay/model';
-import type { UnevenForm } from '../core/replay/uneven';
-import { defineRepository } from './repository';
+import {
+  draftSchema,
+  snapshotSchema,
+  undoStepSchema,
+  type Library,
+} from '../core/library/library';
+import { replaySchema } from '../core/library/replay';
+import { lastingSteps } from '../core/library/undo';
+import { draft1, replay1, snapshot1 } from './replaysVersion1';
+import { defineRepository, type Repository } from './repository';
 
-export const replayRepository = defineRepository('replay', replaySchema);
-export const draftRepository = defineRepository('draft', draftSchema);
-export const snapshotRepository = defineRepository('snapshot', snapshotSchema);
+export const replayRepository = defineRepository('replay', replaySchema, [
+  v.parser(replay1),
+]);
+export const draftRepository = defineRepository('draft', draftSchema, [
+  v.parser(draft1),
+]);
+export const snapshotRepository = defineRepository('snapshot', snapshotSchema, [
+  v.parser(snapshot1),
+]);
 
-const extra = v.object({ text: v.string(), isPercent: v.boolean() });
+const steps = defineRepository('undo', v.array(undoStepSchema));
 
-export const unevenRepository = defineRepository<UnevenForm>(
-  'uneven',
-  v.object({
-    people: v.array(v.object({ name: v.string(), order: v.string() })),
-    tax: extra,
-    tip: extra,
-  }),
-);
+/** Of a Replay's undo history, only the way back from an APPLY is stored. */
+export const historyRepository: Repository<Library['history'][string]> = {
+  name: steps.name,
+  keyOf: steps.keyOf,
+  encode({ undo: past }) {
+    const lasting = lastingSteps(past);
+    return lasting.length > 0 ? steps.encode(lasting) : '';
+  },
+  decode(text) {
+    const past = steps.decode(text);
+    return past && { undo: past, redo: [] };
+  },
+};

@@ -16,6 +16,7 @@ import { readOwned } from './purchases/actions';
 import { slices, type State } from './state';
 import { changedRecords, loadSharedRecords } from './storage/records';
 import { loadStorage } from './storage/recovery';
+import { upgradeUnevenForm } from './storage/upgrade';
 import { setAsideChanged, toastShown, writesFailed } from './ui/slice';
 
 const otherTabWrote = createAction<Batch>('storage/otherTabWrote');
@@ -27,7 +28,9 @@ const reducer: Reducer<State> = (state, action) =>
 
 /** Rejects if storage cannot be read. Nothing is written before it has been. */
 export async function openStore(billing: Billing) {
-  const stored = await readAll();
+  const read = await readAll();
+  const upgraded = upgradeUnevenForm(read);
+  const stored = { ...read, ...upgraded };
   const blank = slices(undefined, { type: 'storage/opened' });
   const returning = settingsRepository.keyOf(ONLY) in stored;
   const { state, writes, setAside, keyToWrite } = loadStorage(
@@ -74,7 +77,7 @@ export async function openStore(billing: Billing) {
         .concat(persist),
   });
 
-  queue.add(writes);
+  queue.add({ ...upgraded, ...writes });
   store.dispatch(setAsideChanged(setAside));
   store.dispatch(readOwned());
 

@@ -1,5 +1,6 @@
+import { receive } from '../../src/core/library/replay';
 import { APP_LINK_BASE, replayLink } from '../../src/core/link/address';
-import { payloadOf, receive } from '../../src/core/link/exchange';
+import { payloadOf } from '../../src/core/link/packing';
 import type { LinkPayload } from '../../src/core/link/payload';
 import type { Row } from './rows';
 

@@ -1,4 +1,4 @@
-import { LINK_PROBLEMS, readPasted } from '../../src/core/link/decode';
+import { LINK_PROBLEMS } from '../../src/core/link/decode';
 import { encodeFragment } from '../../src/core/link/encode';
 import { element, pageHeader } from './dom';
 import { openInApp } from './toolbar';

@@ -1,5 +1,6 @@
 import { encodeFragment } from '../../../src/core';
-import { newLine, newReplay } from '../../../src/core/replay/model';
+import { newReplay } from '../../../src/core/library/replay';
+import { newLine } from '../../../src/core/replay/model';
 import { returningSettings } from '../../../src/core/settings';
 import { installLauncher } from './launcher';
 import { record, resetPhone, stored } from './phone';

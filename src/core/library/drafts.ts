@@ -1,9 +1,5 @@
-import {
-  sameContent,
-  sameLink,
-  type Content,
-  type Replay,
-} from '../replay/model';
+import { sameContent, type Content } from '../replay/model';
+import { targetOf } from './incoming';
 import {
   withRecord,
   withWorkingCopy,
@@ -11,6 +7,7 @@ import {
   type Draft,
   type Library,
 } from './library';
+import type { Replay } from './replay';
 import { remember } from './undo';
 
 export const openDraft = (library: Library, draft: Draft): Library =>
@@ -27,8 +24,8 @@ export const discardDraft = (library: Library, id: string): Library =>
 /** From now on the draft is replaced only after asking. */
 export function protectDraft(library: Library, id: string): Library {
   const draft = library.drafts[id];
-  return draft && !draft.changed
-    ? openDraft(library, { ...draft, changed: true })
+  return draft && !draft.isProtected
+    ? openDraft(library, { ...draft, isProtected: true })
     : library;
 }
 
@@ -47,23 +44,13 @@ export function editDraft(
 export const unsavedDrafts = ({ drafts, saved }: Library): Draft[] =>
   Object.values(drafts).filter(({ replay }) => !saved[replay.id]);
 
-/** There is room for one unsaved draft of one's own, and for one that was received. */
-export const draftsInTheWay = (library: Library, replay: Replay): Draft[] =>
-  workingCopy(library, replay.id)
+/** There is room for one unsaved draft of one's own, one that was received, and one reply to review. */
+export function draftsInTheWay(library: Library, replay: Replay): Draft[] {
+  const placeOf = (each: Replay) =>
+    targetOf(library, each) ? 'review' : each.origin;
+  return workingCopy(library, replay.id)
     ? []
     : unsavedDrafts(library).filter(
-        draft => draft.replay.origin === replay.origin,
+        draft => placeOf(draft.replay) === placeOf(replay),
       );
-
-/** The draft that this same link opened before, with any edits since. */
-export const draftOfSameLink = (
-  library: Library,
-  incoming: Replay,
-): Draft | undefined =>
-  draftsInTheWay(library, incoming).find(
-    ({ replay: { sourceId, received } }) =>
-      sourceId === incoming.sourceId &&
-      received &&
-      incoming.received &&
-      sameLink(received, incoming.received),
-  );
+}

@@ -1,43 +1,45 @@
 import * as v from 'valibot';
-import {
-  contentSchema,
-  replaySchema,
-  sameContent,
-  type Replay,
-} from '../replay/model';
+import { versionSchema } from '../link/link';
+import { sameContent } from '../replay/model';
 import { count } from '../schema';
+import { replaySchema, type Replay } from './replay';
 
 export const draftSchema = v.object({
   replay: replaySchema,
   /** Whether it is replaced only after asking: it was edited, shared or refused a SAVE. */
-  changed: v.boolean(),
+  isProtected: v.boolean(),
 });
 
-/** A Replay as it stood when it was shared. */
+/** A version that this device sent, received or applied. */
 export const snapshotSchema = v.object({
   replayId: v.string(),
-  revision: count,
-  /** Sharing order over all Replays. */
+  version: versionSchema,
+  /** Its place in the order of keeping, over all Replays. */
   position: count,
-  sheet: contentSchema,
+  /** Null if someone else wrote it. */
+  sentAs: v.nullable(v.picklist(['original', 'reply'])),
+});
+
+/** A state to go back to. */
+export const undoStepSchema = v.object({
+  working: replaySchema,
+  /** Rename and APPLY change the saved record as well. */
+  saved: v.optional(v.object({ before: replaySchema, after: replaySchema })),
+  /** Marks an APPLY, with the ancestors that it left. */
+  applied: v.optional(v.array(v.string())),
+  /** Edits in a row under one name, such as typing a label, are one step. */
+  run: v.optional(v.string()),
 });
 
 export type Draft = v.InferOutput<typeof draftSchema>;
-
-/** A state to go back to. */
-export interface UndoStep {
-  working: Replay;
-  /** Rename and APPLY change the saved record as well. */
-  saved?: { before: Replay; after: Replay };
-  /** Edits in a row under one name, such as typing a label, are one step. */
-  run?: string;
-}
+export type Snapshot = v.InferOutput<typeof snapshotSchema>;
+export type UndoStep = v.InferOutput<typeof undoStepSchema>;
 
 /** Every Replay on this device, by id. */
 export interface Library {
   saved: Record<string, Replay>;
   drafts: Record<string, Draft>;
-  snapshots: Record<string, v.InferOutput<typeof snapshotSchema>>;
+  snapshots: Record<string, Snapshot>;
   history: Record<string, { undo: UndoStep[]; redo: UndoStep[] }>;
 }
 
@@ -73,6 +75,6 @@ export function withWorkingCopy(library: Library, replay: Replay): Library {
     library,
     'drafts',
     replay.id,
-    isSaved ? undefined : { replay, changed: true },
+    isSaved ? undefined : { replay, isProtected: true },
   );
 }

@@ -1,12 +1,16 @@
-import type { Replay } from '../replay/model';
+import type { Version } from '../link/link';
 import { discardDraft } from './drafts';
+import { copiesOf } from './incoming';
 import {
   withRecord,
   withWorkingCopy,
   workingCopy,
   type Library,
+  type Snapshot,
 } from './library';
+import { sharedIdOf, type Replay } from './replay';
 import { keepSavedRecord, remember } from './undo';
+import { keepVersion } from './versions';
 
 export const FREE_REPLAYS = 3;
 
@@ -35,12 +39,13 @@ function changeBoth(
   working: Replay,
   edited: Replay,
   changeSaved: (saved: Replay) => Replay,
+  applied?: string[],
 ): Library {
   const before = library.saved[working.id];
   const saved = before && { before, after: changeSaved(before) };
   return withWorkingCopy(
     withRecord(
-      remember(library, { working, saved }),
+      remember(library, { working, saved, applied }),
       'saved',
       working.id,
       saved?.after,
@@ -65,16 +70,39 @@ export function rename(
 
 export const applyMerge = (
   library: Library,
-  { before, after }: { before: Replay; after: Replay },
+  {
+    before,
+    after,
+    versions,
+  }: { before: Replay; after: Replay; versions: Version[] },
   updatedAt: string,
 ): Library =>
-  changeBoth(library, before, after, () => ({ ...after, updatedAt }));
-
-export const deleteReplay = (library: Library, id: string): Library => ({
-  ...withRecord(discardDraft(library, id), 'saved', id, undefined),
-  snapshots: Object.fromEntries(
-    Object.entries(library.snapshots).filter(
-      ([, { replayId }]) => replayId !== id,
+  versions.reduce(
+    (sum, version) => keepVersion(sum, sharedIdOf(after), version, null),
+    changeBoth(
+      library,
+      before,
+      after,
+      () => ({ ...after, updatedAt }),
+      after.ancestors,
     ),
-  ),
-});
+  );
+
+/** Its versions go with it, unless another copy of it is here. */
+export function deleteReplay(library: Library, id: string): Library {
+  const replay = workingCopy(library, id);
+  const rest = withRecord(discardDraft(library, id), 'saved', id, undefined);
+  const sharedId = replay && sharedIdOf(replay);
+  const isOwnCopy = ({ sentAs }: Snapshot) => sentAs === 'original';
+  const goes = (snapshot: Snapshot) =>
+    snapshot.replayId === sharedId &&
+    (isOwnCopy(snapshot)
+      ? replay?.origin === 'local'
+      : copiesOf(rest, snapshot.replayId).length === 0);
+  return {
+    ...rest,
+    snapshots: Object.fromEntries(
+      Object.entries(rest.snapshots).filter(([, snapshot]) => !goes(snapshot)),
+    ),
+  };
+}

@@ -1,3 +1,4 @@
+import { isEqual } from '../equal';
 import { sameContent } from '../replay/model';
 import {
   withRecord,
@@ -44,27 +45,38 @@ const stepBack =
     if (!working || !history || !step) {
       return library;
     }
-    // Links with the latest revision are out, so the count never goes back.
-    const { revision } = working;
     const now = library.saved[id];
     // Another tab of the browser may have saved it since.
-    const restored =
+    const saved =
       now && step.saved && sameContent(now, step.saved.after)
-        ? { ...step.saved.before, revision }
+        ? step.saved.before
         : undefined;
+    // A reply is forgotten with its APPLY, unless a link that includes it has gone out.
+    const forgets =
+      isEqual(step.applied, working.ancestors) && (!now || !!saved);
+    const { ancestors, received } = forgets ? step.working : working;
+    const restored = saved && { ...saved, ancestors, received };
+    const back: UndoStep = {
+      working,
+      saved: now && restored && { before: now, after: restored },
+      applied: forgets ? ancestors : undefined,
+    };
     const moved = withRecord(library, 'history', id, {
       ...history,
       [from]: history[from].slice(0, -1),
-      [to]: [
-        ...history[to],
-        { working, saved: now && restored && { before: now, after: restored } },
-      ],
+      [to]: [...history[to], back],
     });
     return withWorkingCopy(
       restored ? withRecord(moved, 'saved', id, restored) : moved,
-      { ...step.working, revision },
+      { ...step.working, ancestors, received },
     );
   };
+
+/** What outlasts a restart: the last APPLY, and all edits since it as one step. */
+export function lastingSteps(steps: UndoStep[]): UndoStep[] {
+  const at = steps.map(step => !!step.applied).lastIndexOf(true);
+  return at < 0 ? [] : steps.slice(at, at + 2);
+}
 
 export const undo = stepBack('undo', 'redo');
 export const redo = stepBack('redo', 'undo');

@@ -1,12 +1,24 @@
 import { encodeFragment } from './encode';
-import type { LinkPayload } from './payload';
+import type { Link } from './link';
+import { payloadOf } from './packing';
 
 /** The base of links that only the app opens. */
 export const APP_LINK_BASE = 'billcalc://';
 
-/** `base` ends in a slash: "https://site/" or APP_LINK_BASE. */
-export function replayLink(base: string, payload: LinkPayload): string {
-  return `${base}r/#${encodeFragment(payload)}`;
+/** `base` ends in a slash: "https://site/" or APP_LINK_BASE. Throws above 32 KiB. */
+export function replayLink(base: string, link: Link): string {
+  try {
+    return `${base}r/#${encodeFragment(payloadOf(link))}`;
+  } catch (tooLarge) {
+    if (!link.original?.content) {
+      throw tooLarge;
+    }
+    // A very long reply goes without its former values.
+    return replayLink(base, {
+      ...link,
+      original: { ...link.original, content: null },
+    });
+  }
 }
 
 const LOOPBACK =

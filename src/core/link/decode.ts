@@ -2,7 +2,15 @@ import * as v from 'valibot';
 import { fromBase64Url, fromUtf8 } from './bytes';
 import { decompress, MAX_JSON_BYTES } from './compression';
 import { findFragments } from './find';
-import { newerPayloadSchema, payloadSchema, type LinkPayload } from './payload';
+import type { Link } from './link';
+import { linkOf } from './packing';
+import {
+  newerPayloadSchema,
+  payload1Schema,
+  payload2Schema,
+  type LinkPayload,
+} from './payload';
+import { linkOfPayload1 } from './version1';
 
 type LinkProblem = 'damaged' | 'newer';
 
@@ -15,6 +23,18 @@ export const LINK_PROBLEMS: Record<LinkProblem, string> = {
   newer: 'This Replay was made by a newer version. Update to open it.',
 };
 
+const OTHER_LINK_PROBLEMS: Record<LinkProblem, string> = {
+  damaged: 'Another link in this text is damaged, and may be the newer one.',
+  newer:
+    'Another link in this text was made by a newer version. Update to open it.',
+};
+
+interface Reading {
+  payload: LinkPayload;
+  link: Link;
+}
+
+const MAX_LINKS_PER_TEXT = 20;
 /** Bounds the work on a text that is packed with links that inflate. */
 const MAX_BYTES_PER_TEXT = 32 * MAX_JSON_BYTES;
 /** A zlib header, the smallest JSON and a checksum take more than this. */
@@ -28,46 +48,88 @@ function parseJson(bytes: number[]): unknown {
   }
 }
 
-/** Reads the first valid Replay link in any text, such as a whole message. */
-export function decodeLink(text: string): DecodedLink {
-  let error: LinkProblem = 'damaged';
+function readJson(json: unknown): Reading | LinkProblem {
+  try {
+    const payload = v.parse(v.union([payload2Schema, payload1Schema]), json, {
+      abortEarly: true,
+    });
+    return {
+      payload,
+      link: payload.v === 1 ? linkOfPayload1(payload) : linkOf(payload),
+    };
+  } catch {
+    return v.is(newerPayloadSchema, json) ? 'newer' : 'damaged';
+  }
+}
+
+/** The links in a text: those that no other one includes, and what is wrong with the rest. */
+function readAll(text: string) {
+  const readings: Reading[] = [];
+  const problems: LinkProblem[] = [];
   let inflated = 0;
-  for (const fragment of findFragments(text)) {
-    if (fragment.length < MIN_FRAGMENT) {
-      continue;
-    }
-    const { intact, bytes } = decompress(fromBase64Url(fragment));
-    if (intact) {
-      const json = parseJson(bytes);
-      const parsed = v.safeParse(payloadSchema, json, { abortEarly: true });
-      if (parsed.success) {
-        return { ok: true, payload: parsed.output };
-      }
-      if (v.is(newerPayloadSchema, json)) {
-        error = 'newer';
-      }
+  for (const fragment of new Set(findFragments(text))) {
+    const { intact, bytes } =
+      fragment.length < MIN_FRAGMENT
+        ? { intact: false, bytes: [] }
+        : decompress(fromBase64Url(fragment));
+    const reading = intact ? readJson(parseJson(bytes)) : 'damaged';
+    if (typeof reading === 'string') {
+      problems.push(reading);
+    } else {
+      readings.push(reading);
     }
     inflated += bytes.length;
-    if (inflated > MAX_BYTES_PER_TEXT) {
+    if (
+      inflated > MAX_BYTES_PER_TEXT ||
+      readings.length >= MAX_LINKS_PER_TEXT
+    ) {
       break;
     }
   }
-  return { ok: false, error };
+  const latest = readings.filter(({ link }, index) =>
+    readings.every(
+      ({ link: other }, at) =>
+        other.replayId !== link.replayId ||
+        (other.version.id === link.version.id
+          ? at >= index
+          : !other.version.ancestors.includes(link.version.id) ||
+            link.version.ancestors.includes(other.version.id)),
+    ),
+  );
+  const problem: LinkProblem = problems.includes('newer') ? 'newer' : 'damaged';
+  return { latest, problem, failures: problems.length };
 }
 
-/** Reads what someone pasted, in the app or the viewer, and words any problem. */
-export function readPasted(
-  text: string,
-): { ok: true; payload: LinkPayload } | { ok: false; problem: string } {
-  const link = decodeLink(text);
-  if (link.ok) {
-    return link;
+/** Reads the newest valid Replay link in any text, or the first of unrelated ones. */
+export function decodeLink(text: string): DecodedLink {
+  const {
+    latest: [first],
+    problem,
+  } = readAll(text);
+  return first
+    ? { ok: true, payload: first.payload }
+    : { ok: false, error: problem };
+}
+
+/**
+ * Reads an address or a pasted message, in the app and the viewer alike. Several
+ * `links` need a choice. `problem` is there if there is none, or if one failed.
+ */
+export function readLinks(text: string): {
+  links: Link[];
+  problem: string | null;
+} {
+  const { latest, problem, failures } = readAll(text);
+  const links = latest.map(({ link }) => link);
+  if (failures === 0) {
+    return {
+      links,
+      problem:
+        links.length > 0 ? null : 'There is no Replay link in this text.',
+    };
   }
   return {
-    ok: false,
-    problem:
-      findFragments(text).length > 0
-        ? LINK_PROBLEMS[link.error]
-        : 'There is no Replay link in this text.',
+    links,
+    problem: (links.length > 0 ? OTHER_LINK_PROBLEMS : LINK_PROBLEMS)[problem],
   };
 }

@@ -4,8 +4,9 @@ import type { LinkPayload } from './payload';
 
 /** The part of a link after `#`. Throws when the JSON is over 32 KiB. */
 export function encodeFragment(payload: LinkPayload): string {
-  const { v, n, k, l, r, i, o } = payload;
-  const json = toUtf8(JSON.stringify({ v, n, k, l, r, i, o }));
+  // The dictionary expects these keys first.
+  const { v, n, k, l, ...rest } = payload;
+  const json = toUtf8(JSON.stringify({ v, n, k, l, ...rest }));
   if (json.length > MAX_JSON_BYTES) {
     throw new RangeError('This Replay is too large for a link.');
   }

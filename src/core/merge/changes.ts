@@ -1,60 +1,159 @@
 import { localizeFormula, type NumberStyle } from '../amount/style';
-import { bind, byId, sameLine, type BoundLine } from '../replay/binding';
-import { nameLine, type Content } from '../replay/model';
-import { presentContent } from '../replay/presentContent';
+import { isEqual } from '../equal';
+import { bind, byId, type BoundLine } from '../replay/binding';
+import { answerIndex, labelOf, type Content, type Line } from '../replay/model';
+import { audienceOf, presentLines } from '../replay/present';
+import { counted, plainText } from '../text';
 import { movedIds } from './order';
 
 export interface DescribedLine extends BoundLine {
-  name: string;
+  /** Its label, or "L2". */
+  title: string;
   /** The formula with labels for references, which reads in any numbering. */
   wording: string;
   result: string;
+  audience: string;
+  payer: string;
 }
 
+export const nameOf = (
+  { people }: Content,
+  id: string | null,
+): string | undefined => people.find(person => person.id === id)?.name;
+
 export function describeLines(
-  sheet: Content,
+  content: Content,
   style: NumberStyle,
 ): DescribedLine[] {
-  const shown = presentContent(sheet, style);
+  const shown = presentLines(content, style);
   const titles = new Map(
-    sheet.lines.map(({ id, label }, index) => [id, label || `L${index + 1}`]),
+    content.lines.map((line, index) => [line.id, labelOf(line, index)]),
   );
-  return bind(sheet.lines).map((line, index) => ({
-    ...line,
-    name: nameLine(line, index),
-    result: shown[index]?.result ?? '',
-    wording:
-      line.formula.parts
-        .map(part =>
-          typeof part === 'string'
-            ? localizeFormula(part, style)
-            : ` ${titles.get(part.id) ?? 'L0'} `,
-        )
-        .join('')
-        .trim() || 'empty',
-  }));
+  return bind(content.lines).map((line, index) => {
+    const { result = '', formula } = shown[index] ?? {};
+    const words = line.formula.parts.map(part =>
+      typeof part === 'string'
+        ? plainText(localizeFormula(part, style))
+        : ` ${titles.get(part.id) ?? 'L0'} `,
+    );
+    return {
+      ...line,
+      title: labelOf(line, index),
+      result,
+      wording: (formula ? words.join('').trim() : result) || 'empty',
+      audience: audienceOf(line, content.people) ?? 'nobody',
+      payer: nameOf(content, line.paidBy ?? content.paidBy) ?? 'nobody yet',
+    };
+  });
 }
 
 export interface LineChange {
   tags: ('Added' | 'Changed' | 'Moved')[];
-  /** What the line was, or that nothing uses it. */
+  /** What its label or formula was. */
   remark: string | null;
   oldResult: string | null;
+  oldAudience: string | null;
 }
 
 export interface Changes {
-  /** One for each line of the later sheet. */
+  /** One for each line of the later content. */
   lines: LineChange[];
-  removed: DescribedLine[];
-  oldName: string | null;
-  /** Lines changed, added, moved or removed. */
-  count: number;
+  /** Each edit as a sentence, such as "Tiramisu: Cleo → Ben". Empty if there is none. */
+  summary: string[];
 }
 
-function formerly(old: DescribedLine, line: DescribedLine): string {
-  const label = old.label !== line.label && `“${old.label}”`;
-  const formula = old.formula.meaning !== line.formula.meaning && old.wording;
-  return `Was ${[label, formula].filter(Boolean).join(', ')}`;
+const TYPE_NAMES = {
+  amount: 'amount',
+  unrounded: 'unrounded amount',
+  number: 'number',
+};
+
+export const typeName = ({ type }: Pick<Line, 'type'>): string =>
+  TYPE_NAMES[type];
+
+const arrow = (subject: string, before: string, after: string) =>
+  `${subject}: ${before} → ${after}`;
+
+/** A sum that only follows an added or a removed line has not been edited itself. */
+function formulaChanged(
+  old: BoundLine,
+  line: BoundLine,
+  isInBoth: (id: string) => boolean,
+): boolean {
+  const lasting = ({ formula }: BoundLine) =>
+    formula.terms?.filter(({ id }) => isInBoth(id)) ?? formula.meaning;
+  return !isEqual(lasting(old), lasting(line));
+}
+
+function lineEdits(
+  old: DescribedLine,
+  line: DescribedLine,
+  hasNewFormula: boolean,
+): string[] {
+  return [
+    old.label !== line.label && `${old.title} is now called ${line.title}`,
+    hasNewFormula && arrow(line.title, old.wording, line.wording),
+    old.type !== line.type && arrow(line.title, typeName(old), typeName(line)),
+    !isEqual(old.for, line.for) &&
+      old.audience !== line.audience &&
+      arrow(line.title, old.audience, line.audience),
+    old.paidBy !== line.paidBy &&
+      arrow(`${line.title}, paid by`, old.payer, line.payer),
+  ].filter(edit => edit !== false);
+}
+
+/** The Replay's own fields in words, for saying what changed and what is to be chosen. */
+export const describeFields = (content: Content) => ({
+  name: { title: 'Name', text: `“${content.name}”` },
+  kind: { title: 'Kind', text: content.kind },
+  currency: {
+    title: 'Currency',
+    text: content.currency
+      ? `${content.currency.code}, ${counted(
+          content.currency.decimals,
+          'decimal',
+        )}`
+      : 'none',
+  },
+  payer: {
+    title: 'Paid by',
+    text: nameOf(content, content.paidBy) ?? 'nobody yet',
+  },
+  answer: {
+    title: 'The answer',
+    text: content.answer
+      ? labelOf(content.lines[answerIndex(content)]!, answerIndex(content))
+      : 'the last line',
+  },
+});
+
+function ownEdits(before: Content, after: Content): string[] {
+  const [old, now] = [describeFields(before), describeFields(after)];
+  const fields = {
+    name: 'name',
+    kind: 'kind',
+    currency: 'currency',
+    paidBy: 'payer',
+    answer: 'answer',
+  } as const;
+  return [
+    ...before.people.flatMap(({ id, name }) =>
+      nameOf(after, id) ? [] : `Removed ${name}`,
+    ),
+    ...after.people.flatMap(({ id, name }) => {
+      const was = nameOf(before, id);
+      return was === name
+        ? []
+        : was
+        ? `${was} is now called ${name}`
+        : `Added ${name}`;
+    }),
+    ...Object.entries(fields).flatMap(([key, field]) =>
+      isEqual(Reflect.get(before, key), Reflect.get(after, key))
+        ? []
+        : arrow(now[field].title, old[field].text, now[field].text),
+    ),
+  ];
 }
 
 /** Compares by line identity, so that renumbering is no change. */
@@ -66,30 +165,54 @@ export function compareContents(
   const oldLines = byId(describeLines(before, style));
   const newLines = byId(describeLines(after, style));
   const moved = movedIds([...oldLines.keys()], [...newLines.keys()]);
-  const used = new Set(
-    [...newLines.values()].flatMap(line => line.formula.uses),
-  );
+  const summary: string[] = [];
   const lines = [...newLines.values()].map((line): LineChange => {
     const old = oldLines.get(line.id);
     if (!old) {
-      const remark = used.has(line.id) ? null : 'No other line uses this one.';
-      return { tags: ['Added'], remark, oldResult: null };
+      summary.push(
+        `Added ${line.title} ${line.result}${
+          line.for && after.people.length > 0 ? ` (${line.audience})` : ''
+        }`.trim(),
+      );
+      return {
+        tags: ['Added'],
+        remark: null,
+        oldResult: null,
+        oldAudience: null,
+      };
     }
-    const changed = !sameLine(old, line);
+    const hasNewFormula = formulaChanged(
+      old,
+      line,
+      id => oldLines.has(id) && newLines.has(id),
+    );
+    const edits = lineEdits(old, line, hasNewFormula);
+    summary.push(
+      ...edits,
+      ...(moved.has(line.id) ? [`Moved ${line.title}`] : []),
+    );
+    const former = [
+      old.label !== line.label && `“${old.label}”`,
+      hasNewFormula && old.wording !== old.result && old.wording,
+    ].filter(Boolean);
     return {
       tags: [
-        ...(changed ? (['Changed'] as const) : []),
+        ...(edits.length > 0 ? (['Changed'] as const) : []),
         ...(moved.has(line.id) ? (['Moved'] as const) : []),
       ],
-      remark: changed ? formerly(old, line) : null,
+      remark: former.length > 0 ? `Was ${former.join(', ')}` : null,
       oldResult: old.result === line.result ? null : old.result,
+      oldAudience:
+        isEqual(old.for, line.for) || old.audience === line.audience
+          ? null
+          : old.audience,
     };
   });
-  const removed = [...oldLines.values()].filter(line => !newLines.has(line.id));
+  const removed = [...oldLines.values()].flatMap(({ id, title, result }) =>
+    newLines.has(id) ? [] : `Removed ${title} ${result}`.trim(),
+  );
   return {
     lines,
-    removed,
-    oldName: before.name === after.name ? null : before.name,
-    count: removed.length + lines.filter(line => line.tags.length > 0).length,
+    summary: [...summary, ...removed, ...ownEdits(before, after)],
   };
 }

@@ -1,149 +1,179 @@
-import {
-  bind,
-  boundSum,
-  byId,
-  sameLine,
-  unbind,
-  type BoundFormula,
-  type BoundLine,
-} from '../replay/binding';
+import { removePerson } from '../bill/people';
+import { byId, unbind } from '../replay/binding';
+import { marksOf } from '../replay/marks';
 import type { Content } from '../replay/model';
-import { mergeOrder, movedIds } from './order';
-import { mergeTerms } from './sums';
-
-export type Side = 'mine' | 'theirs';
-export type Choices = Partial<Record<string, Side>>;
-
-/** A field in which the two sides differ. `id` is its line's, if it has one. */
-export interface Difference {
-  field: 'name' | 'order' | 'line' | 'label' | 'formula';
-  id: string;
-}
-
-export const keyOf = ({ field, id }: Difference): string => `${field}:${id}`;
-
-export interface Sides {
-  /** What the reply started from. Without it every difference is a choice. */
-  base: Content | null;
-  /** For lines that earlier replies added: the version that was applied. */
-  adopted: BoundLine[];
-  mine: Content;
-  theirs: Content;
-}
+import { leaveSums } from '../replay/sums';
+import {
+  createChooser,
+  type Choices,
+  type Chooser,
+  type Conflict,
+  type Side,
+} from './choices';
+import { mergeFormula } from './formulas';
+import { mergeOrder } from './order';
+import { mergeAudience, mergePayer } from './people';
+import { bindContent, mapSides, type Sides } from './sides';
+import { survivingLines, survivingPeople, type Roster } from './survivors';
+import { joinNamesakes, settleTwins } from './twins';
 
 interface Merge {
   /** Holds my side of every conflict that has no choice yet. */
-  sheet: Content;
-  conflicts: Difference[];
-  /** Fields that the reply left alone and that I have changed since. */
-  kept: Difference[];
+  content: Content;
+  conflicts: Conflict[];
 }
 
-const idsOf = (sheet: Content) => sheet.lines.map(line => line.id);
+const idsOf = (list: { id: string }[]) => list.map(({ id }) => id);
 
-export function mergeContents(sides: Sides, choices: Choices): Merge {
+/** Each item that is kept: from the one side that has it, or merged from both. */
+function mergeList<T extends { id: string }>(
+  lists: Sides<T[]>,
+  order: string[],
+  mergeItem: (was: T | undefined, items: Record<Side, T>) => T,
+): T[] {
+  const { base, mine, theirs } = mapSides(lists, byId);
+  return order.flatMap(id => {
+    const [my, their] = [mine.get(id), theirs.get(id)];
+    return my && their
+      ? mergeItem(base?.get(id), { mine: my, theirs: their })
+      : my ?? their ?? [];
+  });
+}
+
+function mergeFields(
+  sides: Sides,
+  settled: Set<string>,
+  chooser: Chooser,
+  imposed?: Side,
+): Content {
   const { base, mine, theirs } = sides;
-  const baseLines = byId([...sides.adopted, ...bind(base?.lines ?? [])]);
-  const myLines = byId(bind(mine.lines));
-  const theirLines = byId(bind(theirs.lines));
-  const conflicts: Difference[] = [];
-  const kept: Difference[] = [];
-
-  const ask = (difference: Difference): Side => {
-    conflicts.push(difference);
-    return choices[keyOf(difference)] ?? 'mine';
+  const { pick, ask } = chooser;
+  const [lines, people] = [
+    survivingLines(sides, settled, chooser),
+    survivingPeople(sides, chooser),
+  ];
+  const [lineLists, peopleLists] = [
+    mapSides(sides, side => side.lines),
+    mapSides(sides, side => side.people),
+  ];
+  const order = mergeOrder(mapSides(lineLists, idsOf), lines, () =>
+    ask({ field: 'order', id: '' }) === 'theirs' ? 'theirs' : 'mine',
+  );
+  const otherSums = new Set(
+    idsOf(
+      sides[imposed === 'mine' ? 'theirs' : 'mine'].lines.filter(
+        line => line.formula.terms,
+      ),
+    ),
+  );
+  const rules = {
+    lines,
+    chooser,
+    order,
+    imposed: imposed && { side: imposed, otherSums },
   };
 
-  /** The side whose value stands. `was` is undefined if nobody knows. */
-  function pick<T>(at: Difference, was: T | undefined, my: T, their: T): Side {
-    if (my === their) {
-      return 'mine';
-    }
-    if (their === was) {
-      kept.push(at);
-      return 'mine';
-    }
-    return my === was ? 'theirs' : ask(at);
-  }
-
-  function survives(id: string): boolean {
-    const [was, my, their] = [baseLines, myLines, theirLines].map(lines =>
-      lines.get(id),
-    );
-    if (my && their) {
-      return true;
-    }
-    const state = (line?: BoundLine) => {
-      if (!line) {
-        return 'absent';
-      }
-      return was && sameLine(was, line) ? 'as it was' : 'new';
+  const mergedLines = mergeList(lineLists, order, (was, both) => {
+    const { mine: my, theirs: their } = both;
+    const { id } = my;
+    return {
+      id,
+      label: pick({ field: 'label', id }, was?.label, my.label, their.label),
+      formula: mergeFormula(
+        id,
+        was?.formula,
+        { mine: my.formula, theirs: their.formula },
+        rules,
+      ),
+      type: pick({ field: 'type', id }, was?.type, my.type, their.type),
+      for: mergeAudience(was, both, people, chooser),
+      paidBy: mergePayer(
+        { field: 'paidBy', id },
+        was?.paidBy,
+        { mine: my.paidBy, theirs: their.paidBy },
+        people,
+        chooser,
+      ),
     };
-    const at: Difference = { field: 'line', id };
-    const side = pick(
-      at,
-      base ? state(was) : undefined,
-      state(my),
-      state(their),
-    );
-    return !!(side === 'mine' ? my : their);
-  }
-
-  const survivors = new Set(
-    [...new Set([...idsOf(mine), ...idsOf(theirs)])].filter(survives),
-  );
-
-  function mergeFormula(my: BoundLine, their: BoundLine): BoundFormula {
-    const was = baseLines.get(my.id)?.formula;
-    const meanings = [my.formula.meaning, their.formula.meaning] as const;
-    const sums = [was, my.formula, their.formula].every(f => f?.isPlainSum);
-    const theyDiffer = ![was?.meaning, meanings[0]].includes(meanings[1]);
-    if (was && sums && theyDiffer) {
-      // A line that they added and I have since removed leaves no term behind.
-      const theirTerms = their.formula.uses.filter(
-        id => survivors.has(id) || !theirLines.has(id) || was.uses.includes(id),
-      );
-      const terms = mergeTerms(was.uses, my.formula.uses, theirTerms);
-      if (terms) {
-        return boundSum(terms);
-      }
-    }
-    const side = pick(
-      { field: 'formula', id: my.id },
-      was?.meaning,
-      ...meanings,
-    );
-    return (side === 'mine' ? my : their).formula;
-  }
-
-  function mergeLine(id: string): BoundLine[] {
-    const [my, their] = [myLines.get(id), theirLines.get(id)];
-    if (!my || !their) {
-      return [my ?? their ?? []].flat();
-    }
-    const was = baseLines.get(id)?.label;
-    const side = pick({ field: 'label', id }, was, my.label, their.label);
-    const { label } = side === 'mine' ? my : their;
-    return [{ id, label, formula: mergeFormula(my, their) }];
-  }
-
-  const moved = movedIds(idsOf(base ?? mine), idsOf(theirs));
-  if (!base && moved.size > 0 && ask({ field: 'order', id: '' }) === 'mine') {
-    moved.clear();
-  }
-  const surviving = (sheet: Content) =>
-    idsOf(sheet).filter(id => survivors.has(id));
-  const order = mergeOrder(surviving(mine), surviving(theirs), moved);
-  const named = pick(
-    { field: 'name', id: '' },
-    base?.name,
-    mine.name,
-    theirs.name,
-  );
-  const lines = unbind(order.flatMap(mergeLine));
-  return {
-    sheet: { name: sides[named].name, kind: mine.kind, lines },
-    conflicts,
-    kept,
+  });
+  const own = <Field extends 'name' | 'kind' | 'currency' | 'answer'>(
+    field: Field,
+  ) => pick({ field, id: '' }, base?.[field], mine[field], theirs[field]);
+  const gone = ({ kept, onlyIn }: Roster) =>
+    [...onlyIn.keys()].filter(id => !kept.has(id));
+  const answer = own('answer');
+  const content: Content = {
+    name: own('name'),
+    kind: own('kind'),
+    currency: own('currency'),
+    people: mergeList(
+      peopleLists,
+      mergeOrder(mapSides(peopleLists, idsOf), people, () => 'theirs'),
+      (was, { mine: my, theirs: their }) => ({
+        id: my.id,
+        name: pick(
+          { field: 'personName', id: my.id },
+          was?.name,
+          my.name,
+          their.name,
+        ),
+      }),
+    ),
+    paidBy: mergePayer(
+      { field: 'payer', id: '' },
+      base?.paidBy,
+      { mine: mine.paidBy, theirs: theirs.paidBy },
+      people,
+      chooser,
+    ),
+    answer: answer && lines.kept.has(answer) ? answer : null,
+    lines: unbind(
+      gone(lines).reduce((all, id) => leaveSums(all, id), mergedLines),
+    ),
   };
+  const everyoneBefore = idsOf([
+    ...(base?.people ?? []),
+    ...mine.people,
+    ...theirs.people,
+  ]);
+  return everyoneBefore
+    .filter(id => !people.kept.has(id))
+    .reduce(removePerson, content);
+}
+
+const countedTwice = (content: Content) => {
+  const marks = content.lines.length > 0 ? marksOf(content) : [];
+  return idsOf(
+    content.lines.filter((_, index) => marks[index] === 'countedTwice'),
+  );
+};
+
+/** A three-way merge, field by field. */
+export function mergeContents(
+  contents: Sides<Content>,
+  choices: Choices,
+): Merge {
+  const chooser = createChooser(choices);
+  const { settled, ...sides } = settleTwins(
+    joinNamesakes(mapSides(contents, bindContent)),
+    chooser,
+  );
+  let content = mergeFields(sides, settled, chooser);
+  // Two ways of regrouping the same amounts are each right, and wrong together.
+  const doubled = countedTwice(content);
+  if (
+    doubled.length > 0 &&
+    doubled.some(
+      id =>
+        ![contents.mine, contents.theirs].flatMap(countedTwice).includes(id),
+    )
+  ) {
+    content = mergeFields(
+      sides,
+      settled,
+      chooser,
+      chooser.ask({ field: 'sums', id: '' }) === 'theirs' ? 'theirs' : 'mine',
+    );
+  }
+  return { content, conflicts: chooser.conflicts() };
 }

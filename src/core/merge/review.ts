@@ -1,107 +1,184 @@
 import type { NumberStyle } from '../amount/style';
+import type { Replay } from '../library/replay';
+import {
+  lineageOf,
+  originalOf,
+  versionsIn,
+  type Link,
+  type Version,
+} from '../link/link';
+import { MAX_PEOPLE } from '../money/split';
 import { byId } from '../replay/binding';
-import {
-  MAX_LINES,
-  sameLink,
-  type Content,
-  type Replay,
-} from '../replay/model';
-import {
-  compareContents,
-  describeLines,
-  type Changes,
-  type DescribedLine,
-} from './changes';
-import { keyOf, mergeContents, type Choices, type Difference } from './merge';
-import { afterApply, currentLink, sidesOf, type MergeInput } from './sides';
+import { contentOf, MAX_LINES, type Content } from '../replay/model';
+import { commonAncestor } from './ancestry';
+import { describeFields, describeLines, nameOf, typeName } from './changes';
+import { keyOf, type Choices, type Conflict } from './choices';
+import { mergeContents } from './merge';
+import { mapSides } from './sides';
+import { idsByLikeness, idsByPosition, withLineIds } from './version1Ids';
 
-/** A difference in words. */
-export interface Contrast {
+const KEPT_ANCESTORS = 200;
+
+/** An incoming link, and the Replay on this device that it belongs to. */
+export interface MergeInput {
+  link: Link;
+  mine: Replay;
+  /** The versions of this Replay that the device has sent, received or applied. */
+  kept: Version[];
+}
+
+/** A conflict in words. */
+export interface OpenChoice {
   key: string;
   title: string;
   mine: string;
   theirs: string;
+  canKeepBoth: boolean;
 }
 
-interface Review {
-  /** Against the revision that the reply started from, else the original. */
-  changes: Changes;
+export interface Review {
+  /** What APPLY saves, with the choices so far. */
+  after: Replay;
+  /** The versions to keep from then on. */
+  versions: Version[];
   hasBase: boolean;
-  alreadyApplied: boolean;
-  conflicts: Contrast[];
-  kept: Contrast[];
-  /** Results after APPLY that are not the ones that the reply shows. */
-  outcome: DescribedLine[];
-  /** Why APPLY cannot go ahead, or null. */
+  questions: OpenChoice[];
+  /** Why it cannot be applied, whatever is still to choose. Null if it can. */
   obstacle: string | null;
-  apply(): Replay;
 }
 
-function sideOf(
-  { field, id }: Difference,
-  sheet: Content,
-  lines: Map<string, DescribedLine>,
-): string {
-  const line = lines.get(id);
+function sideInWords(
+  { field, id }: Conflict,
+  content: Content,
+  style: NumberStyle,
+): { title?: string; text: string } {
+  const lines = describeLines(content, style);
+  const line = byId(lines).get(id);
+  const about = (text = '') => ({ title: line?.title, text });
   switch (field) {
     case 'name':
-      return `“${sheet.name}”`;
+    case 'kind':
+    case 'currency':
+    case 'payer':
+    case 'answer':
+      return describeFields(content)[field];
     case 'order':
-      return [...lines.values()]
-        .map(each => each.label || each.name)
-        .join(', ');
+      return {
+        title: 'Order of lines',
+        text: lines.map(({ title }) => title).join(', '),
+      };
+    case 'sums':
+      return {
+        title: 'How it adds up',
+        text: lines
+          .flatMap(({ formula, title, wording }) =>
+            formula.terms ? `${title} = ${wording}` : [],
+          )
+          .join('; '),
+      };
+    case 'person':
+      return {
+        title: nameOf(content, id),
+        text: nameOf(content, id) ? 'takes part' : 'removed',
+      };
+    case 'personName':
+      return { title: 'A person’s name', text: nameOf(content, id) ?? '' };
     case 'label':
-      return `“${line?.label}”`;
+      return about(`“${line?.label}”`);
+    case 'type':
+      return about(line && typeName(line));
+    case 'for':
+      return about(`for ${line?.audience}`);
+    case 'paidBy':
+      return about(`paid by ${line?.payer}`);
+    case 'twin':
+      return about(
+        `added ${line?.wording}${line?.for ? ` (${line.audience})` : ''}`,
+      );
     default:
-      return line?.wording ?? 'no such line';
+      return about(line?.wording ?? 'no such line');
   }
 }
 
-function obstacleOf(sheet: Content, open: number): string | null {
-  if (open > 0) {
-    return 'Choose “Keep mine” or “Take theirs” for each difference first.';
+function obstacleOf({ lines, people }: Content): string | null {
+  if (people.length > MAX_PEOPLE) {
+    return `The result would have ${people.length} people, and a Replay holds ${MAX_PEOPLE}.`;
   }
-  const count = sheet.lines.length;
-  return count === 0 || count > MAX_LINES
-    ? `Nothing was applied: the result would have ${count} lines, and a Replay holds 1 to ${MAX_LINES}.`
+  return lines.length === 0 || lines.length > MAX_LINES
+    ? `The result would have ${lines.length} lines, and a Replay holds 1 to ${MAX_LINES}.`
     : null;
 }
 
-export function reviewReply(
+/** The three sides, with one id for each line. The device's own copy of a version outranks a link's. */
+function sidesOf({ link, mine, kept }: MergeInput) {
+  const owners =
+    mine.origin === 'local' ? idsByPosition(kept) : new Map<string, string>();
+  const carried = [
+    ...versionsIn(link),
+    ...(mine.received ? versionsIn(mine.received) : []),
+  ].map(version => ({
+    ...version,
+    content: withLineIds(version.content, owners),
+  }));
+  const theirs = carried[0]!.content;
+  const versions = byId([...carried, ...kept]);
+  const base = commonAncestor(
+    mine.ancestors,
+    lineageOf(link.version),
+    versions,
+  );
+  const toMine = idsByLikeness(base ?? theirs, mine);
+  const ids = toMine.size > 0 ? toMine : idsByLikeness(base ?? mine, theirs);
+  return {
+    sides: mapSides<Content, Content>({ base, mine, theirs }, side =>
+      withLineIds(side, ids),
+    ),
+    versions: carried.map(({ id }) => versions.get(id)!),
+  };
+}
+
+/** The same code serves the owner and a recipient. */
+export function reviewLink(
   input: MergeInput,
   choices: Choices,
   style: NumberStyle,
 ): Review {
-  const sides = sidesOf(input);
-  const { sheet, conflicts, kept } = mergeContents(sides, choices);
-  const mine = byId(describeLines(sides.mine, style));
-  const theirs = byId(describeLines(sides.theirs, style));
-  const contrast = (difference: Difference): Contrast => {
-    const line = theirs.get(difference.id) ?? mine.get(difference.id);
-    const whole = difference.field === 'name' ? 'Name' : 'Order of lines';
-    return {
-      key: keyOf(difference),
-      title: line ? line.label || line.name : whole,
-      mine: sideOf(difference, sides.mine, mine),
-      theirs: sideOf(difference, sides.theirs, theirs),
-    };
-  };
-  const alreadyApplied = input.original.applied.some(earlier =>
-    sameLink(earlier, currentLink(input)),
-  );
-  const pending = <T>(items: T[]) => (alreadyApplied ? [] : items);
-  const open = conflicts.filter(conflict => !choices[keyOf(conflict)]);
+  const { link, mine } = input;
+  const { sides, versions } = sidesOf(input);
+  const isIncluded = mine.ancestors.includes(link.version.id);
+  const { content, conflicts } = isIncluded
+    ? { content: contentOf(mine), conflicts: [] }
+    : mergeContents(sides, choices);
+  const lineage = lineageOf(link.version);
+  const hasNewerOriginal =
+    !!mine.received && !mine.ancestors.includes(originalOf(link).id);
   return {
-    changes: compareContents(sides.base ?? sides.mine, sides.theirs, style),
-    hasBase: sides.base !== null,
-    alreadyApplied,
-    conflicts: pending(conflicts).map(contrast),
-    kept: pending(kept).map(contrast),
-    outcome: pending(describeLines(sheet, style)).filter(
-      line => line.result !== theirs.get(line.id)?.result,
-    ),
-    obstacle: alreadyApplied ? null : obstacleOf(sheet, open.length),
-    apply: () =>
-      alreadyApplied ? input.original : afterApply(input, sides, sheet),
+    after: {
+      ...mine,
+      ...content,
+      received: hasNewerOriginal ? link : mine.received,
+      ancestors: [
+        ...lineage.filter(id => !mine.ancestors.includes(id)),
+        ...mine.ancestors,
+      ].slice(0, KEPT_ANCESTORS),
+    },
+    versions,
+    hasBase: isIncluded || !!sides.base,
+    questions: conflicts.map(conflict => {
+      const my = sideInWords(conflict, sides.mine, style);
+      const their = sideInWords(
+        { ...conflict, id: conflict.twinId ?? conflict.id },
+        sides.theirs,
+        style,
+      );
+      return {
+        key: keyOf(conflict),
+        title: my.title ?? their.title ?? '',
+        mine: my.text,
+        theirs: their.text,
+        canKeepBoth: conflict.field === 'twin',
+      };
+    }),
+    obstacle: obstacleOf(content),
   };
 }

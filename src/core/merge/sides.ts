@@ -1,102 +1,81 @@
-import { newLineId } from '../ids';
-import { positionOfId } from '../link/exchange';
-import { bind, byId, sameLine, type BoundLine } from '../replay/binding';
-import {
-  contentOf,
-  type Content,
-  type ReceivedLink,
-  type Replay,
-} from '../replay/model';
-import { idsInSnapshot, matchLines, withIds } from './identity';
-import type { Sides } from './merge';
+import { forParts } from '../bill/people';
+import { isEqual } from '../equal';
+import { bind, rebind, type BoundLine } from '../replay/binding';
+import { contentOf, partsOf, type Content } from '../replay/model';
 
-const REMEMBERED_REPLIES = 20;
-
-/** An incoming link, and the Replay on this device that it belongs to. */
-export interface MergeInput {
-  /** The link as it arrived, and as it stands after any edits here. */
-  link: ReceivedLink;
-  incoming: Content;
-  original: Replay;
-  /** The owner's copy of the revision that the link names, if still kept. */
-  snapshot: Content | null;
+/** A Replay whose references point at ids, so that renumbering is no change. */
+export interface BoundContent extends Omit<Content, 'lines'> {
+  lines: BoundLine[];
 }
 
-/** The incoming link as it now stands. */
-export const currentLink = ({ link, incoming }: MergeInput): ReceivedLink => ({
-  ...link,
-  sheet: contentOf(incoming),
+export interface Sides<T = BoundContent> {
+  /** The latest common ancestor. Without it every difference is a choice. */
+  base: T | null;
+  mine: T;
+  theirs: T;
+}
+
+export const mapSides = <From, To>(
+  { base, mine, theirs }: Sides<From>,
+  change: (side: From) => To,
+): Sides<To> => ({
+  base: base && change(base),
+  mine: change(mine),
+  theirs: change(theirs),
 });
 
-const isNewerRevision = ({ link, original }: MergeInput) =>
-  !!original.received && link.revision > original.received.revision;
+export const bindContent = (content: Content): BoundContent => ({
+  ...contentOf(content),
+  lines: bind(content.lines),
+});
 
-/**
- * For each line of the reply that was applied before: the version that it
- * repeats, else the latest. So a correction is taken and a stale copy is not.
- */
-function adoptedLines(theirs: Content, earlier: Content[]): BoundLine[] {
-  const versions = earlier.flatMap(sheet => bind(sheet.lines)).reverse();
-  return bind(theirs.lines).flatMap(line => {
-    const own = versions.filter(version => version.id === line.id);
-    return own.find(version => sameLine(version, line)) ?? own[0] ?? [];
-  });
-}
+export const sameLine = (a: BoundLine, b: BoundLine): boolean =>
+  isEqual(
+    { ...a, formula: a.formula.meaning },
+    { ...b, formula: b.formula.meaning },
+  );
 
-/** The three sides of the merge, all in the original's line ids. */
-export function sidesOf(input: MergeInput): Sides {
-  const { link, incoming, original: mine, snapshot } = input;
-  const base = mine.received?.sheet ?? snapshot;
-  const translate = (sheet: Content): Content | null => {
-    if (mine.received) {
-      return link.isReply && !isNewerRevision(input) ? sheet : null;
-    }
-    const ids = snapshot && idsInSnapshot(sheet, snapshot);
-    return ids && withIds(sheet, ids);
-  };
-
-  const theirs = translate(incoming);
-  if (theirs) {
-    const earlier = mine.applied.flatMap(({ revision, sheet }) =>
-      revision === link.revision ? translate(sheet) ?? [] : [],
-    );
-    return { base, adopted: adoptedLines(theirs, earlier), mine, theirs };
-  }
-
-  const known = mine.received?.sheet ?? mine;
-  const knownIds = byId(known.lines);
-  const added = mine.lines.filter(line => !knownIds.has(line.id));
+/** The same content, with some of its lines under other ids. */
+export function renameLines(
+  content: BoundContent,
+  ids: Map<string, string>,
+): BoundContent {
+  const idFor = (id: string) => ids.get(id) ?? id;
   return {
-    base: mine.received ? base : null,
-    adopted: [],
-    mine,
-    theirs: withIds(incoming, matchLines(incoming.lines, known.lines, added)),
+    ...content,
+    answer: content.answer && idFor(content.answer),
+    lines: content.lines.map(line => ({
+      ...line,
+      id: idFor(line.id),
+      formula: rebind(line.formula, idFor),
+    })),
   };
 }
 
-/**
- * The original once the merged sheet is applied. After a newer revision its
- * lines take that revision's ids, so that the next reply refers to it.
- */
-export function afterApply(
-  input: MergeInput,
-  sides: Sides,
-  merged: Content,
-): Replay {
-  const { original, link, incoming } = input;
-  const newer = isNewerRevision(input);
-  const ids = merged.lines.map(({ id }) => {
-    const index = sides.theirs.lines.findIndex(line => line.id === id);
-    const position = positionOfId(id);
-    const stale = position !== null && (newer || position < 0);
-    return (newer && incoming.lines[index]?.id) || (stale ? newLineId() : id);
-  });
+/** The same content, with some of its people under other ids. */
+export function renamePeople(
+  content: BoundContent,
+  ids: Map<string, string>,
+): BoundContent {
+  const idFor = (id: string) => ids.get(id) ?? id;
   return {
-    ...original,
-    ...withIds(merged, ids),
-    received: newer ? link : original.received,
-    applied: [...original.applied, currentLink(input)].slice(
-      -REMEMBERED_REPLIES,
-    ),
+    ...content,
+    people: content.people.map(person => ({ ...person, id: idFor(person.id) })),
+    paidBy: content.paidBy && idFor(content.paidBy),
+    lines: content.lines.map(line => ({
+      ...line,
+      for:
+        typeof line.for === 'string'
+          ? line.for
+          : forParts(
+              Object.fromEntries(
+                Object.entries(partsOf(line)).map(([id, parts]) => [
+                  idFor(id),
+                  parts,
+                ]),
+              ),
+            ),
+      paidBy: line.paidBy && idFor(line.paidBy),
+    })),
   };
 }

@@ -1,4 +1,4 @@
-import { formatFixed } from '../number/format';
+import { formatFixed, formatUnits } from '../number/format';
 import { ratioOfText } from '../number/literal';
 import {
   magnitude,
@@ -20,18 +20,24 @@ interface Split {
   note: string | null;
 }
 
-const centsIn = (amount: Ratio) => roundToDecimals(amount, 2).num;
-
 /** How equal rounded shares must be adjusted to add up to the rounded total. */
-export function remainderNote(total: Ratio, people: number): string | null {
+export function remainderNote(
+  total: Ratio,
+  people: number,
+  decimals = 2,
+): string | null {
+  const unitsIn = (amount: Ratio) => roundToDecimals(amount, decimals).num;
   const share = over(total, wholeRatio(people));
-  const remainder = centsIn(total) - BigInt(people) * centsIn(share);
+  const remainder = unitsIn(total) - BigInt(people) * unitsIn(share);
   if (remainder === 0n) {
     return null;
   }
   const count = magnitude(remainder);
   const shares = count === 1n ? 'one share' : `${count} shares`;
-  return `${remainder > 0n ? '+' : '−'}0.01 on ${shares}`;
+  return `${remainder > 0n ? '+' : '−'}${formatUnits(
+    1n,
+    decimals,
+  )} on ${shares}`;
 }
 
 /** Tip, total and share, each computed exactly and then rounded to cents. */

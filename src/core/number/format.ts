@@ -52,3 +52,7 @@ export const formatMoney = (value: Value, decimals: number): string =>
   fitsFixed(value, decimals)
     ? formatFixed(trusted(value), decimals)
     : formatValue(value);
+
+/** A count of a currency's smallest unit: 4107 at two decimals is "41.07". */
+export const formatUnits = (units: bigint, decimals: number): string =>
+  formatFixed({ num: units, den: powerOfTen(decimals) }, decimals);

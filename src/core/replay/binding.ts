@@ -1,9 +1,14 @@
 import { referenceOf, tokenize } from '../formula/tokens';
 import { MAX_LINES, type Line } from './model';
+import { sumTerms } from './shapes';
 
 /** A reference to a line by its id. A deleted line has the id "", and one past the end "+1", "+2" and so on. */
 interface Reference {
   id: string;
+}
+
+export interface BoundTerm extends Reference {
+  sign: 1 | -1;
 }
 
 /** A formula whose references follow their lines wherever those stand. */
@@ -12,13 +17,11 @@ export interface BoundFormula {
   /** Equal for formulas that differ only in numbering, spacing or spelling. */
   meaning: string;
   uses: string[];
-  /** Whether it is nothing but references joined by +. */
-  isPlainSum: boolean;
+  /** Null unless it is a plain sum. */
+  terms: BoundTerm[] | null;
 }
 
-export interface BoundLine {
-  id: string;
-  label: string;
+export interface BoundLine extends Omit<Line, 'formula'> {
   formula: BoundFormula;
 }
 
@@ -41,12 +44,12 @@ function bindFormula(formula: string, lines: { id: string }[]): BoundFormula {
     return `@${id}`;
   });
   parts.push(formula.slice(copied));
-  const isPlainSum =
-    tokens.length % 2 === 1 &&
-    tokens.every((token, index) =>
-      index % 2 ? token.text === '+' : token.kind === 'reference',
-    );
-  return { parts, meaning: words.join(' '), uses, isPlainSum };
+  const terms =
+    sumTerms(tokens)?.map(({ sign }, index) => ({
+      id: uses[index] ?? '',
+      sign,
+    })) ?? null;
+  return { parts, meaning: words.join(' '), uses, terms };
 }
 
 export const bind = (lines: Line[]): BoundLine[] =>
@@ -68,14 +71,44 @@ export function unbind(lines: BoundLine[]): Line[] {
 export const sumOfLines = (numbers: number[]): string =>
   numbers.map(number => `L${number}`).join('+');
 
-export const boundSum = (ids: string[]): BoundFormula =>
+/** A sum that has lost all its terms reads `L0`, and is still a sum. */
+export const boundSum = (terms: BoundTerm[]): BoundFormula =>
   bindFormula(
-    sumOfLines(ids.map((_, index) => index + 1)),
-    ids.map(id => ({ id })),
+    terms
+      .map(({ sign }, index) => `${sign < 0 ? '−' : '+'}L${index + 1}`)
+      .join('')
+      .replace(/^\+/, '') || 'L0',
+    terms,
   );
 
-export const sameLine = (a: BoundLine, b: BoundLine): boolean =>
-  a.label === b.label && a.formula.meaning === b.formula.meaning;
+/** The same formula, with its references pointing where `idFor` says. */
+export function rebind(
+  formula: BoundFormula,
+  idFor: (id: string) => string,
+): BoundFormula {
+  let number = 0;
+  const text = formula.parts
+    .map(part => (typeof part === 'string' ? part : `L${++number}`))
+    .join('');
+  return bindFormula(
+    text,
+    formula.uses.map(id => ({ id: idFor(id) })),
+  );
+}
+
+/** Adds a term before the first one whose line stands below its own. */
+export function withTerm(
+  terms: BoundTerm[],
+  term: BoundTerm,
+  order: string[],
+): BoundTerm[] {
+  const at = terms.findIndex(
+    ({ id }) => order.indexOf(id) > order.indexOf(term.id),
+  );
+  return at < 0
+    ? [...terms, term]
+    : [...terms.slice(0, at), term, ...terms.slice(at)];
+}
 
 export const byId = <T extends { id: string }>(items: T[]): Map<string, T> =>
   new Map(items.map(item => [item.id, item]));

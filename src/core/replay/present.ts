@@ -1,111 +1,153 @@
 import { localize, localizeFormula, type NumberStyle } from '../amount/style';
-import { referenceOf, type Token } from '../formula/tokens';
 import { MAX_PEOPLE, remainderNote } from '../money/split';
-import { fitsFixed, formatMoney, formatValue } from '../number/format';
-import { roundToDecimals } from '../number/ratio';
-import { trusted, wholeOf, type Value } from '../number/value';
-import { solve, type SolvedLine } from './solve';
-import { workingOf } from './working';
+import { fitsFixed } from '../number/format';
+import { trusted, wholeOf } from '../number/value';
+import { plainText } from '../text';
+import { figuresOf } from './figures';
+import { marksOf, type Mark } from './marks';
+import {
+  decimalsOf,
+  sameContent,
+  type Content,
+  type Line,
+  type Person,
+} from './model';
+import { quotientOf, referencesIn, sumTerms, typedNumber } from './shapes';
+import type { SolvedLine } from './solve';
+import { isMoney, solveContent, valueOf } from './solveContent';
+import { isSummable } from './sums';
+import { LONGEST_ROW, sumText, workingOf } from './working';
 
-/** All that the editor and the viewer show for one line. */
+/** All that the editor and the viewer show for one line, in the reader's numbers. */
 export interface ShownLine {
-  /** Localized, with the bill rule applied; or the error word; '' if empty. */
+  /** Or the error word, or '' if the line is empty. */
   result: string;
-  /** The twelve digits with a dot; '' if the line failed or is empty. */
-  plain: string;
+  isMoney: boolean;
   failed: boolean;
   /** It has no result only because another line has none. */
   waiting: boolean;
   cause: string | null;
-  /** "86.35 × 18% = 15.543": with the full value where the result hides digits. */
+  /** The formula, where it says more than the result. */
+  formula: string | null;
+  /** "Net 2,027.63 × 19% = 385.2497 → 385.25". */
   working: string | null;
-  /** The localized remainder note of a share. */
+  /** The remainder note of a share. */
   note: string | null;
+  /** "Ana, Ben ×2", "everyone" or "in proportion". Null without people, or for nobody. */
+  audience: string | null;
+  isSum: boolean;
+  mark: Mark | null;
   /** The lines that it refers to, counted from 1, in rising order. */
   uses: number[];
 }
 
-interface Figure {
-  shown: string;
-  plain: string;
-  hidesDigits: boolean;
-}
-
 const MIN_PEOPLE = 2n;
 
-const valueOf = (line: SolvedLine | undefined): Value | null =>
-  line?.outcome.ok ? line.outcome.value : null;
-
-function figureOf(value: Value | null, isBill: boolean): Figure {
-  const plain = value ? formatValue(value) : '';
-  if (!value || !isBill || wholeOf(value) !== null) {
-    return { shown: plain, plain, hidesDigits: false };
-  }
-  return {
-    shown: formatMoney(value, 2),
-    plain,
-    hidesDigits:
-      fitsFixed(value, 2) &&
-      formatValue(roundToDecimals(trusted(value), 2)) !== plain,
-  };
-}
-
 /** The remainder note of a line of the form `La÷Lb`, if its cents are shown. */
-function shareNote(line: SolvedLine, lines: SolvedLine[]): string | null {
-  const { tokens } = line;
-  if (tokens.length !== 3 || tokens[1]?.text !== '÷') {
-    return null;
-  }
-  const [total, , divisor] = tokens.map(token =>
-    token.kind === 'reference' ? valueOf(lines[referenceOf(token) - 1]) : null,
-  );
+function shareNote(
+  line: SolvedLine,
+  lines: SolvedLine[],
+  decimals: number,
+): string | null {
+  const [total, divisor] =
+    quotientOf(line.tokens)?.map(number => valueOf(lines[number - 1])) ?? [];
   const share = valueOf(line);
-  if (!total || !divisor || !share || !fitsFixed(share, 2)) {
+  if (!total || !divisor || !share || !fitsFixed(share, decimals)) {
     return null;
   }
   const people = wholeOf(divisor) ?? 0n;
   return people >= MIN_PEOPLE && people <= BigInt(MAX_PEOPLE)
-    ? remainderNote(trusted(total), Number(people))
+    ? remainderNote(trusted(total), Number(people), decimals)
     : null;
 }
 
-function usesOf(tokens: Token[], lineCount: number): number[] {
-  const named = tokens.filter(({ kind }) => kind === 'reference');
-  return Array.from(new Set(named.map(referenceOf)))
-    .filter(line => line >= 1 && line <= lineCount)
-    .sort((a, b) => a - b);
+export function audienceOf(
+  line: Pick<Line, 'for'>,
+  people: Person[],
+): string | null {
+  if (!line.for || people.length === 0) {
+    return null;
+  }
+  if (typeof line.for === 'string') {
+    return line.for === 'everyone' ? 'everyone' : 'in proportion';
+  }
+  const parts = line.for;
+  return people
+    .flatMap(({ id, name }) =>
+      parts[id] ? `${name}${parts[id] > 1 ? ` ×${parts[id]}` : ''}` : [],
+    )
+    .join(', ');
 }
 
-/** Recalculates a Replay and words each line for display. */
-export function presentLines(
-  kind: 'general' | 'bill',
-  formulas: readonly string[],
-  style: NumberStyle,
-): ShownLine[] {
-  const isBill = kind === 'bill';
-  const lines = solve(formulas);
-  const figures = lines.map(line => figureOf(valueOf(line), isBill));
-  const numbers = figures.map(({ shown, plain, hidesDigits }) =>
-    hidesDigits ? plain : shown,
-  );
-
-  return lines.map((line, index) => {
-    const { tokens, outcome } = line;
-    const { shown, plain, hidesDigits } = figures[index]!;
-    const uses = usesOf(tokens, lines.length);
+function present(content: Content, style: NumberStyle): ShownLine[] {
+  const solved = solveContent(content);
+  const figures = figuresOf(content);
+  const marks = marksOf(content);
+  const operands = content.lines.map(({ label }, index) => ({
+    label: label.trim(),
+    number: figures[index]!.passed || (solved[index]!.outcome.ok ? '0' : ''),
+  }));
+  return content.lines.map((line, index) => {
+    const { tokens, outcome } = solved[index]!;
+    const { shown, passed, unrounded } = figures[index]!;
+    const terms = sumTerms(tokens);
+    const uses = [...new Set(referencesIn(tokens))]
+      .filter(number => number >= 1 && number <= solved.length)
+      .sort((a, b) => a - b);
+    const result = outcome.ok ? localize(shown, style) : outcome.error;
+    const full = unrounded ?? (passed === shown ? null : passed);
+    const isLong = (terms?.length ?? 0) > LONGEST_ROW;
     const steps =
-      uses.length > 0 || hidesDigits ? workingOf(tokens, numbers, style) : null;
-    const full = localize(plain, style);
-    const note = isBill ? shareNote(line, lines) : null;
+      outcome.ok &&
+      !isLong &&
+      (uses.length > 0 || (full && !typedNumber(tokens)))
+        ? workingOf(tokens, operands, style)
+        : null;
+    const exact = [steps, full && localize(full, style)]
+      .filter(Boolean)
+      .join(' = ');
+    const money = isMoney(line, solved[index]!);
+    const note = money
+      ? shareNote(solved[index]!, solved, decimalsOf(content))
+      : null;
+    const formula = terms
+      ? sumText(terms)
+      : plainText(localizeFormula(line.formula.trim(), style));
     return {
-      result: outcome.ok ? localize(shown, style) : outcome.error,
-      plain,
+      result,
+      isMoney: money,
       failed: !outcome.ok,
       waiting: !outcome.ok && outcome.error === '—',
-      cause: outcome.ok ? null : outcome.cause,
-      working: hidesDigits && steps !== full ? `${steps} = ${full}` : steps,
+      cause: outcome.ok ? null : plainText(outcome.cause),
+      formula:
+        !formula || formula === result || (outcome.ok && typedNumber(tokens))
+          ? null
+          : formula,
+      working: (unrounded ? `${exact} → ${result}` : exact) || null,
       note: note && localizeFormula(note, style),
+      audience: money ? audienceOf(line, content.people) : null,
+      isSum: !!terms && isSummable(line, content),
+      mark: marks[index] ?? null,
       uses,
     };
   });
+}
+
+const known = new WeakMap<
+  Line[],
+  { content: Content; style: NumberStyle; shown: ShownLine[] }
+>();
+
+/** Recalculates a Replay and words each line. The same content gives the same array. */
+export function presentLines(
+  content: Content,
+  style: NumberStyle,
+): ShownLine[] {
+  const earlier = known.get(content.lines);
+  const shown =
+    earlier?.style === style && sameContent(earlier.content, content)
+      ? earlier.shown
+      : present(content, style);
+  known.set(content.lines, { content, style, shown });
+  return shown;
 }

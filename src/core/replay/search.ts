@@ -1,6 +1,6 @@
 import { localDay } from '../calendar';
+import type { Replay } from '../library/replay';
 import { fold } from '../text';
-import type { Replay } from './model';
 
 /** Days are YYYY-MM-DD and inclusive; an empty one leaves that end open. */
 export interface ReplayFilter {

@@ -2,14 +2,17 @@ import { evaluate, type Operand } from '../formula/evaluate';
 import type { Failure } from '../formula/failure';
 import { fullAllowance, parse, type Parsed } from '../formula/parse';
 import { referenceOf, type Token } from '../formula/tokens';
-import type { Value } from '../number/value';
+import { roundToDecimals, wholeRatio } from '../number/ratio';
+import { trusted, type Value } from '../number/value';
+import { typedNumber } from './shapes';
 
 export interface LineFailure extends Omit<Failure, 'error'> {
   error: 'Error' | 'Circular reference' | 'Missing line' | '—';
 }
 
+/** `unrounded` is what an amount came to before it was rounded. */
 type Outcome =
-  | { ok: true; value: Value | null; isPercentage: boolean }
+  | { ok: true; value: Value | null; isPercentage: boolean; unrounded?: Value }
   | LineFailure;
 
 export interface SolvedLine {
@@ -20,28 +23,37 @@ export interface SolvedLine {
 
 interface Line {
   tokens: Token[];
+  /** An amount's decimals. Any other line has none. */
+  decimals: number | undefined;
   /** Each reference with its line, which is undefined if missing or blank. */
   links: { token: Token; target: Line | undefined }[];
   /** Undefined until the line is solved. */
   outcome: Outcome | undefined;
 }
 
-const unlinked = (parsed: Parsed): Line => ({
+type Decimals = readonly (number | undefined)[];
+
+const unlinked = (parsed: Parsed, decimals: number | undefined): Line => ({
+  decimals,
   tokens: parsed.ok ? parsed.tokens : [],
   links: [],
   outcome: parsed.ok ? undefined : parsed,
 });
 
-const isBlank = (line: Line) => !line.outcome && line.tokens.length === 0;
+/** An amount that is still blank counts as 0, so that its sum can be seen to grow. */
+const isMissing = (line: Line) =>
+  !line.outcome && line.tokens.length === 0 && line.decimals === undefined;
 
-function linkedLines(formulas: readonly string[]): Line[] {
+function linkedLines(formulas: readonly string[], decimals: Decimals): Line[] {
   const allowance = fullAllowance('Replay');
-  const lines = formulas.map(formula => unlinked(parse(formula, allowance)));
+  const lines = formulas.map((formula, index) =>
+    unlinked(parse(formula, allowance), decimals[index]),
+  );
   for (const line of lines) {
     for (const token of line.tokens) {
       if (token.kind === 'reference') {
         const target = lines[referenceOf(token) - 1];
-        const usable = target && !isBlank(target) ? target : undefined;
+        const usable = target && !isMissing(target) ? target : undefined;
         line.links.push({ token, target: usable });
       }
     }
@@ -56,7 +68,7 @@ const fault = (
 ): LineFailure => ({ ok: false, error, cause, position: start });
 
 /** The outcome of a line that is on no cycle, once all that can be is solved. */
-function solveLine({ tokens, links }: Line): Outcome {
+function solveLine({ tokens, links, decimals }: Line): Outcome {
   const missing = links.find(({ target }) => !target)?.token;
   if (missing) {
     const cause =
@@ -68,14 +80,31 @@ function solveLine({ tokens, links }: Line): Outcome {
   const values: Operand[] = [];
   for (const { token, target } of links) {
     const outcome = target?.outcome;
-    if (!outcome?.ok || !outcome.value) {
+    if (!outcome?.ok) {
       return fault('—', `${token.text} has no result`, token);
     }
-    values.push({ value: outcome.value, isPercentage: outcome.isPercentage });
+    values.push({
+      value: outcome.value ?? wholeRatio(0),
+      isPercentage: outcome.isPercentage,
+    });
   }
   // The evaluator meets references in the order in which they are written.
   let next = 0;
-  return evaluate(tokens, () => values[next++]!);
+  const result = evaluate(tokens, () => values[next++]!);
+  if (
+    decimals === undefined ||
+    !result.ok ||
+    !result.value ||
+    result.isPercentage ||
+    typedNumber(tokens)
+  ) {
+    return result;
+  }
+  return {
+    ...result,
+    value: roundToDecimals(trusted(result.value), decimals),
+    unrounded: result.value,
+  };
 }
 
 /** The lines that lead to `goal` through references, itself included. */
@@ -122,9 +151,12 @@ function solveReady(lines: Line[]): Line[] {
   return unsolved;
 }
 
-/** The full value or the failure of each line of a Replay. */
-export function solve(formulas: readonly string[]): SolvedLine[] {
-  const lines = linkedLines(formulas);
+/** The value or the failure of each line. Lines with `decimals` are amounts, rounded to them. */
+export function solve(
+  formulas: readonly string[],
+  decimals: Decimals = [],
+): SolvedLine[] {
+  const lines = linkedLines(formulas, decimals);
   failCycles(solveReady(lines));
   // What is still unsolved depends on a cycle, so it fails without evaluation.
   return lines.map(line => ({

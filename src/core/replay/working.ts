@@ -1,12 +1,21 @@
 import { asOperand } from '../amount/parse';
-import { localizeFormula, type NumberStyle } from '../amount/style';
+import { localize, type NumberStyle } from '../amount/style';
 import { referenceOf, type Token } from '../formula/tokens';
+import { sumTerms } from './shapes';
+
+const isSeparator = (kind: string) => kind === 'separator';
 
 const endsOperand = ({ kind }: Token) =>
-  kind !== 'operator' && kind !== 'open' && kind !== 'function';
+  kind !== 'operator' &&
+  kind !== 'open' &&
+  kind !== 'function' &&
+  !isSeparator(kind);
 
 const startsOperand = ({ kind }: Token) =>
-  kind !== 'operator' && kind !== 'close' && kind !== 'postfix';
+  kind !== 'operator' &&
+  kind !== 'close' &&
+  kind !== 'postfix' &&
+  !isSeparator(kind);
 
 /** A token with the spaces, or the implied ×, that it needs before it. */
 function spaced(text: string, token: Token, previous?: Token): string {
@@ -21,26 +30,56 @@ function spaced(text: string, token: Token, previous?: Token): string {
 }
 
 /**
- * A formula with each reference replaced by the number text of its line:
- * `L1×20%` becomes "90 × 20%". Null if one of those lines has no number.
+ * A formula with each reference replaced by the label and number of its line:
+ * `L1×20%` becomes "Bill 90 × 20%". Null if one of those lines has no number.
  */
 export function workingOf(
   tokens: Token[],
-  numbers: string[],
+  lines: { label: string; number: string }[],
   style: NumberStyle,
 ): string | null {
   let working = '';
   let previous: Token | undefined;
   for (const token of tokens) {
-    const text =
-      token.kind === 'reference'
-        ? asOperand(numbers[referenceOf(token) - 1] ?? '')
-        : token.text;
-    if (text === '') {
-      return null;
+    let text =
+      token.kind === 'number' ? localize(token.text, style) : token.text;
+    if (token.kind === 'reference') {
+      const { label = '', number = '' } = lines[referenceOf(token) - 1] ?? {};
+      if (number === '') {
+        return null;
+      }
+      text = `${label} ${asOperand(localize(number, style))}`.trim();
     }
     working += spaced(text, token, previous);
     previous = token;
   }
-  return localizeFormula(working, style);
+  return working;
+}
+
+/** More terms in a row than this are written as a run. */
+export const LONGEST_ROW = 3;
+
+/** A plain sum with its runs shortened: `L1 + … + L40 − L41`. */
+export function sumText(
+  terms: NonNullable<ReturnType<typeof sumTerms>>,
+): string {
+  const runs: (typeof terms)[] = [];
+  terms.forEach((term, index) => {
+    const last = terms[index - 1];
+    if (last?.line === term.line - 1 && last.sign === term.sign) {
+      runs[runs.length - 1]?.push(term);
+    } else {
+      runs.push([term]);
+    }
+  });
+  return runs
+    .flatMap(run => {
+      const sign = run[0]?.sign === 1 ? '+' : '−';
+      const names = run.map(({ line }) => `L${line}`);
+      return (
+        run.length > LONGEST_ROW ? [names[0], '…', names.pop()] : names
+      ).map(name => `${sign} ${name}`);
+    })
+    .join(' ')
+    .replace(/^\+ /, '');
 }

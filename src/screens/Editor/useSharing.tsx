@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
+import type { Replay } from '../../core/library/replay';
 import { linkAudience } from '../../core/link/address';
-import { titleOf, type Replay } from '../../core/replay/model';
+import { titleOf } from '../../core/replay/model';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { writeClipboard } from '../../services/device/clipboard';

@@ -81,11 +81,6 @@ export function ReplaysScreen() {
             <ButtonRow>
               <TextButton
                 look="quiet"
-                label="Split unevenly"
-                onPress={() => navigation.navigate('Uneven')}
-              />
-              <TextButton
-                look="quiet"
                 label="Paste a link"
                 onPress={() => setPasting(true)}
               />

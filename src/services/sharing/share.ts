@@ -15,7 +15,7 @@ export async function shareFiles(files: SharedFile[]): Promise<void> {
       // The library serves files from the cache folder only.
       const path = `${CachesDirectoryPath}/${name}`;
       await writeFile(path, content, encoding);
-      return `file://${path}`;
+      return encodeURI(`file://${path}`);
     }),
   );
   await Share.open({ urls, type: files[0]?.type, failOnCancel: false });

@@ -1,11 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { CompareForm, TipForm } from '../../core/money/forms';
-import { blankUnevenForm, type UnevenForm } from '../../core/replay/uneven';
 
 interface Forms {
   tip: TipForm;
   compare: CompareForm;
-  uneven: UnevenForm;
 }
 
 const blankItem = { price: '', quantity: '', unit: 'each' } as const;
@@ -13,7 +11,6 @@ const blankItem = { price: '', quantity: '', unit: 'each' } as const;
 const initialState: Forms = {
   tip: { bill: '0', tipPercent: 18, people: 2 },
   compare: { A: blankItem, B: blankItem },
-  uneven: blankUnevenForm,
 };
 
 const patch =
@@ -29,8 +26,7 @@ export const formsSlice = createSlice({
   reducers: {
     tipChanged: patch('tip'),
     compareChanged: patch('compare'),
-    unevenChanged: patch('uneven'),
   },
 });
 
-export const { tipChanged, compareChanged, unevenChanged } = formsSlice.actions;
+export const { tipChanged, compareChanged } = formsSlice.actions;

@@ -4,8 +4,18 @@ import { edit } from '../../core/keypad/edit';
 import { entryToEdit, type Entry } from '../../core/keypad/entry';
 import type { Input } from '../../core/keypad/keys';
 import { FORMULA_FULL } from '../../core/keypad/preview';
-import { appendSum, changeLine, insertLine } from '../../core/replay/lines';
-import { MAX_LINES, newLine, type Line } from '../../core/replay/model';
+import {
+  addSum,
+  insertLine,
+  newItem,
+  setFormula,
+} from '../../core/replay/lines';
+import {
+  contentOf,
+  MAX_LINES,
+  type Content,
+  type Line,
+} from '../../core/replay/model';
 import { selectReplay } from '../replays/selectors';
 import { contentEdited, undone } from '../replays/slice';
 import type { Thunk } from '../state';
@@ -13,20 +23,23 @@ import { toastShown } from '../ui/slice';
 import { selectEditedLine } from './selectors';
 import { editingEnded, lineEditChanged } from './slice';
 
-export const editLines =
+/** Edits in a row under one `run` are one step for undo. False if a limit refuses the edit. */
+export const editContent =
   (
     id: string,
-    change: (lines: Line[]) => Line[],
+    change: (content: Content) => Content,
     run?: string,
-  ): Thunk<Line[] | null> =>
+  ): Thunk<boolean> =>
   (dispatch, getState) => {
-    const lines = change(selectReplay(getState(), id)?.lines ?? []);
-    if (lines.length > MAX_LINES) {
-      dispatch(toastShown(`A Replay holds ${MAX_LINES} lines`));
-      return null;
-    }
-    dispatch(contentEdited({ id, change: { lines }, run }));
-    return lines;
+    const replay = selectReplay(getState(), id);
+    const content = replay && change(contentOf(replay));
+    const fits = !!content && content.lines.length <= MAX_LINES;
+    dispatch(
+      fits
+        ? contentEdited({ id, change: content, run })
+        : toastShown(`A Replay holds ${MAX_LINES} lines`),
+    );
+    return fits;
   };
 
 export const writeFormula =
@@ -39,9 +52,9 @@ export const writeFormula =
       // Clearing is a step of its own, so that undo brings back what it removed.
       const run = formula ? edited.run : undefined;
       dispatch(
-        editLines(
+        editContent(
           replayId,
-          lines => changeLine(lines, lineId, { formula }),
+          content => setFormula(content, lineId, formula),
           run,
         ),
       );
@@ -80,13 +93,16 @@ export const pressFormulaKey =
     }
   };
 
-/** Without an index the line goes last. */
+/** Without an index the line goes above the totals. */
 export const addLine =
-  (id: string, index = MAX_LINES): Thunk =>
-  dispatch => {
-    const line = newLine();
-    dispatch(editingEnded());
-    if (dispatch(editLines(id, lines => insertLine(lines, index, line)))) {
+  (id: string, index?: number): Thunk =>
+  (dispatch, getState) => {
+    const replay = selectReplay(getState(), id);
+    const line = replay && newItem(replay);
+    if (
+      line &&
+      dispatch(editContent(id, content => insertLine(content, line, index)))
+    ) {
       dispatch(startEditing(id, line));
     }
   };
@@ -95,5 +111,5 @@ export const addSumLine =
   (id: string): Thunk =>
   dispatch => {
     dispatch(editingEnded());
-    dispatch(editLines(id, appendSum));
+    dispatch(editContent(id, addSum));
   };

@@ -1,8 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { complete } from '../../core/formula/structure';
 import { entryOf } from '../../core/keypad/entry';
-import type { ShownLine } from '../../core/replay/present';
-import { presentContent } from '../../core/replay/presentContent';
+import { presentLines, type ShownLine } from '../../core/replay/present';
 import { numberStyle } from '../../services/device/region';
 import { selectReplay } from '../replays/selectors';
 import type { State } from '../state';
@@ -33,5 +32,5 @@ export function selectShownLines(
   id: string,
 ): ShownLine[] | undefined {
   const replay = selectReplay(state, id);
-  return replay && presentContent(replay, numberStyle);
+  return replay && presentLines(replay, numberStyle);
 }

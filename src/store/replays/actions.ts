@@ -1,9 +1,11 @@
+import type { Replay } from '../../core/library/replay';
 import { canSave } from '../../core/library/saving';
+import { nextLink } from '../../core/library/versions';
 import { replayLink } from '../../core/link/address';
-import { payloadOf } from '../../core/link/exchange';
-import { toCsv } from '../../core/replay/csv';
-import type { Replay } from '../../core/replay/model';
-import { fold } from '../../core/text';
+import type { Link } from '../../core/link/link';
+import type { Review } from '../../core/merge/review';
+import { csvFileName, toCsv } from '../../core/replay/csv';
+import { sameContent } from '../../core/replay/model';
 import { linkBase } from '../../services/sharing/linkBase';
 import { shareFiles } from '../../services/sharing/share';
 import { selectIsPro } from '../purchases/selectors';
@@ -12,6 +14,7 @@ import { toastShown } from '../ui/slice';
 import { selectReplay } from './selectors';
 import {
   draftDiscarded,
+  draftOpened,
   draftSaved,
   replayShared,
   replyApplied,
@@ -37,32 +40,45 @@ export const saveReplay =
   };
 
 export const applyReply =
-  (replyId: string, before: Replay, after: Replay): Thunk =>
+  (replyId: string, before: Replay, { after, versions }: Review): Thunk =>
   (dispatch, _, storage) => {
-    dispatch(replyApplied({ before, after }));
+    dispatch(replyApplied({ before, after, versions }));
     dispatch(draftDiscarded(replyId));
-    const undo = undone(after.id);
+    const report = sameContent(before, after)
+      ? toastShown('Applied. Nothing changed.')
+      : toastShown('Applied', undone(after.id));
     storage
       .flush()
-      .then(stored =>
-        dispatch(toastShown(stored ? 'Applied' : NOT_STORED, undo)),
-      );
+      .then(stored => dispatch(stored ? report : toastShown(NOT_STORED)));
   };
 
-function linkTo(replay: Replay | undefined): string | null {
-  try {
-    return replay ? replayLink(linkBase, payloadOf(replay)) : null;
-  } catch {
-    return null;
-  }
-}
+/** Nothing of one's own changes, and the reply can be opened again from its link. */
+export const declineReply =
+  (id: string): Thunk =>
+  (dispatch, getState) => {
+    const draft = getState().replays.drafts[id];
+    dispatch(draftDiscarded(id));
+    dispatch(
+      toastShown(
+        'Declined. Your Replay is as it was.',
+        draft && draftOpened(draft),
+      ),
+    );
+  };
 
-/** The link to a Replay as it stands, with its snapshot stored. Null if there can be none. */
+/** The link to a Replay as it stands, with its version kept. Null if it is too big. */
 export const createLink =
-  (id: string): Thunk<Promise<string | null>> =>
+  (id: string, note: Link['note'] = null): Thunk<Promise<string | null>> =>
   async (dispatch, getState, storage) => {
-    const linkNow = () => linkTo(selectReplay(getState(), id));
-    if (linkNow() === null) {
+    const replay = selectReplay(getState(), id);
+    if (!replay) {
+      return null;
+    }
+    const link = nextLink(getState().replays, replay, note);
+    let address: string;
+    try {
+      address = replayLink(linkBase, link);
+    } catch {
       dispatch(
         toastShown(
           'Too big for a link, which holds 32 KiB. Shorten the formulas.',
@@ -70,27 +86,21 @@ export const createLink =
       );
       return null;
     }
-    dispatch(replayShared(id));
-    const link = linkNow();
-    // After a restart, a revision that was never stored would be given out again.
-    if (!(await storage.flush()) && !selectReplay(getState(), id)?.received) {
-      dispatch(toastShown('Not shared: this device refused to store it.'));
-      return null;
-    }
-    return link;
+    dispatch(replayShared({ id, link }));
+    // A version's id is random, so even one that could not be stored is never taken for another.
+    await storage.flush();
+    return address;
   };
-
-/** Safe in a file name, and in the file: address that the share sheet is given. */
-const fileName = (replay: Replay) =>
-  fold(replay.name)
-    .match(/[a-z0-9]+/g)
-    ?.join('-') ?? 'replay';
 
 export const exportCsv =
   (replay: Replay): Thunk<Promise<void>> =>
   async dispatch => {
-    const name = `${fileName(replay)}.csv`;
     await shareFiles([
-      { name, type: 'text/csv', content: toCsv(replay), encoding: 'utf8' },
+      {
+        name: csvFileName(replay),
+        type: 'text/csv',
+        content: toCsv(replay),
+        encoding: 'utf8',
+      },
     ]).catch(() => dispatch(toastShown('The file could not be shared')));
   };

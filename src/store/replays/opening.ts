@@ -1,6 +1,9 @@
-import { draftOfSameLink, draftsInTheWay } from '../../core/library/drafts';
+import { draftsInTheWay } from '../../core/library/drafts';
+import { copyIncluding } from '../../core/library/incoming';
 import type { Draft } from '../../core/library/library';
-import { newReplay, titleOf, type Replay } from '../../core/replay/model';
+import { newReplay, receive, type Replay } from '../../core/library/replay';
+import type { Link } from '../../core/link/link';
+import { titleOf } from '../../core/replay/model';
 import { copyOf } from '../../core/replay/templates';
 import type { Thunk } from '../state';
 import type { Ask } from '../ui/question';
@@ -13,7 +16,7 @@ export const makeRoomFor =
   async (dispatch, getState) => {
     const drafts = draftsInTheWay(getState().replays, replay);
     const names = drafts
-      .flatMap(draft => (draft.changed ? `“${titleOf(draft.replay)}”` : []))
+      .flatMap(draft => (draft.isProtected ? `“${titleOf(draft.replay)}”` : []))
       .join(' and ');
     const agreed =
       !names ||
@@ -34,16 +37,19 @@ export const makeRoomFor =
 export const openReplay =
   (draft: Draft, ask: Ask): Thunk<Promise<string | null>> =>
   async (dispatch, getState) => {
-    const earlier = draftOfSameLink(getState().replays, draft.replay);
-    if (earlier) {
-      return earlier.replay.id;
-    }
     if (!(await dispatch(makeRoomFor(draft.replay, ask)))) {
       return null;
     }
     dispatch(draftOpened(draft));
     return draft.replay.id;
   };
+
+/** As `openReplay`. A link that a Replay here includes already opens that Replay. */
+export const openIncoming =
+  (link: Link, ask: Ask): Thunk<Promise<string | null>> =>
+  async (dispatch, getState) =>
+    copyIncluding(getState().replays, link)?.id ??
+    dispatch(openReplay({ replay: receive(link), isProtected: false }, ask));
 
 /** As `openReplay`. The copy never takes the place of its original. */
 export const duplicateReplay =
@@ -61,5 +67,5 @@ export const duplicateReplay =
     return mustSave &&
       !((await ask(question)) && dispatch(saveReplay(replay.id)))
       ? null
-      : dispatch(openReplay({ replay: copy, changed: true }, ask));
+      : dispatch(openReplay({ replay: copy, isProtected: true }, ask));
   };

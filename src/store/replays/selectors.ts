@@ -1,9 +1,9 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { unsavedDrafts } from '../../core/library/drafts';
+import { mergeInputOf } from '../../core/library/incoming';
 import { workingCopy } from '../../core/library/library';
-import { mergeInputOf } from '../../core/library/revisions';
-import { latestFirst, type Replay } from '../../core/replay/model';
+import { latestFirst, type Replay } from '../../core/library/replay';
 import { draftRepository, replayRepository } from '../../repositories/replays';
 import type { State } from '../state';
 

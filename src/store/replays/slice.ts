@@ -6,7 +6,6 @@ import {
   protectDraft,
 } from '../../core/library/drafts';
 import { emptyLibrary, type Library } from '../../core/library/library';
-import { share } from '../../core/library/revisions';
 import {
   applyMerge,
   deleteReplay,
@@ -14,6 +13,7 @@ import {
   save,
 } from '../../core/library/saving';
 import { redo, undo } from '../../core/library/undo';
+import { share } from '../../core/library/versions';
 
 /** Makes a rule of the core into a reducer, with the time of its action. */
 const reducerOf = <Payload>(

@@ -9,9 +9,9 @@ import { entitlementRepository } from '../../repositories/purchases';
 import { rateRepository } from '../../repositories/rates';
 import {
   draftRepository,
+  historyRepository,
   replayRepository,
   snapshotRepository,
-  unevenRepository,
 } from '../../repositories/replays';
 import { ONLY, type Repository } from '../../repositories/repository';
 import { settingsRepository } from '../../repositories/settings';
@@ -37,10 +37,12 @@ function many<T>(
     diff(before, after, batch) {
       const [old, now] = [get(before), get(after)];
       for (const id of old === now ? [] : Object.keys({ ...old, ...now })) {
-        const value = now[id];
-        if (value !== old[id]) {
-          batch[prefix + id] =
-            value === undefined ? '' : repository.encode(value);
+        const [was, value] = [old[id], now[id]];
+        const text = (record: T | undefined) =>
+          record === undefined ? '' : repository.encode(record);
+        const written = value === was ? '' : text(value);
+        if (written || (value !== was && text(was))) {
+          batch[prefix + id] = written;
         }
       }
     },
@@ -122,7 +124,7 @@ const all = [
   ),
   one(tipRepository, ...field('forms', 'tip')),
   one(compareRepository, ...field('forms', 'compare')),
-  one(unevenRepository, ...field('forms', 'uneven')),
+  many(historyRepository, ...field('replays', 'history')),
 ];
 
 export function changedRecords(before: State, after: State): Batch {

@@ -5,7 +5,7 @@ import {
   type PayloadAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { tipChanged, unevenChanged } from '../calculator/formsSlice';
+import { tipChanged } from '../calculator/formsSlice';
 import { keyPressed } from '../calculator/keypadSlice';
 import { lineEditChanged } from '../editor/slice';
 import { contentEdited, redone, replayRenamed, undone } from '../replays/slice';
@@ -40,7 +40,6 @@ const initialState: Ui = {
 const isTyping = isAnyOf(
   keyPressed,
   tipChanged,
-  unevenChanged,
   contentEdited,
   replayRenamed,
   undone,

@@ -32,6 +32,7 @@ export const useTones = themed(({ colors }) => ({
   onAccent: { color: colors.onAccent },
   inverse: { color: colors.ground },
   error: { color: colors.error },
+  success: { color: colors.success },
   changed: { color: colors.changed },
   lcdInk: { color: colors.lcdInk },
   lcdMuted: { color: colors.lcdMuted },

@@ -1,25 +1,32 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { ScreenFrame } from '../../../components/layout/ScreenFrame';
-import { titleOf, type Replay } from '../../../core/replay/model';
+import type { Replay } from '../../../core/library/replay';
+import { compareContents } from '../../../core/merge/changes';
+import { titleOf } from '../../../core/replay/model';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { numberStyle } from '../../../services/device/region';
 import { selectEditedLine } from '../../../store/editor/selectors';
 import { editingEnded } from '../../../store/editor/slice';
 import { useTheme } from '../../../theme/theme';
-import { ReceivedNotice } from '../review/ReceivedNotice';
-import { ReviewDetails } from '../review/ReviewDetails';
-import { useReview } from '../review/useReview';
 import { useSharing } from '../useSharing';
 import { EditorActions } from './EditorActions';
 import { EditorFooter } from './EditorFooter';
 import { FormulaDock } from './FormulaDock';
 import { LineList } from './LineList';
+import { ReceivedNotice } from './ReceivedNotice';
 
 export function Editor({ replay, onBack }: { replay: Replay; onBack(): void }) {
   const { compact } = useTheme();
   const dispatch = useAppDispatch();
   const editing = useAppSelector(state => selectEditedLine(state) !== null);
-  const reviewing = useReview(replay);
+  const { received } = replay;
+  const changes = useMemo(
+    () =>
+      received &&
+      compareContents(received.version.content, replay, numberStyle),
+    [received, replay],
+  );
   const sharing = useSharing(replay);
   useFocusEffect(
     useCallback(
@@ -36,7 +43,6 @@ export function Editor({ replay, onBack }: { replay: Replay; onBack(): void }) {
       actions={
         <EditorActions
           replay={replay}
-          reviewing={!!reviewing.review}
           onQrCode={sharing.showQrCode}
           onGone={onBack}
         />
@@ -44,19 +50,14 @@ export function Editor({ replay, onBack }: { replay: Replay; onBack(): void }) {
       dock={editing && <FormulaDock replay={replay} />}
       footer={
         !(editing && compact) && (
-          <EditorFooter
-            replay={replay}
-            onApply={reviewing.apply}
-            onShare={sharing.share}
-          />
+          <EditorFooter replay={replay} onShare={sharing.share} />
         )
       }
     >
       <LineList
         replay={replay}
-        changes={reviewing.changes}
-        above={<ReceivedNotice replay={replay} {...reviewing} />}
-        below={<ReviewDetails {...reviewing} />}
+        changes={changes}
+        above={received && <ReceivedNotice link={received} />}
       />
       {sharing.sheet}
     </ScreenFrame>

@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { AppBarMenu } from '../../../components/overlays/AppBarMenu';
 import { TextPrompt } from '../../../components/overlays/TextPrompt';
-import { MAX_NAME, titleOf, type Replay } from '../../../core/replay/model';
+import type { Replay } from '../../../core/library/replay';
+import { MAX_NAME, titleOf } from '../../../core/replay/model';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useOpenReplay } from '../../../hooks/useOpenReplay';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
@@ -16,23 +17,19 @@ import {
   replayRenamed,
   undone,
 } from '../../../store/replays/slice';
-import { useSave } from '../useSave';
 
 interface Props {
   replay: Replay;
-  /** The footer then holds APPLY in place of SAVE. */
-  reviewing: boolean;
   onQrCode(): void;
   onGone(): void;
 }
 
 /** The app bar's buttons and its menu. */
-export function EditorActions({ replay, reviewing, onQrCode, onGone }: Props) {
+export function EditorActions({ replay, onQrCode, onGone }: Props) {
   const { id } = replay;
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const save = useSave(id);
   const { duplicate } = useOpenReplay();
   const [open, setOpen] = useState<'menu' | 'rename' | null>(null);
   const isPro = useAppSelector(selectIsPro);
@@ -111,12 +108,6 @@ export function EditorActions({ replay, reviewing, onQrCode, onGone }: Props) {
               icon: 'pencil-outline',
               title: 'Rename',
               onPress: () => setOpen('rename'),
-            },
-            reviewing && {
-              icon: 'content-save-outline',
-              title: 'SAVE',
-              detail: 'As a Replay of its own',
-              onPress: save,
             },
             {
               icon: 'content-copy',

@@ -2,24 +2,22 @@ import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { TextButton } from '../../../components/buttons/TextButton';
 import { Notice } from '../../../components/messages/Notice';
-import type { Replay } from '../../../core/replay/model';
+import type { Replay } from '../../../core/library/replay';
+import { useSave } from '../../../hooks/useSave';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { guideMoved } from '../../../store/ui/slice';
-import { useSave } from '../useSave';
 
 interface Props {
   replay: Replay;
-  onApply: (() => void) | null;
   onShare(): void;
 }
 
-export function EditorFooter({ replay, onApply, onShare }: Props) {
+export function EditorFooter({ replay, onShare }: Props) {
   const dispatch = useAppDispatch();
   const save = useSave(replay.id);
   const guided = useAppSelector(state => state.ui.guideStep === 'share');
   const share = (
     <TextButton
-      look={onApply ? 'outlined' : 'filled'}
       label={replay.received ? 'SEND BACK' : 'SHARE REPLAY'}
       highlighted={guided}
       onPress={onShare}
@@ -42,9 +40,8 @@ export function EditorFooter({ replay, onApply, onShare }: Props) {
         />
       )}
       <ButtonRow>
-        {!onApply && <TextButton look="outlined" label="SAVE" onPress={save} />}
+        <TextButton look="outlined" label="SAVE" onPress={save} />
         {share}
-        {onApply && <TextButton label="APPLY" onPress={onApply} />}
       </ButtonRow>
     </>
   );

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { FormulaPad } from '../../../components/keypad/FormulaPad';
 import type { Input } from '../../../core/keypad/keys';
-import type { Replay } from '../../../core/replay/model';
+import type { Replay } from '../../../core/library/replay';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { pressFormulaKey, writeFormula } from '../../../store/editor/actions';

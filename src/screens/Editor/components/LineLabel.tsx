@@ -7,7 +7,7 @@ import { changeLine } from '../../../core/replay/lines';
 import { MAX_LABEL, type Line } from '../../../core/replay/model';
 import { clip, oneLine } from '../../../core/text';
 import { useAppDispatch } from '../../../hooks/useStore';
-import { editLines } from '../../../store/editor/actions';
+import { editContent } from '../../../store/editor/actions';
 import { editingEnded } from '../../../store/editor/slice';
 import { toastShown } from '../../../store/ui/slice';
 import { useStyles } from '../styles/Line.styles';
@@ -29,9 +29,9 @@ export const LineLabel = memo(
     const relabel = (text: string) => {
       const label = clip(oneLine(text), MAX_LABEL);
       dispatch(
-        editLines(
+        editContent(
           replayId,
-          lines => changeLine(lines, line.id, { label }),
+          content => changeLine(content, line.id, { label }),
           `label ${line.id}`,
         ),
       );

@@ -4,9 +4,10 @@ import { Panel } from '../../../components/layout/Panel';
 import { ScrollPage } from '../../../components/layout/ScrollPage';
 import { endsOperand } from '../../../core/formula/structure';
 import { aroundCaret } from '../../../core/keypad/entry';
+import type { Replay } from '../../../core/library/replay';
 import type { Changes } from '../../../core/merge/changes';
-import { MAX_LINES, type Replay } from '../../../core/replay/model';
-import { presentContent } from '../../../core/replay/presentContent';
+import { MAX_LINES } from '../../../core/replay/model';
+import { presentLines } from '../../../core/replay/present';
 import { useAppSelector } from '../../../hooks/useStore';
 import { numberStyle } from '../../../services/device/region';
 import { selectEditedLine } from '../../../store/editor/selectors';
@@ -23,12 +24,11 @@ interface Props {
   replay: Replay;
   changes: Changes | null;
   above: ReactNode;
-  below: ReactNode;
 }
 
-export function LineList({ replay, changes, above, below }: Props) {
+export function LineList({ replay, changes, above }: Props) {
   const styles = useStyles();
-  const shown = presentContent(replay, numberStyle);
+  const shown = presentLines(replay, numberStyle);
   const edited = useAppSelector(selectEditedLine);
   const [inMenu, setInMenu] = useState<number | null>(null);
   const { scrollProps, content, rowRef, isNear } = useReveal();
@@ -80,7 +80,6 @@ export function LineList({ replay, changes, above, below }: Props) {
             />
           ))}
         </Panel>
-        {below}
         <AddButtons id={replay.id} />
       </View>
       {inMenu !== null && (

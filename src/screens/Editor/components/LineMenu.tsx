@@ -1,9 +1,10 @@
 import { MenuSheet } from '../../../components/overlays/MenuSheet';
+import type { Replay } from '../../../core/library/replay';
 import { dependentsOf, moveLine, removeLine } from '../../../core/replay/lines';
-import { nameLine, type Replay } from '../../../core/replay/model';
+import { nameLine } from '../../../core/replay/model';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useAppDispatch } from '../../../hooks/useStore';
-import { addLine, editLines } from '../../../store/editor/actions';
+import { addLine, editContent } from '../../../store/editor/actions';
 
 export function LineMenu({
   replay,
@@ -23,10 +24,10 @@ export function LineMenu({
   }
   const name = nameLine(line, index);
   const move = (by: number) =>
-    dispatch(editLines(id, all => moveLine(all, index, index + by)));
+    dispatch(editContent(id, all => moveLine(all, index, index + by)));
 
   const remove = async () => {
-    const dependents = dependentsOf(lines, line.id);
+    const dependents = Object.values(dependentsOf(replay, line.id)).flat();
     const agreed =
       dependents.length === 0 ||
       (await confirm({
@@ -38,7 +39,7 @@ export function LineMenu({
         destructive: true,
       }));
     if (agreed) {
-      dispatch(editLines(id, all => removeLine(all, index)));
+      dispatch(editContent(id, all => removeLine(all, line.id)));
     }
   };
 

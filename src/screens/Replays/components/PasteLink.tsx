@@ -1,9 +1,9 @@
 import { Sheet } from '../../../components/overlays/Sheet';
-import type { LinkPayload } from '../../../core/link/payload';
+import type { Link } from '../../../core/link/link';
 import { PasteLinkForm } from './PasteLinkForm';
 
 export interface PasteLinkProps {
-  onOpen(payload: LinkPayload): void;
+  onOpen(link: Link): void;
   onClose(): void;
 }
 

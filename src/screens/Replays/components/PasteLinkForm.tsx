@@ -2,23 +2,36 @@ import { useState } from 'react';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { TextButton } from '../../../components/buttons/TextButton';
 import { Field } from '../../../components/fields/Field';
-import { readPasted } from '../../../core/link/decode';
+import { ListRow } from '../../../components/layout/ListRow';
+import { Panel } from '../../../components/layout/Panel';
+import { ThemedText } from '../../../components/text/ThemedText';
+import { answerOf } from '../../../core/bill/wording';
+import { readLinks } from '../../../core/link/decode';
+import type { Link } from '../../../core/link/link';
+import { titleOf } from '../../../core/replay/model';
 import { readClipboard } from '../../../services/device/clipboard';
+import { numberStyle } from '../../../services/device/region';
 import type { PasteLinkProps } from './PasteLink';
 
 export function PasteLinkForm({ onOpen, onClose }: PasteLinkProps) {
   const [text, setText] = useState('');
   const [error, setError] = useState<string | null>(null);
+  const [choices, setChoices] = useState<Link[]>([]);
 
   function open(message: string) {
-    const link = readPasted(message);
+    const { links, problem } = readLinks(message);
+    const [only] = links;
     setText(message);
-    if (link.ok) {
-      onClose();
-      onOpen(link.payload);
-    } else {
-      setError(link.problem);
+    setError(problem);
+    setChoices(links);
+    if (only && links.length === 1 && !problem) {
+      choose(only);
     }
+  }
+
+  function choose(link: Link) {
+    onClose();
+    onOpen(link);
   }
 
   const paste = () =>
@@ -41,8 +54,34 @@ export function PasteLinkForm({ onOpen, onClose }: PasteLinkProps) {
         onChangeText={typed => {
           setText(typed);
           setError(null);
+          setChoices([]);
         }}
       />
+      {choices.length > 0 && (
+        <Panel title={choices.length > 1 ? 'Which one?' : 'This one is intact'}>
+          {choices.map(link => {
+            const { id, content } = link.version;
+            return (
+              <ListRow
+                key={link.replayId + id}
+                title={titleOf(content)}
+                detail={[
+                  link.original ? 'Edited copy' : 'Original',
+                  link.note?.name,
+                ]
+                  .filter(Boolean)
+                  .join(' · ')}
+                end={
+                  <ThemedText variant="figure">
+                    {answerOf(content, numberStyle).result}
+                  </ThemedText>
+                }
+                onPress={() => choose(link)}
+              />
+            );
+          })}
+        </Panel>
+      )}
       <ButtonRow>
         <TextButton look="outlined" label="From clipboard" onPress={paste} />
         <TextButton label="Open" onPress={() => open(text)} />

@@ -3,9 +3,9 @@ import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { ListRow } from '../../../components/layout/ListRow';
 import { ThemedText } from '../../../components/text/ThemedText';
+import { answerOf } from '../../../core/bill/wording';
 import { localDay, nameDay } from '../../../core/calendar';
-import { titleOf, type Replay } from '../../../core/replay/model';
-import { presentContent } from '../../../core/replay/presentContent';
+import { titleOf } from '../../../core/replay/model';
 import { counted } from '../../../core/text';
 import { useFocusedSelector } from '../../../hooks/useStore';
 import { numberStyle } from '../../../services/device/region';
@@ -22,22 +22,16 @@ const STATUS = {
   saved: null,
 };
 
-/** A Replay's answer is its last line. */
-function headlineOf(replay: Replay) {
-  const last = replay.lines.length - 1;
-  return {
-    label: replay.lines[last]?.label,
-    result: presentContent(replay, numberStyle)[last]?.result,
-  };
-}
-
 export const ReplayRow = memo(
   ({ id, today }: { id: string; today: string }) => {
     const navigation = useNavigation();
     const styles = useStyles();
     const replay = useFocusedSelector(state => selectReplay(state, id));
     const status = useFocusedSelector(state => selectSaveStatus(state, id));
-    const headline = useMemo(() => replay && headlineOf(replay), [replay]);
+    const headline = useMemo(
+      () => replay && answerOf(replay, numberStyle),
+      [replay],
+    );
     if (!replay) {
       return null;
     }

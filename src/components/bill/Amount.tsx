@@ -1,0 +1,36 @@
+import type { ComponentProps } from 'react';
+import { View } from 'react-native';
+import { ThemedText } from '../text/ThemedText';
+import { useStyles } from './styles/Bill.styles';
+
+interface Props
+  extends Pick<
+    ComponentProps<typeof ThemedText>,
+    'variant' | 'tone' | 'testID'
+  > {
+  /** Shown struck through, if it differs. */
+  was?: string | null;
+  children: string;
+}
+
+/** A result at the end of its row. */
+export function Amount({ was, variant = 'figure', ...text }: Props) {
+  const styles = useStyles();
+  return (
+    <View style={styles.figures}>
+      {!!was && was !== text.children && (
+        <ThemedText
+          role="img"
+          aria-label={`was ${was}`}
+          variant="caption"
+          tone="muted"
+          fits={was}
+          style={styles.struck}
+        >
+          {was}
+        </ThemedText>
+      )}
+      <ThemedText variant={variant} {...text} />
+    </View>
+  );
+}

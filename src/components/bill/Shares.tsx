@@ -1,0 +1,65 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { settle, type Settlement } from '../../core/bill/settlement';
+import { checksOf } from '../../core/bill/wording';
+import { byId } from '../../core/replay/binding';
+import type { Content } from '../../core/replay/model';
+import { numberStyle } from '../../services/device/region';
+import { Icon } from '../text/Icon';
+import { ThemedText } from '../text/ThemedText';
+import { PersonRow } from './PersonRow';
+import { useStyles } from './styles/Bill.styles';
+
+const peopleOf = (settlement: Settlement | null | undefined) =>
+  settlement?.ok ? settlement.people : [];
+
+/** Rows for a card: who owes what, debtors first, and what was checked. `before` is struck through. */
+export function Shares({
+  content,
+  before,
+}: {
+  content: Content;
+  before?: Content;
+}) {
+  const styles = useStyles();
+  const people = useMemo(
+    () =>
+      peopleOf(settle(content)).sort((a, b) => Number(b.owes) - Number(a.owes)),
+    [content],
+  );
+  const earlier = useMemo(
+    () => byId(peopleOf(before && settle(before))),
+    [before],
+  );
+  const { passed, problems } = useMemo(
+    () => checksOf(content, numberStyle),
+    [content],
+  );
+  const checks = problems.length > 0 ? problems : passed ? [passed] : [];
+  const tone = problems.length > 0 ? 'changed' : 'success';
+  return (
+    <>
+      {people.map((person, index) => (
+        <View key={person.id} style={index > 0 && styles.divided}>
+          <PersonRow
+            content={content}
+            person={person}
+            before={earlier.get(person.id)}
+          />
+        </View>
+      ))}
+      {checks.length > 0 && (
+        <View style={[styles.check, people.length > 0 && styles.divided]}>
+          <Icon
+            name={problems.length > 0 ? 'alert-outline' : 'check'}
+            tone={tone}
+            size="sm"
+          />
+          <ThemedText variant="small" tone={tone} style={styles.checkText}>
+            {checks.join(' ')}
+          </ThemedText>
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,109 @@
+import { formatUnits } from '../number/format';
+import {
+  answerIndex,
+  decimalsOf,
+  type Content,
+  type Line,
+  type Person,
+} from '../replay/model';
+import { sumTerms } from '../replay/shapes';
+import { isMoney, solveContent, valueOf } from '../replay/solveContent';
+import { chargesOf, sharesOf, total, unitsOf } from './shares';
+import { transfersOf } from './transfers';
+
+/** Amounts here have a dot and no grouping. */
+export interface PersonShare extends Person {
+  share: string;
+  /** What they have yet to pay, or their own share if they owe nothing. */
+  headline: string;
+  owes: boolean;
+  /** What they paid, or null if nothing. */
+  paid: string | null;
+  /** `to` is null for the part of a bill that nobody has paid yet. */
+  pays: { to: Person | null; amount: string }[];
+}
+
+export type Settlement =
+  | {
+      ok: false;
+      /** The index of a line that is for someone and has no result. */ failedLine: number;
+    }
+  | {
+      ok: true;
+      people: PersonShare[];
+      /** The answer less the shares. Null if the answer is no amount. */
+      difference: string | null;
+      addsUp: boolean;
+      /** The indexes of the lines that the answer counts and nobody is charged for. */
+      forNobody: number[];
+    };
+
+/** The amounts that the answer adds up, short of those that are for someone. */
+function uncharged(content: Content): number[] {
+  const solved = solveContent(content);
+  const reached = new Set([answerIndex(content)]);
+  const found: number[] = [];
+  reached.forEach(index => {
+    const [line, result] = [content.lines[index], solved[index]];
+    if (line && result && !line.for) {
+      const terms = sumTerms(result.tokens);
+      terms?.forEach(term => reached.add(term.line - 1));
+      if (!terms && valueOf(result)) {
+        found.push(index);
+      }
+    }
+  });
+  return found.sort((a, b) => a - b);
+}
+
+/** Who owes what. Null for a Replay without people. */
+export function settle(content: Content): Settlement | null {
+  const { people } = content;
+  if (people.length === 0) {
+    return null;
+  }
+  const solved = solveContent(content);
+  const charges = chargesOf(content);
+  const failed = charges.find(({ index }) => !solved[index]?.outcome.ok);
+  if (failed) {
+    return { ok: false, failedLine: failed.index };
+  }
+  const text = (units: bigint) => formatUnits(units, decimalsOf(content));
+  const shares = sharesOf(charges, people);
+  const payerOf = (line: Line) => line.paidBy ?? content.paidBy;
+  // The last place stands for nobody yet.
+  const paid = [...people.map(({ id }) => id), null].map(id =>
+    total(
+      charges.flatMap(({ line, units }) => (payerOf(line) === id ? units : [])),
+    ),
+  );
+  const balances = paid.map((units, person) => units - (shares[person] ?? 0n));
+  const transfers = charges.some(({ line }) => payerOf(line))
+    ? transfersOf(balances)
+    : [];
+
+  const at = answerIndex(content);
+  const answer = isMoney(content.lines[at]!, solved[at]!)
+    ? valueOf(solved[at])
+    : null;
+  const difference = answer && unitsOf(answer, content) - total(shares);
+  return {
+    ok: true,
+    people: people.map((person, index) => {
+      const owes = balances[index]! < 0n;
+      return {
+        ...person,
+        share: text(shares[index]!),
+        headline: text(owes ? -balances[index]! : shares[index]!),
+        owes,
+        paid: paid[index] ? text(paid[index]) : null,
+        pays: transfers.flatMap(({ from, to, units }) =>
+          from === index ? { to: people[to] ?? null, amount: text(units) } : [],
+        ),
+      };
+    }),
+    difference: difference === null ? null : text(difference),
+    addsUp: difference === 0n,
+    forNobody: difference ? uncharged(content) : [],
+  };
+}
