@@ -31,6 +31,7 @@ export const BREAK = '\u200b';
 const clings = (tokens: Token[], index: number) =>
   index === 0 ||
   tokens[index]?.kind === 'postfix' ||
+  tokens[index]?.kind === 'separator' ||
   tokens[index - 1]?.kind === 'function' ||
   isSign(tokens, index - 1);
 

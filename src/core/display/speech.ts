@@ -13,6 +13,7 @@ const WORDS = new Map(
     '²': 'squared',
     '(': 'open bracket',
     ')': 'close bracket',
+    ';': 'semicolon',
     π: 'pi',
   }),
 );

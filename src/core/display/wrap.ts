@@ -7,9 +7,9 @@ const WIDTHS: [glyphs: string, width: number][] = [
   ['0123456789+−×÷', 0.648],
   [".,'’ \u00a0\u202f", 0.269],
   ['il', 0.242],
-  ['()rt', 0.391],
+  ['();frt', 0.391],
   ['^²', 0.471],
-  ['√πeELsncoag', 0.6],
+  ['√πeELsncoagdux', 0.6],
 ];
 const WIDEST = 1;
 

@@ -34,6 +34,8 @@ interface Machine {
   values: Value[];
   /** Operations that wait for their right operand; null is an open bracket. */
   waiting: ({ operation: Operation; start: number } | null)[];
+  /** For each open bracket, how many values there were before it. */
+  bracketStarts: number[];
   /** Whether the top value is an unbracketed percentage, signed or not. */
   isPercentage: boolean;
   /** Where the running step stands in the formula. */
@@ -65,10 +67,23 @@ function runWaiting(machine: Machine, binds: number): void {
   }
 }
 
+/** Several values in one bracket are the arguments of the function before it. */
+function runCall(machine: Machine, [first, ...others]: Value[]): void {
+  const call = machine.waiting.pop();
+  if (first && call?.operation.arity === 1) {
+    machine.position = call.start;
+    machine.values.push(call.operation.apply(first, others));
+  }
+}
+
 function closeBracket(machine: Machine): void {
   runWaiting(machine, BINDS.bracket);
   machine.waiting.pop();
   machine.isPercentage = false;
+  const outside = machine.bracketStarts.pop()!;
+  if (machine.values.length > outside + 1) {
+    runCall(machine, machine.values.splice(outside));
+  }
 }
 
 function takeAfterOperand(
@@ -86,13 +101,15 @@ function takeAfterOperand(
   }
 }
 
-function takeBeforeOperand({ waiting }: Machine, { text, start }: Token): void {
+function takeBeforeOperand(machine: Machine, { text, start }: Token): void {
+  const { waiting } = machine;
   if (text === '−') {
     const binds = waiting[waiting.length - 1]?.operation.binds;
     const operation = binds === BINDS.function ? ARGUMENT_SIGN : SIGN;
     waiting.push({ operation, start });
   } else if (text === '(') {
     waiting.push(null);
+    machine.bracketStarts.push(machine.values.length);
   } else if (text !== '+') {
     waiting.push({ operation: OPERATIONS.get(text)!, start });
   }
@@ -114,6 +131,9 @@ function runTokens(machine: Machine, tokens: Token[], resolve: Resolve): void {
     const { kind, text, start } = token;
     if (kind === 'close') {
       closeBracket(machine);
+    } else if (kind === 'separator') {
+      runWaiting(machine, BINDS.bracket);
+      afterOperand = false;
     } else if (afterOperand && (kind === 'operator' || kind === 'postfix')) {
       takeAfterOperand(machine, OPERATIONS.get(text)!, start);
       afterOperand = kind === 'postfix';
@@ -148,6 +168,7 @@ export function evaluate(tokens: Token[], resolve: Resolve): Evaluation {
   const machine: Machine = {
     values: [],
     waiting: [],
+    bracketStarts: [],
     isPercentage: false,
     position: 0,
   };

@@ -22,7 +22,11 @@ export const BINDS = {
 } as const;
 
 export type Operation =
-  | { binds: number; arity: 1; apply: (operand: Value) => Value }
+  | {
+      binds: number;
+      arity: 1;
+      apply: (first: Value, others?: Value[]) => Value;
+    }
   | { binds: number; arity: 2; apply: (left: Value, right: Value) => Value };
 
 const unary = (binds: number, apply: (operand: Value) => Value): Operation => ({

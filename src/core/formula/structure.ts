@@ -84,6 +84,7 @@ export function isSum(formula: string): boolean {
 
 export const awaitsOperand = (token: Maybe): boolean =>
   token?.kind === 'operator' ||
+  token?.kind === 'separator' ||
   token?.kind === 'open' ||
   token?.kind === 'function';
 

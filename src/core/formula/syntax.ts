@@ -1,3 +1,4 @@
+import { callFailure } from './calls';
 import { failure, type Failure } from './failure';
 import type { Token } from './tokens';
 
@@ -48,6 +49,12 @@ export function syntaxFailure(tokens: Token[], length: number): Failure | null {
           return operandMissing(token);
         }
         break;
+      case 'separator':
+        if (!afterOperand) {
+          return operandMissing(token);
+        }
+        afterOperand = false;
+        break;
       case 'invalid':
         return failure(invalidCause(token.text), token.start);
       default:
@@ -55,6 +62,6 @@ export function syntaxFailure(tokens: Token[], length: number): Failure | null {
     }
   }
   return afterOperand || tokens.length === 0
-    ? null
+    ? callFailure(tokens)
     : failure('A number is missing at the end', length);
 }

@@ -9,6 +9,7 @@ export type TokenKind =
   | 'postfix'
   | 'open'
   | 'close'
+  | 'separator'
   | 'invalid';
 
 export interface Token {
@@ -26,6 +27,7 @@ const SYMBOL_SPELLINGS: [TokenKind, ...string[]][] = [
   ['constant', 'πΠ', 'e'],
   ['open', '('],
   ['close', ')'],
+  ['separator', ';'],
 ];
 
 const SYMBOLS = new Map<string, Pick<Token, 'kind' | 'text'>>();

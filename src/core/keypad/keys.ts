@@ -18,6 +18,7 @@ export type WritingKey =
   | '²'
   | '('
   | ')'
+  | ';'
   | 'π'
   | '1/x'
   | '±';
@@ -61,6 +62,7 @@ const TYPED_AS_SHOWN: Key[] = [
   '²',
   '(',
   ')',
+  ';',
 ];
 
 const HARDWARE = new Map<string, Key>([

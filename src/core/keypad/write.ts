@@ -1,3 +1,4 @@
+import { argumentsOf } from '../formula/functions';
 import { applyFunction, asOneOperand, endsOperand } from '../formula/structure';
 import { continueFrom } from './continuation';
 import {
@@ -22,6 +23,7 @@ import {
   touchesOperand,
   withoutOperand,
 } from './operand';
+import { reopenCall, typeSeparator } from './separator';
 import { typeClose, typeDigit, typeOperand, typeOperator } from './typing';
 
 const changeResult = (
@@ -90,15 +92,29 @@ function writeReciprocal(entry: Entry): Entry {
     : typeOperand(entry, '(1÷');
 }
 
-/** It takes the operand before it at once, and lets go if a number follows. */
+function writeSeparator(entry: Entry): Entry {
+  const base = withoutLooseOperator(entry);
+  const next = typeSeparator(base);
+  return next ? correctable(base, next) : entry;
+}
+
+/**
+ * It takes the operand before it at once, and lets go if a number follows.
+ * For a function of several arguments, that number is the second instead.
+ */
 function writeFunction(entry: Entry, key: FunctionKey): Entry {
   const opened = typeOperand(placeForOperand(entry), `${key}(`);
-  if (isResult(entry)) {
-    return { ...changeResult(entry, key), opened };
+  if (!isResult(entry) && !endsOperand(aroundCaret(entry).previous)) {
+    return opened;
   }
-  return endsOperand(aroundCaret(entry).previous)
-    ? { ...rewriteOperand(entry, text => applyFunction(key, text)), opened }
-    : opened;
+  const applied = isResult(entry)
+    ? changeResult(entry, key)
+    : rewriteOperand(entry, text => applyFunction(key, text));
+  const continued = reopenCall(applied);
+  if (continued && argumentsOf(key)?.least !== 1) {
+    return continued;
+  }
+  return { ...applied, opened: (!isResult(entry) && continued) || opened };
 }
 
 /** What a key that writes something makes of a formula. */
@@ -115,6 +131,8 @@ export function write(entry: Entry, key: WritingKey): Entry {
       return writePostfix(entry, key);
     case ')':
       return writeClose(entry);
+    case ';':
+      return writeSeparator(entry);
     case '±':
       return writeSign(entry);
     case '(':
