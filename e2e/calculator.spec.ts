@@ -171,6 +171,10 @@ test.describe('in English', () => {
     await product('A', '0.30', '3', 'each');
     await product('B', '0.10', '0', 'each');
     await expect(app.text('Enter a number above 0.')).toBeVisible();
+    await product('B', '3*soup', '1', 'each');
+    await expect(app.text('"soup" can\'t be used in a formula')).toBeVisible();
+    await product('B', '3*4.50', '135', 'each');
+    await expect(app.text('Same price.')).toBeVisible();
     await product('B', '0.10', '1', 'each');
     await expect(app.text('Same price.')).toBeVisible();
     await product('A', '2.00', '500', 'g');

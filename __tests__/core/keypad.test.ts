@@ -6,7 +6,7 @@ import { emptyKeypad, press } from '../../src/core/keypad/keypad';
 import { preview } from '../../src/core/keypad/preview';
 import { formulaSpans } from '../../src/core/display/spans';
 import { speak } from '../../src/core/display/speech';
-import { fromTyped, toTyped } from '../../src/core/formula/typed';
+import { readFormula, toTyped } from '../../src/core/formula/typed';
 
 const ENGLISH = { decimal: '.', group: ',' };
 const GERMAN = { decimal: ',', group: '.' };
@@ -322,7 +322,7 @@ describe('a formula typed as text', () => {
     ['1 200,50+3', GERMAN, '1200.5+3'],
     ['1,2,3', ENGLISH, '1,2,3'],
   ])('%s', (text, style, formula) =>
-    expect(fromTyped(text, style)).toBe(formula),
+    expect(readFormula(text, style.decimal)).toBe(formula),
   );
 
   test.each(['1.234', '(1.234)', '1.234+5.', '1.5E−3×L2', '.5'])(
@@ -330,7 +330,7 @@ describe('a formula typed as text', () => {
     formula => {
       const value = text => calculate(text.replace('L2', '2')).text;
       for (const style of [ENGLISH, GERMAN]) {
-        expect(value(fromTyped(toTyped(formula, style), style))).toBe(
+        expect(value(readFormula(toTyped(formula, style), style.decimal))).toBe(
           value(formula),
         );
       }

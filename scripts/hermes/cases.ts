@@ -4,11 +4,13 @@ import formulas from '../../__tests__/cases/formulas.json';
 import links from '../../__tests__/cases/links.json';
 import replays from '../../__tests__/cases/replays.json';
 import splits from '../../__tests__/cases/splits.json';
+import typed from '../../__tests__/cases/typed.json';
 import { ecbFeed } from '../../__tests__/fixtures/ecbFeed';
 import { parseAmount } from '../../src/core/amount/parse';
 import { convertCurrency } from '../../src/core/convert/currency';
 import { parseRates } from '../../src/core/convert/rates';
 import { calculate } from '../../src/core/formula/calculate';
+import { readFormula } from '../../src/core/formula/typed';
 import { decodeLink } from '../../src/core/link/decode';
 import { splitBill } from '../../src/core/money/split';
 import {
@@ -41,6 +43,9 @@ const shown = (result: LineResult) => (result.ok ? result.text : result.error);
 
 for (const { formula, result } of formulas) {
   check(formula, shown(calculate(formula)), result);
+}
+for (const { text, decimalMark, result } of typed) {
+  check(text, shown(calculate(readFormula(text, decimalMark))), result);
 }
 for (const { text, decimalMark, amount } of amounts) {
   check(text, parseAmount(text, decimalMark), amount);

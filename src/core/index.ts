@@ -2,6 +2,7 @@ export { parseAmount } from './amount/parse';
 export { parseRates } from './convert/rates';
 export { convertUnit } from './convert/units';
 export { calculate } from './formula/calculate';
+export { readFormula } from './formula/typed';
 export { decodeLink } from './link/decode';
 export { encodeFragment } from './link/encode';
 export { splitBill } from './money/split';

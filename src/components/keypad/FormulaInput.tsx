@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { MAX_FORMULA_LENGTH } from '../../core/formula/limits';
-import { fromTyped, toTyped } from '../../core/formula/typed';
+import { readFormula, toTyped } from '../../core/formula/typed';
 import { FORMULA_FULL } from '../../core/keypad/preview';
 import { useAppDispatch } from '../../hooks/useStore';
 import { numberStyle } from '../../services/device/region';
@@ -26,7 +26,7 @@ export function FormulaInput({ name, formula, onChange, onDone }: Props) {
       dispatch(toastShown(FORMULA_FULL));
       return;
     }
-    const read = fromTyped(text, numberStyle);
+    const read = readFormula(text, numberStyle.decimal);
     setTyped({ text, formula: read });
     onChange(read);
   };

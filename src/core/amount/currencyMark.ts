@@ -10,12 +10,12 @@ const ISO_CODES =
   'SSP STN SVC SYP SZL THB TJS TMT TND TOP TRY TTD TWD TZS UAH UGX USD UYU ' +
   'UZS VED VES VND VUV WST XAF XCD XCG XOF XPF YER ZAR ZMW ZWG ZWL';
 
-const SYMBOL = '[$¢-¥֏؋৲৳૱௹฿៛\u20a0-\u20c1﷼﹩￠￡￥￦]';
+export const CURRENCY_SYMBOL = '[$¢-¥֏؋৲৳૱௹฿៛\u20a0-\u20c1﷼﹩￠￡￥￦]';
 
 const MARK = new RegExp(
   [
-    `[a-z]{1,2}${SYMBOL}`,
-    `${SYMBOL}[a-z]{0,2}`,
+    `[a-z]{1,2}${CURRENCY_SYMBOL}`,
+    `${CURRENCY_SYMBOL}[a-z]{0,2}`,
     ISO_CODES.replace(/ /g, '|'),
     '(?:kr|zł|Kč|Ft|lei|Fr|Rs|Rp|RM)\\.?',
   ].join('|'),
@@ -28,7 +28,7 @@ const WORD =
 
 /** In "12 k€" the letter multiplies, so dropping it would change the amount. */
 const MULTIPLIER = new RegExp(
-  `\\d\\s*(?:(?:[kmbt]|m[mnd]|bn)${SYMBOL}|${SYMBOL}[kmb]$)`,
+  `\\d\\s*(?:(?:[kmbt]|m[mnd]|bn)${CURRENCY_SYMBOL}|${CURRENCY_SYMBOL}[kmb]$)`,
   'i',
 );
 

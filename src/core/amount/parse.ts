@@ -5,7 +5,7 @@ import { toAscii } from './characters';
 import { maskCurrency, PLACEHOLDER } from './currencyMark';
 
 const MAX_PASTE_LENGTH = 200;
-const ARABIC_DECIMAL_MARK = '٫';
+export const ARABIC_DECIMAL_MARK = '٫';
 
 /** The digits of an amount, with the marks and the exponent among them. */
 const DIGITS = /[.,]?\d(?:[\d.,' ]*\d)?[.,]?(?:E[-+]?\d+)?/i;

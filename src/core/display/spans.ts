@@ -96,7 +96,9 @@ export function formulaSpans(
     // `L1 2` must not read as `L12`.
     const previous = tokens[index - 1];
     const apart =
-      isWord(previous) && isWord(token) && previous?.end !== token.start;
+      [previous, token].every(
+        each => isWord(each) || each?.kind === 'invalid',
+      ) && previous?.end !== token.start;
     add('plain', apart ? ' ' : '');
     let split = 0;
     if (waiting !== undefined && waiting < token.end) {

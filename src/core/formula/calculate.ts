@@ -12,13 +12,18 @@ function refuseReference({ text }: Token): never {
   throw new NoAnswer(`${text} names a line, so it works only in a Replay`);
 }
 
+/** The full value of a formula outside a Replay; null if it is empty. */
+export function valueOfFormula(formula: string) {
+  const parsed = parse(formula, fullAllowance('formula'));
+  return parsed.ok ? evaluate(parsed.tokens, refuseReference) : parsed;
+}
+
 /** As `calculate`, with the full value put into words by `show`. */
 export function calculateWith(
   formula: string,
   show: (value: Value) => string,
 ): Calculation {
-  const parsed = parse(formula, fullAllowance('formula'));
-  const outcome = parsed.ok ? evaluate(parsed.tokens, refuseReference) : parsed;
+  const outcome = valueOfFormula(formula);
   if (!outcome.ok) {
     return outcome;
   }

@@ -1,14 +1,23 @@
-import { callFailure } from './calls';
+import { clip } from '../text';
+import { bracketsOf, callFailure } from './calls';
 import { failure, type Failure } from './failure';
-import type { Token } from './tokens';
+import { argumentsOf } from './functions';
+import { WORD_MARK, type Token } from './tokens';
+
+const LONGEST_NAMED = 30;
+
+function commaCause(before: Token[]): string {
+  const name = bracketsOf(before).open.pop()?.name?.text;
+  return argumentsOf(name)
+    ? `Put ";" between the numbers of ${name}: a comma could be part of one`
+    : "A formula can't hold a comma: write decimals with a dot";
+}
 
 function invalidCause(text: string): string {
-  if (text === ',') {
-    return "A formula can't hold a comma: write decimals with a dot";
-  }
+  const name = clip(text.replace(WORD_MARK, ''), LONGEST_NAMED);
   return text === 'E'
     ? 'E needs a number before it and an exponent after it'
-    : `"${text}" can't be used in a formula`;
+    : `"${name}" can't be used in a formula`;
 }
 
 const operandMissing = ({ text, start }: Token) =>
@@ -56,7 +65,12 @@ export function syntaxFailure(tokens: Token[], length: number): Failure | null {
         afterOperand = false;
         break;
       case 'invalid':
-        return failure(invalidCause(token.text), token.start);
+        return failure(
+          token.text === ','
+            ? commaCause(tokens.slice(0, index))
+            : invalidCause(token.text),
+          token.start,
+        );
       default:
         afterOperand = token.kind !== 'function';
     }

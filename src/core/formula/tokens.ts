@@ -14,7 +14,7 @@ export type TokenKind =
 
 export interface Token {
   kind: TokenKind;
-  /** The canonical spelling; numbers and invalid characters are as written. */
+  /** The canonical spelling; numbers and what is invalid are as written. */
   text: string;
   start: number;
   end: number;
@@ -42,10 +42,23 @@ for (const [kind, ...symbols] of SYMBOL_SPELLINGS) {
 const NUMBER = /(?:\d+\.?\d*|\.\d+)(?:[Ee][-−+]?\d+)?/y;
 const REFERENCE = /L\d+/iy;
 /** Longest first, so that `sinr` is not `sin` and an `r`. */
-const FUNCTION = new RegExp(
-  [...FUNCTIONS.keys()].sort((a, b) => b.length - a.length).join('|'),
-  'iy',
-);
+export const FUNCTION_NAME = [...FUNCTIONS.keys()]
+  .sort((a, b) => b.length - a.length)
+  .join('|');
+const FUNCTION = new RegExp(FUNCTION_NAME, 'iy');
+
+/** The letters of the living scripts, but not π. Hermes lacks `\p{L}`. */
+export const LETTER =
+  '[A-Za-zÀ-ÖØ-öø-\u039f\u03a1-\u03bf\u03c1-\u03ce\u0400-\u1fff\u3040-\ud7ff]';
+
+/**
+ * A word joiner, which has no width. Before a word it has that word refused
+ * whole, where a stored formula would read it as tokens: `log2(8)`, `sine`.
+ */
+export const WORD_MARK = '\u2060';
+
+const UNKNOWN_WORD = new RegExp(`${WORD_MARK}?${LETTER}+\\d*`, 'y');
+const KNOWN_LETTERS = /^[a-z]+$/i;
 const CODE_POINT = /[\ud800-\udbff][\udc00-\udfff]|\S/y;
 
 function match(
@@ -89,8 +102,26 @@ function tokenAt(formula: string, start: number): Token | null {
   }
   return (
     match('number', NUMBER, formula, start) ??
+    match('invalid', UNKNOWN_WORD, formula, start) ??
     match('invalid', CODE_POINT, formula, start)
   );
+}
+
+/** Takes back the tokens that an unknown word began with: `exp` is not e × p. */
+function takeWholeWord(formula: string, tokens: Token[], rest: Token): void {
+  if (!match('invalid', UNKNOWN_WORD, formula, rest.start)) {
+    return;
+  }
+  let last = tokens[tokens.length - 1];
+  while (
+    last?.end === rest.start &&
+    KNOWN_LETTERS.test(formula.slice(last.start, last.end))
+  ) {
+    rest.start = last.start;
+    tokens.pop();
+    last = tokens[tokens.length - 1];
+  }
+  rest.text = formula.slice(rest.start, rest.end);
 }
 
 /** Splits any text into tokens, dropping spaces. It never throws. */
@@ -98,6 +129,9 @@ export function tokenize(formula: string): Token[] {
   const tokens: Token[] = [];
   for (let index = 0; index < formula.length; ) {
     const token = tokenAt(formula, index);
+    if (token?.kind === 'invalid') {
+      takeWholeWord(formula, tokens, token);
+    }
     if (token) {
       tokens.push(token);
     }

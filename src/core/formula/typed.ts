@@ -1,27 +1,71 @@
-import { asOperand, parseAmount } from '../amount/parse';
+import { toAscii } from '../amount/characters';
+import { ARABIC_DECIMAL_MARK, asOperand, parseAmount } from '../amount/parse';
 import type { NumberStyle } from '../amount/style';
+import { MAX_FORMULA_LENGTH } from './limits';
 import { tokenize } from './tokens';
+import { withoutCurrency } from './typedCurrency';
+import { readNumbers } from './typedNumbers';
+import { readWords, writeWords } from './typedWords';
 
 /** A formula as a text field shows it: the local decimal mark, no grouping. */
 export const toTyped = (formula: string, { decimal }: NumberStyle): string =>
-  formula.replace(/\./g, decimal);
+  writeWords(formula).replace(/\./g, decimal);
 
-/** A reference, or digits with their marks and any groups of three. */
-const REFERENCE_OR_NUMBER = /l\d+|[\d.,]+(?:[\s'’]\d{3}(?!\d)[\d.,]*)*/gi;
+const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+const RAISED = new RegExp(`(⁻?)([${SUPERSCRIPTS}]+)(\\s*[\\d.%^e])?`, 'g');
 
-/** Reads a text field. Its amounts are read as paste reads them. */
-export function fromTyped(text: string, { decimal }: NumberStyle): string {
-  // In a formula, brackets and a trailing minus do not make a number negative.
-  const isAmount =
-    tokenize(text).some(token => token.kind === 'invalid') &&
-    !/[()]|[-−]\s*$/.test(text);
-  const amount = isAmount && parseAmount(text, decimal);
+/** Before a digit, `%` or `^`, a written-out exponent would take that in too. */
+function readPower(
+  raised: string,
+  sign: string,
+  digits: string,
+  next?: string,
+) {
+  const exponent = Array.from(digits, digit => SUPERSCRIPTS.indexOf(digit));
+  return next || /^²+$/.test(raised)
+    ? raised
+    : `^${sign && '−'}${exponent.join('')}`;
+}
+
+/** `L1:L5` is a spreadsheet's range, not a division. */
+const RANGE_OR_COLON = /(l\d+\s*:\s*l)|([\d)]\s*):/gi;
+
+const readSymbols = (text: string) =>
+  text
+    .replace(/\*\*/g, '^')
+    .replace(/[·⋅∙∗✕]/g, '×')
+    .replace(RANGE_OR_COLON, (_, range, left) => range ?? `${left}÷`)
+    .replace(RAISED, readPower);
+
+/** "12,-" is twelve and no cents. */
+const DASH_FOR_CENTS = /(\d)[.,]--?(?= *(?:[+*×/÷);]|$))/g;
+
+/** In a formula, brackets and a trailing minus do not make a number negative. */
+const mayBeOneAmount = (text: string) =>
+  tokenize(text).some(token => token.kind === 'invalid') &&
+  !/[()]|[-−]$/.test(text);
+
+/**
+ * Reads typed text as a formula, and its amounts as paste reads them. What it
+ * cannot read stays as it is, so that `calculate` names it.
+ */
+export function readFormula(typed: string, decimalMark: string): string {
+  if (typed.length > MAX_FORMULA_LENGTH) {
+    return typed;
+  }
+  const text = typed
+    .replace(/[^−]+/g, toAscii)
+    .trim()
+    .replace(/^=|[=]$/g, '')
+    .trim();
+  const amount = mayBeOneAmount(text) && parseAmount(text, decimalMark);
   if (amount) {
     return asOperand(amount);
   }
-  return text.replace(REFERENCE_OR_NUMBER, run =>
-    /^l?\d*$/i.test(run.replace(decimal, ''))
-      ? run.replace(decimal, '.')
-      : parseAmount(run, decimal) ?? run,
-  );
+  const local = text
+    .replace(DASH_FOR_CENTS, '$1')
+    .split(ARABIC_DECIMAL_MARK)
+    .join(decimalMark);
+  const numbers = withoutCurrency(readNumbers(local, decimalMark));
+  return readWords(readSymbols(numbers)).trim();
 }

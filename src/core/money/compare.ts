@@ -1,7 +1,7 @@
 import { findUnit, type UnitId } from '../convert/unitTable';
+import { valueOfFormula } from '../formula/calculate';
 import { orNull } from '../number/errors';
 import { formatValue, SHOWN_DIGITS } from '../number/format';
-import { ratioOfText } from '../number/literal';
 import {
   minus,
   over,
@@ -11,8 +11,9 @@ import {
   wholeRatio,
   type Ratio,
 } from '../number/ratio';
-import { admitExact, signOf } from '../number/value';
+import { admitExact, signOf, trusted } from '../number/value';
 
+/** The price and the quantity are formulas. */
 interface PricedItem {
   price: string;
   quantity: string;
@@ -36,14 +37,22 @@ const MIN_COST_DIGITS = 3;
 
 const measureOf = (item: PricedItem) => findUnit(item.unit) ?? EACH;
 
+/** The value of a formula, if it has one above 0. */
+export function positiveOf(formula: string): Ratio | null {
+  const outcome = valueOfFormula(formula);
+  return outcome.ok && outcome.value && signOf(outcome.value) > 0
+    ? trusted(outcome.value)
+    : null;
+}
+
 /** The cost of one unit of the given size; null unless positive and in range. */
 const costOf = (item: PricedItem, unitSize: Ratio) =>
   orNull(() => {
-    const price = ratioOfText(item.price);
-    const amount = times(ratioOfText(item.quantity), measureOf(item).size);
-    if (signOf(price) <= 0 || signOf(amount) <= 0) {
+    const [price, quantity] = [item.price, item.quantity].map(positiveOf);
+    if (!price || !quantity) {
       return null;
     }
+    const amount = times(quantity, measureOf(item).size);
     const cost = over(times(price, unitSize), amount);
     admitExact(cost);
     return cost;

@@ -1,6 +1,6 @@
 import type { NumberStyle } from '../amount/style';
 import { calculate } from '../formula/calculate';
-import { fromTyped } from '../formula/typed';
+import { readFormula } from '../formula/typed';
 import { clip, oneLine } from '../text';
 import { sumOfLines } from './binding';
 import { MAX_LABEL, newLine, type Content } from './model';
@@ -27,7 +27,7 @@ export const blankUnevenForm: UnevenForm = {
 };
 
 const readField = (text: string, style: NumberStyle) =>
-  fromTyped(text.trim(), style) || '0';
+  readFormula(text.trim(), style.decimal) || '0';
 
 /** Why a field of the form cannot be used, or null. */
 export function fieldProblem(text: string, style: NumberStyle): string | null {

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { Field } from '../../../components/fields/Field';
 import { FieldRow } from '../../../components/fields/FieldRow';
 import { Panel } from '../../../components/layout/Panel';
@@ -6,11 +7,13 @@ import { SpaceBetween } from '../../../components/layout/SpaceBetween';
 import { Notice } from '../../../components/messages/Notice';
 import { Tag } from '../../../components/messages/Tag';
 import { ThemedText } from '../../../components/text/ThemedText';
-import { parseAmount } from '../../../core/amount/parse';
 import { localize } from '../../../core/amount/style';
 import { UNITS, type UnitId } from '../../../core/convert/units';
+import { calculate } from '../../../core/formula/calculate';
+import { readFormula } from '../../../core/formula/typed';
 import {
   comparePrices,
+  positiveOf,
   type PriceComparison,
 } from '../../../core/money/compare';
 import type { CompareForm } from '../../../core/money/forms';
@@ -34,14 +37,28 @@ const MEASURES: Choice<UnitId | 'each'>[] = [
 const measure = (id: string) =>
   MEASURES.find(choice => choice.id === id) ?? EACH;
 
-function readPositive(text: string): string | null {
-  const amount = parseAmount(text, numberStyle.decimal);
-  return amount !== null && /^[0.]*[1-9]/.test(amount) ? amount : null;
+/** Digits with the operators beside them, which a decimal pad lacks. */
+const KEYBOARD = Platform.select({
+  ios: 'numbers-and-punctuation',
+  android: 'phone-pad',
+} as const);
+
+const read = (text: string) => readFormula(text, numberStyle.decimal);
+
+function problemOf(text: string): string | null {
+  const formula = read(text);
+  const result = calculate(formula);
+  if (!result.ok) {
+    return result.cause;
+  }
+  return formula && !positiveOf(formula) ? 'Enter a number above 0.' : null;
 }
 
-function readItem({ price, quantity, unit }: Item) {
-  const [cost, amount] = [readPositive(price), readPositive(quantity)];
-  return cost && amount ? { price: cost, quantity: amount, unit } : null;
+function readItem(item: Item) {
+  const [price, quantity] = [read(item.price), read(item.quantity)];
+  return positiveOf(price) && positiveOf(quantity)
+    ? { ...item, price, quantity }
+    : null;
 }
 
 function verdictOf(comparison: PriceComparison | null): string {
@@ -82,14 +99,12 @@ export function CompareMode() {
           <Field
             label={label}
             aria-label={`${label} of product ${side}`}
-            inputMode="decimal"
+            keyboardType={KEYBOARD}
+            autoCapitalize="none"
+            autoCorrect={false}
             placeholder="Above 0"
             value={item[name]}
-            hint={
-              item[name] && !readPositive(item[name])
-                ? 'Enter a number above 0.'
-                : null
-            }
+            hint={problemOf(item[name])}
             onChangeText={text => change({ [name]: text })}
           />
         );
