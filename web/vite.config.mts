@@ -37,11 +37,27 @@ const worklets: Plugin = {
   },
 };
 
+/** As static hosts do. The browser carries the `#…` over the redirect. */
+const viewerSlash: Plugin = {
+  name: 'viewer-slash',
+  configurePreviewServer({ middlewares }) {
+    middlewares.use((request, response, next) => {
+      if (/^\/r(\?|$)/.test(request.url ?? '')) {
+        response
+          .writeHead(302, { location: request.url?.replace('/r', '/r/') })
+          .end();
+      } else {
+        next();
+      }
+    });
+  },
+};
+
 export default defineConfig({
   root: fileURLToPath(new URL('.', import.meta.url)),
   base: './',
   appType: 'mpa',
-  plugins: [worklets, react()],
+  plugins: [worklets, react(), viewerSlash],
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {
     extensions,
