@@ -3,6 +3,7 @@ export { linkFor, workOut } from './bill/plainBill';
 export { parseRates } from './convert/rates';
 export { convertUnit } from './convert/units';
 export { calculate } from './formula/calculate';
+export { readFormula } from './formula/typed';
 export { decodeLink } from './link/decode';
 export { encodeFragment } from './link/encode';
 export { splitBill } from './money/split';

@@ -1,8 +1,7 @@
 import * as v from 'valibot';
-import type { NumberStyle } from '../core/amount/style';
 import { personName } from '../core/bill/people';
 import { asOneOperand } from '../core/formula/structure';
-import { fromTyped } from '../core/formula/typed';
+import { readFormula } from '../core/formula/typed';
 import { sumOfLines } from '../core/replay/binding';
 import {
   MAX_LABEL,
@@ -28,7 +27,7 @@ export const unevenFormRepository = defineRepository('uneven', form);
 /** What was typed into that form, as a bill with people. Null if nothing was. */
 export function billOfUnevenForm(
   { people: guests, tax, tip }: v.InferOutput<typeof form>,
-  style: NumberStyle,
+  decimalMark: string,
 ): Content | null {
   if (
     ![
@@ -45,7 +44,7 @@ export function billOfUnevenForm(
   }));
   const subtotal = people.length + 1;
   const onTop = ({ text, isPercent }: typeof tax) => {
-    const typed = fromTyped(text.trim(), style) || '0';
+    const typed = readFormula(text.trim(), decimalMark) || '0';
     const amount = typed.replace(/\s*%$/, '');
     return isPercent || amount !== typed
       ? `L${subtotal}×${asOneOperand(amount)}%`
@@ -54,7 +53,7 @@ export function billOfUnevenForm(
   const lines: Partial<Line>[] = [
     ...people.map(({ id, name }, index) => ({
       label: clip(oneLine(guests[index]!.name).trim(), MAX_LABEL) || name,
-      formula: fromTyped(guests[index]!.order.trim(), style),
+      formula: readFormula(guests[index]!.order.trim(), decimalMark),
       for: { [id]: 1 },
     })),
     {

@@ -1,13 +1,23 @@
+import { clip } from '../text';
+import { bracketsOf, callFailure } from './calls';
 import { failure, type Failure } from './failure';
-import type { Token } from './tokens';
+import { argumentsOf } from './functions';
+import { WORD_MARK, type Token } from './tokens';
+
+const LONGEST_NAMED = 30;
+
+function commaCause(before: Token[]): string {
+  const name = bracketsOf(before).open.pop()?.name?.text;
+  return argumentsOf(name)
+    ? `Put ";" between the numbers of ${name}: a comma could be part of one`
+    : "A formula can't hold a comma: write decimals with a dot";
+}
 
 function invalidCause(text: string): string {
-  if (text === ',') {
-    return "A formula can't hold a comma: write decimals with a dot";
-  }
+  const name = clip(text.replace(WORD_MARK, ''), LONGEST_NAMED);
   return text === 'E'
     ? 'E needs a number before it and an exponent after it'
-    : `"${text}" can't be used in a formula`;
+    : `"${name}" can't be used in a formula`;
 }
 
 const operandMissing = ({ text, start }: Token) =>
@@ -48,13 +58,24 @@ export function syntaxFailure(tokens: Token[], length: number): Failure | null {
           return operandMissing(token);
         }
         break;
+      case 'separator':
+        if (!afterOperand) {
+          return operandMissing(token);
+        }
+        afterOperand = false;
+        break;
       case 'invalid':
-        return failure(invalidCause(token.text), token.start);
+        return failure(
+          token.text === ','
+            ? commaCause(tokens.slice(0, index))
+            : invalidCause(token.text),
+          token.start,
+        );
       default:
         afterOperand = token.kind !== 'function';
     }
   }
   return afterOperand || tokens.length === 0
-    ? null
+    ? callFailure(tokens)
     : failure('A number is missing at the end', length);
 }

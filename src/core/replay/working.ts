@@ -3,19 +3,17 @@ import { localize, type NumberStyle } from '../amount/style';
 import { referenceOf, type Token } from '../formula/tokens';
 import { sumTerms } from './shapes';
 
-const isSeparator = (kind: string) => kind === 'separator';
-
 const endsOperand = ({ kind }: Token) =>
   kind !== 'operator' &&
   kind !== 'open' &&
   kind !== 'function' &&
-  !isSeparator(kind);
+  kind !== 'separator';
 
 const startsOperand = ({ kind }: Token) =>
   kind !== 'operator' &&
   kind !== 'close' &&
   kind !== 'postfix' &&
-  !isSeparator(kind);
+  kind !== 'separator';
 
 /** A token with the spaces, or the implied ×, that it needs before it. */
 function spaced(text: string, token: Token, previous?: Token): string {
@@ -24,6 +22,9 @@ function spaced(text: string, token: Token, previous?: Token): string {
       return ` × ${text}`;
     }
     return token.kind === 'operator' && text !== '^' ? ` ${text} ` : text;
+  }
+  if (previous?.kind === 'separator') {
+    return ` ${text}`;
   }
   const afterName = previous?.kind === 'function' && previous.text !== '√';
   return afterName && !text.startsWith('(') ? ` ${text}` : text;

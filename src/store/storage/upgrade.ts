@@ -12,7 +12,7 @@ import { numberStyle } from '../../services/device/region';
 export function upgradeUnevenForm(stored: Batch): Batch {
   const key = unevenFormRepository.keyOf(ONLY);
   const form = unevenFormRepository.decode(stored[key] ?? '');
-  const bill = form && billOfUnevenForm(form, numberStyle);
+  const bill = form && billOfUnevenForm(form, numberStyle.decimal);
   if (!bill) {
     return {};
   }
