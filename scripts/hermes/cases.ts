@@ -2,6 +2,7 @@
 import amounts from '../../__tests__/cases/amounts.json';
 import formulas from '../../__tests__/cases/formulas.json';
 import links from '../../__tests__/cases/links.json';
+import lists from '../../__tests__/cases/lists.json';
 import replays from '../../__tests__/cases/replays.json';
 import splits from '../../__tests__/cases/splits.json';
 import typed from '../../__tests__/cases/typed.json';
@@ -13,6 +14,7 @@ import { calculate } from '../../src/core/formula/calculate';
 import { readFormula } from '../../src/core/formula/typed';
 import { decodeLink } from '../../src/core/link/decode';
 import { splitBill } from '../../src/core/money/split';
+import { readLines } from '../../src/core/paste/readLines';
 import {
   recalculate,
   type LineResult,
@@ -46,6 +48,12 @@ for (const { formula, result } of formulas) {
 }
 for (const { text, decimalMark, result } of typed) {
   check(text, shown(calculate(readFormula(text, decimalMark))), result);
+}
+for (const list of lists) {
+  const { lines } = readLines(list.text, list.decimalMark);
+  const results = recalculate(lines.map(line => line.formula)).map(shown);
+  const read = lines.map(({ label }, at) => ({ label, result: results[at] }));
+  check(list.case, read, list.lines);
 }
 for (const { text, decimalMark, amount } of amounts) {
   check(text, parseAmount(text, decimalMark), amount);

@@ -6,4 +6,5 @@ export { readFormula } from './formula/typed';
 export { decodeLink } from './link/decode';
 export { encodeFragment } from './link/encode';
 export { splitBill } from './money/split';
+export { readLines } from './paste/readLines';
 export { recalculate } from './replay/recalculate';
