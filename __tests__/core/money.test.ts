@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { comparePrices } from '../../src/core/money/compare';
 import { splitBill } from '../../src/core/money/split';
+import { contentFrom } from './support/replays';
 import { presentLines } from '../../src/core/replay/present';
 
 describe('splitBill', () => {
@@ -40,10 +41,13 @@ describe('splitBill', () => {
           expect(people * cents(perPerson) + adjustment).toBe(cents(total));
 
           const lines = [bill, `L1×${tip}%`, 'L1+L2', `${people}`, 'L3/L4'];
-          const share = presentLines('bill', lines, {
-            decimal: '.',
-            group: '',
-          })[4];
+          const share = presentLines(
+            contentFrom(lines.map(line => [line, { type: 'unrounded' }])),
+            {
+              decimal: '.',
+              group: '',
+            },
+          )[4];
           expect(cents(share.result)).toBe(cents(perPerson));
           expect(share.note).toBe(note);
         },

@@ -6,7 +6,9 @@ import type { LinkPayload } from './payload';
 export function encodeFragment(payload: LinkPayload): string {
   // The dictionary expects these keys first.
   const { v, n, k, l, ...rest } = payload;
-  const json = toUtf8(JSON.stringify({ v, n, k, l, ...rest }));
+  const json = toUtf8(
+    JSON.stringify({ v, n, k, l, r: undefined, i: undefined, ...rest }),
+  );
   if (json.length > MAX_JSON_BYTES) {
     throw new RangeError('This Replay is too large for a link.');
   }

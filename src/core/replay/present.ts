@@ -98,9 +98,7 @@ function present(content: Content, style: NumberStyle): ShownLine[] {
     const full = unrounded ?? (passed === shown ? null : passed);
     const isLong = (terms?.length ?? 0) > LONGEST_ROW;
     const steps =
-      outcome.ok &&
-      !isLong &&
-      (uses.length > 0 || (full && !typedNumber(tokens)))
+      !isLong && (uses.length > 0 || (full && !typedNumber(tokens)))
         ? workingOf(tokens, operands, style)
         : null;
     const exact = [steps, full && localize(full, style)]

@@ -103,10 +103,10 @@ export function itemIndex(content: Content): number {
   const at = lines.findIndex(
     (line, index) =>
       isSummable(line, content) &&
-      !!line.formula.terms?.every(({ id }) =>
-        lines.slice(index).every(below => below.id !== id),
-      ) &&
-      index > 0,
+      !!line.formula.terms?.every(
+        ({ id }) =>
+          id === '' || lines.slice(0, index).some(above => above.id === id),
+      ),
   );
   return at < 0 ? lines.length : at;
 }

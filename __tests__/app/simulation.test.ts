@@ -1,0 +1,286 @@
+import {
+  addPerson,
+  removePerson,
+  toggledFor,
+} from '../../src/core/bill/people';
+import {
+  changeLine,
+  insertLine,
+  moveLine,
+  removeLine,
+  setFormula,
+} from '../../src/core/replay/lines';
+import { contentOf, newLine } from '../../src/core/replay/model';
+import { add, contentFrom, resultsOf } from '../core/support/replays';
+import { factsOf, newHistory, subjectsOf } from './support/history';
+import { newUser } from './support/user';
+
+const SEED = Number(process.env.SEED ?? 14);
+const RUNS = Number(process.env.RUNS ?? 150);
+
+const isItem = line => !/L\d/.test(line.formula);
+
+function startingBill() {
+  const bill = ['Ana', 'Ben', 'Cleo'].reduce(
+    addPerson,
+    contentFrom([
+      'A: 1',
+      'B: 2',
+      'C: 3',
+      'Subtotal: L1+L2+L3',
+      'Tip: L4×10%',
+      'Total: L4+L5',
+    ]),
+  );
+  return {
+    ...bill,
+    lines: bill.lines.map((line, index) =>
+      isItem(line) ? { ...line, for: { [bill.people[index].id]: 1 } } : line,
+    ),
+  };
+}
+
+function randomEdits(seed) {
+  let [state, unique] = [seed * 7919 + 1, 10];
+  const below = bound =>
+    Math.floor(((state = (state * 48271) % 2147483647) / 2147483647) * bound);
+  const pick = list => list[below(list.length)];
+  const edit = (content, mayTouch = () => true) => {
+    const items = content.lines.filter(isItem);
+    const item = pick(items.filter(mayTouch));
+    const person = pick(content.people);
+    const fresh = ++unique;
+    const addItem = () =>
+      insertLine(
+        content,
+        newLine({
+          label: `Item ${fresh}`,
+          formula: String(fresh),
+          type: 'amount',
+          for: person ? { [person.id]: 1 } : null,
+        }),
+        below(items.length + 1),
+      );
+    return (
+      !item || !person
+        ? addItem
+        : pick([
+            addItem,
+            () => setFormula(content, item.id, String(fresh)),
+            () => setFormula(content, item.id, String(fresh)),
+            () => changeLine(content, item.id, { label: `Name ${fresh}` }),
+            () =>
+              changeLine(content, item.id, {
+                for: { ...item.for, [person.id]: fresh % 99 || 99 },
+              }),
+            () =>
+              changeLine(content, item.id, {
+                for: { [person.id]: fresh % 99 || 99 },
+              }),
+            () => (items.length > 1 ? removeLine(content, item.id) : content),
+            () =>
+              moveLine(
+                content,
+                content.lines.indexOf(item),
+                below(items.length),
+              ),
+            () =>
+              below(2)
+                ? addPerson(content, `P${fresh}`)
+                : removePerson(content, person.id),
+          ])
+    )();
+  };
+  return { below, pick, edit };
+}
+
+function expectEverythingCounted(bill) {
+  const items = bill.lines.filter(isItem);
+  const subtotal =
+    resultsOf(bill)[bill.lines.findIndex(line => line.label === 'Subtotal')];
+  expect(subtotal.replace(',', '')).toBe(
+    items.length > 0
+      ? `${items.reduce((sum, line) => sum + Number(line.formula), 0)}.00`
+      : 'Missing line',
+  );
+}
+
+async function simulate(seed) {
+  const { below, pick, edit } = randomEdits(seed);
+  const history = newHistory();
+  const sent = [];
+
+  /** Writes down whatever differs between two states of a device's bill. */
+  function note(device, before, after) {
+    const [old, now] = [before, after].map(bill =>
+      bill ? factsOf(bill) : new Map(),
+    );
+    for (const key of new Set([...old.keys(), ...now.keys()])) {
+      const isThere = subjectsOf(key).every(subject => now.has(subject));
+      if (isThere && (old.get(key) ?? 0) !== (now.get(key) ?? 0)) {
+        history.write(
+          device.seen,
+          key,
+          now.get(key) ?? 0,
+          now.get(key) || key.startsWith('for')
+            ? subjectsOf(key).slice(0, now.get(key) ? 2 : 1)
+            : [],
+        );
+      }
+    }
+  }
+
+  /** Without a choice, the latest write stands, and nothing goes that was worked on since. */
+  function judge({ seen, user }, questions) {
+    const facts = factsOf(user.bill());
+    const asked = key =>
+      questions.some(question =>
+        [key, ...subjectsOf(key)].some(each =>
+          `${each}:`.startsWith(`${question.key}:`),
+        ),
+      );
+    const [settled, faults] = [[], []];
+    for (const key of history.keys(seen)) {
+      const latest = history.latest(seen, key);
+      const value = facts.get(key) ?? 0;
+      const values = [...new Set(latest.map(write => write.value))];
+      const subjects = subjectsOf(key);
+      const missing = subjects.find(subject => !facts.has(subject));
+      if (asked(key)) {
+        settled.push([key, value]);
+      } else if (missing) {
+        const isUnseen = write =>
+          write.value &&
+          write.about.includes(missing) &&
+          history
+            .latest(seen, missing)
+            .every(removal => !removal.past.has(write));
+        faults.push(
+          ...latest.filter(isUnseen).map(() => `${key} went with ${missing}`),
+        );
+      } else if (values.length > 0) {
+        // Taking someone off a line, while another device gives them parts, yields to the parts.
+        const rivals =
+          values.length > 1 && subjects.length > 0
+            ? values.filter(Boolean)
+            : values;
+        if (
+          !rivals.includes(value) ||
+          (rivals.length > 1 && subjects.length > 0)
+        ) {
+          faults.push(`${key} is ${value}, of ${values}`);
+        }
+        settled.push(...(values.length > 1 ? [[key, value]] : []));
+      }
+    }
+    expect([seed, ...faults]).toEqual([seed]);
+    settled
+      .sort(([x], [y]) => subjectsOf(y).length - subjectsOf(x).length)
+      .forEach(([key, value]) =>
+        subjectsOf(key).length === 0
+          ? history.write(seen, key, value)
+          : history.settle(seen, key, value),
+      );
+    expectEverythingCounted(user.bill());
+  }
+
+  const send = async device =>
+    sent[
+      sent.push({
+        address: await device.user.share(),
+        seen: new Set(device.seen),
+      }) - 1
+    ];
+  async function take(device, link) {
+    const questions = await device.user.take(link.address, () =>
+      pick(['mine', 'theirs']),
+    );
+    link.seen.forEach(write => device.seen.add(write));
+    judge(device, questions ?? []);
+    device.user.save();
+    return questions;
+  }
+
+  const devices = [];
+  for (let count = 3 + below(4); count > 0; count--) {
+    devices.push({ user: await newUser(), seen: new Set() });
+  }
+  const [owner, ...recipients] = devices;
+  note(owner, null, (await owner.user.create(startingBill())).bill());
+  await send(owner);
+
+  for (let step = 0; step < 30; step++) {
+    const device = pick(devices);
+    const before = device.user.bill();
+    const action = before ? below(5) : 0;
+    if (action < 2) {
+      await take(device, pick(sent));
+    } else {
+      note(device, before, device.user.edit(edit).bill());
+      if (action > 2) {
+        await send(device);
+      }
+    }
+  }
+
+  for (const recipient of recipients.filter(({ user }) => user.bill())) {
+    await take(owner, await send(recipient));
+  }
+  const last = await send(owner);
+  for (const recipient of recipients) {
+    expect([seed, (await take(recipient, last)) ?? []]).toEqual([seed, []]);
+    expect([seed, contentOf(recipient.user.bill())]).toEqual([
+      seed,
+      contentOf(owner.user.bill()),
+    ]);
+  }
+}
+
+test('whoever edits, forwards and applies, in whatever order, nothing is lost or doubled without a choice', async () => {
+  for (let run = 0; run < RUNS; run++) {
+    await simulate(SEED * 100_000 + run);
+  }
+}, 3_600_000);
+
+test('independent edits give the same bill in any order', async () => {
+  for (let run = 0; run < RUNS; run++) {
+    const { below, pick } = randomEdits(SEED * 100_000 + run);
+    const owner = await (await newUser()).create(startingBill());
+    const link = await owner.share();
+    const replies = [];
+    for (const [index, { id, label }] of owner
+      .bill()
+      .lines.filter(isItem)
+      .entries()) {
+      const user = await newUser();
+      await user.open(link);
+      for (let count = 0; count < 3; count++) {
+        const name = `${label}${count}`;
+        user.edit(
+          pick([
+            add(name, String(below(99)), below(4)),
+            content => addPerson(content, name),
+            content => setFormula(content, id, String(below(99))),
+            content =>
+              changeLine(content, id, {
+                for: toggledFor(
+                  content.lines.find(line => line.id === id),
+                  pick(content.people).id,
+                ),
+              }),
+          ]),
+        );
+      }
+      replies.splice(below(index + 1), 0, await user.share());
+    }
+    const bills = [];
+    for (const order of [replies, [...replies].reverse()]) {
+      for (const reply of order) {
+        expect((await owner.take(reply)) ?? []).toEqual([]);
+      }
+      bills.push(contentOf(owner.bill()));
+      order.forEach(owner.undo);
+    }
+    expect(bills[1]).toEqual(bills[0]);
+  }
+}, 3_600_000);
