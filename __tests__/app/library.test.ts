@@ -1,6 +1,7 @@
 import fc from 'fast-check';
-import { decodeLink } from '../../src/core';
-import { newReplay, receive } from '../../src/core/library/replay';
+import { linkTo, newReplay, receive } from '../../src/core/library/replay';
+import { readLinks } from '../../src/core/link/decode';
+import { reviewLink } from '../../src/core/merge/review';
 import { tipTemplate } from '../../src/core/replay/templates';
 import { localBilling } from '../../src/services/localBilling';
 import { pressFormulaKey, startEditing } from '../../src/store/editor/actions';
@@ -10,7 +11,11 @@ import {
   createLink,
   saveReplay,
 } from '../../src/store/replays/actions';
-import { makeRoomFor, openReplay } from '../../src/store/replays/opening';
+import {
+  makeRoomFor,
+  openIncoming,
+  openReplay,
+} from '../../src/store/replays/opening';
 import {
   selectMergeInput,
   selectReplay,
@@ -39,20 +44,20 @@ async function sitDown() {
   /** Unsaved work that has been typed, shared or refused a SAVE. */
   const valued = new Map();
   /** For each undo step of each Replay: what it puts back into the saved record, if anything. */
-  let steps = new Map();
+  const steps = new Map();
   let [id, link] = [null, null];
 
   const stepsOf = () =>
     steps.get(id) ?? steps.set(id, { undo: [], redo: [] }).get(id);
-  const did = before => {
-    stepsOf().undo.push(before);
+  const did = (before, isApply) => {
+    stepsOf().undo.push({ before, isApply });
     stepsOf().redo = [];
     valued.set(id, textOf(working(id)));
   };
   const back = (from, to, action) => {
     if (stepsOf()[from].length > 0) {
-      const before = stepsOf()[from].pop();
-      stepsOf()[to].push(before && saved.get(id));
+      const { before, isApply } = stepsOf()[from].pop();
+      stepsOf()[to].push({ before: before && saved.get(id), isApply });
       if (before) {
         saved.set(id, before);
       }
@@ -73,7 +78,7 @@ async function sitDown() {
   const open = async (replay, number) => {
     id =
       (await dispatch(
-        openReplay({ replay, changed: false }, answering(number % 2 === 0)),
+        openReplay({ replay, isProtected: false }, answering(number % 2 === 0)),
       )) ?? id;
   };
 
@@ -86,16 +91,19 @@ async function sitDown() {
         }),
         number,
       ),
-    receive: number =>
-      link &&
-      open(
-        receive({
-          ...link,
-          n: `Reply ${number}`,
-          l: link.l.map(([label], index) => [label, `${number}.${index}`]),
-        }),
-        number,
-      ),
+    async receive(number) {
+      if (link) {
+        const theirs = receive(link);
+        const lines = theirs.lines.map((line, index) => ({
+          ...line,
+          formula: `${number}.${index}`,
+        }));
+        const reply = linkTo({ ...theirs, name: `Reply ${number}`, lines });
+        id =
+          (await dispatch(openIncoming(reply, answering(number % 2 === 0)))) ??
+          id;
+      }
+    },
     switch(number) {
       const ids = [...new Set([...saved.keys(), ...valued.keys()])];
       id = ids[number % ids.length] ?? id;
@@ -124,34 +132,29 @@ async function sitDown() {
       valued.set(id, text);
       if (hasRoom) {
         saved.set(id, text);
-        stepsOf().undo.fill(undefined);
-        stepsOf().redo.fill(undefined);
+        stepsOf().undo.fill({});
+        stepsOf().redo.fill({});
       }
     },
     undo: () => back('undo', 'redo', undone),
     redo: () => back('redo', 'undo', redone),
     async share() {
-      link = decodeLink(await dispatch(createLink(id))).payload;
+      link = readLinks(await dispatch(createLink(id))).links[0];
       valued.set(id, textOf(working(id)));
     },
     async apply() {
       const input = selectMergeInput(store.getState(), id);
-      const review =
-        input &&
-        reviewReply(input, new Proxy({}, { get: () => 'theirs' }), {
-          decimal: '.',
-          group: '',
-        });
-      if (
-        review &&
-        !review.alreadyApplied &&
-        (await dispatch(makeRoomFor(input.original, answering(true))))
-      ) {
-        const after = review.apply();
-        dispatch(applyReply(id, input.original, after));
+      if (input && (await dispatch(makeRoomFor(input.mine, answering(true))))) {
+        const review = reviewLink(
+          input,
+          new Proxy({}, { get: () => 'theirs' }),
+          { decimal: '.', group: '' },
+        );
+        const { after } = review;
+        dispatch(applyReply(id, input.mine, review));
         valued.delete(id);
         id = after.id;
-        did(saved.get(id));
+        did(saved.get(id), true);
         if (saved.has(id)) {
           saved.set(id, textOf(after));
         }
@@ -165,12 +168,26 @@ async function sitDown() {
       close();
       await new Promise(setImmediate);
       ({ store, close } = await openStore(localBilling));
-      steps = new Map();
+      // The last APPLY, and the step after it, can still be undone.
+      for (const kept of steps.values()) {
+        const at = kept.undo.findLastIndex(step => step.isApply);
+        Object.assign(kept, {
+          undo: at < 0 ? [] : kept.undo.slice(at, at + 2),
+          redo: [],
+        });
+      }
     },
   };
 
   return async (name, number) => {
-    if (working(id) || ['send', 'receive', 'switch'].includes(name)) {
+    const isReview = selectMergeInput(store.getState(), id);
+    const onScreen = isReview
+      ? ['apply', 'save', 'restart']
+      : Object.keys(actions);
+    if (
+      (working(id) && onScreen.includes(name)) ||
+      ['send', 'receive', 'switch'].includes(name)
+    ) {
       await actions[name](number);
     }
     await new Promise(setImmediate);

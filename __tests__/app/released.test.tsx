@@ -7,10 +7,11 @@ import {
   lineResults,
   press,
   settingsRecord,
+  settle,
   shownResult,
   startApp,
 } from './support/app';
-import { phone, record, resetPhone } from './support/phone';
+import { phone, record, resetPhone, stored } from './support/phone';
 
 // Version 1 of the app wrote these fixtures. They never change: every later
 // version has to open them.
@@ -45,14 +46,46 @@ test('stored data of version 1 opens whole', async () => {
   await goTo('Settings');
   expect(button(/Midnight/)).toBeTruthy();
   await goTo('Replays');
-  expect(button(/Not saved/)).toHaveTextContent(/42/);
+  expect(screen.getAllByRole('button', { name: /Not saved/ })).toHaveLength(2);
+  expect(button('42')).toHaveTextContent(/Not saved/);
   expect(button(/Received/)).toHaveTextContent(/12Per person/);
-  expect(button('Café dinner')).toHaveTextContent(/Unsaved edits.*30Wine/);
-  await press('Split unevenly');
-  expect(screen.getByLabelText('Ordered by person 1')).toHaveDisplayValue(
-    '12+4',
-  );
+  expect(button('Café dinner')).toHaveTextContent(/Unsaved edits.*26\.72/);
+  await press(/Uneven split/);
+  expect(lineResults()).toEqual([
+    '16.00',
+    '',
+    '16.00',
+    '0.00',
+    '0.00',
+    '16.00',
+  ]);
+  expect(screen.getByTestId('person-Person 1')).toHaveTextContent(/16\.00/);
 });
+
+test.each([0, 1, 2])(
+  'a kill after %i writes of the upgrade loses nothing, and doubles nothing',
+  async allowed => {
+    resetPhone(records);
+    let writes = 0;
+    phone.fault = operation => {
+      if (/^(set|remove)Many$/.test(operation) && ++writes > allowed) {
+        throw new Error('Killed');
+      }
+    };
+    await startApp();
+    screen.unmount();
+    await settle();
+    phone.fault = () => {};
+    await startApp();
+    expect(
+      stored('draft/').filter(({ replay }) => replay.name === 'Uneven split'),
+    ).toHaveLength(1);
+    const others = Object.entries(records).filter(([key]) =>
+      /^(replay|draft|snapshot|tape)\//.test(key),
+    );
+    expect(others.map(([key]) => [key, phone.disk.get(key)])).toEqual(others);
+  },
+);
 
 test('a failed formula, its undo steps and a negative memory of version 1 carry on', async () => {
   const entry = (formula, phase) => ({ formula, caret: formula.length, phase });

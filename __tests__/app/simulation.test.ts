@@ -116,6 +116,10 @@ async function simulate(seed) {
       bill ? factsOf(bill) : new Map(),
     );
     for (const key of new Set([...old.keys(), ...now.keys()])) {
+      if (!now.has(key)) {
+        // Removing a line or a person takes back whatever one knew of them.
+        history.settle(device.seen, key, undefined);
+      }
       const isThere = subjectsOf(key).every(subject => now.has(subject));
       if (isThere && (old.get(key) ?? 0) !== (now.get(key) ?? 0)) {
         history.write(
@@ -131,7 +135,7 @@ async function simulate(seed) {
   }
 
   /** Without a choice, the latest write stands, and nothing goes that was worked on since. */
-  function judge({ seen, user }, questions) {
+  function judge({ seen, user }, questions, removed) {
     const facts = factsOf(user.bill());
     const asked = key =>
       questions.some(question =>
@@ -146,7 +150,11 @@ async function simulate(seed) {
       const values = [...new Set(latest.map(write => write.value))];
       const subjects = subjectsOf(key);
       const missing = subjects.find(subject => !facts.has(subject));
-      if (asked(key)) {
+      // What someone chose to bring back comes back as they had it.
+      if (
+        asked(key) ||
+        (!missing && subjects.some(subject => removed.includes(subject)))
+      ) {
         settled.push([key, value]);
       } else if (missing) {
         const isUnseen = write =>
@@ -192,11 +200,15 @@ async function simulate(seed) {
       }) - 1
     ];
   async function take(device, link) {
+    const had = device.user.bill() && factsOf(device.user.bill());
+    const removed = history
+      .keys(device.seen)
+      .filter(key => subjectsOf(key).length === 0 && !had.has(key));
     const questions = await device.user.take(link.address, () =>
       pick(['mine', 'theirs']),
     );
     link.seen.forEach(write => device.seen.add(write));
-    judge(device, questions ?? []);
+    judge(device, questions ?? [], removed);
     device.user.save();
     return questions;
   }

@@ -1,9 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import * as v from 'valibot';
-import { newReplay, receive } from '../../src/core/library/replay';
-import { payloadOf } from '../../src/core/link/packing';
+import { linkTo, newReplay, receive } from '../../src/core/library/replay';
 import { changeLine } from '../../src/core/replay/lines';
-import { contentOf } from '../../src/core/replay/model';
 import { tipTemplate } from '../../src/core/replay/templates';
 import { returningSettings } from '../../src/core/settings';
 import { defineRepository } from '../../src/repositories/repository';
@@ -37,13 +35,13 @@ jest.mock('../../src/screens/Settings/SettingsScreen', () => {
 
 jest.useFakeTimers();
 
-const bill = { ...newReplay(tipTemplate('90', 20, 4)), revision: 1 };
-const received = receive(payloadOf(bill));
-const reply = {
-  ...received,
-  lines: changeLine(received.lines, '#1', { formula: '100' }),
-};
-const saved = { ...settingsRecord(), [`replay/${bill.id}`]: record(bill) };
+const draft = newReplay(tipTemplate('90', 20, 4));
+const link = linkTo(draft);
+const bill = { ...draft, ancestors: [link.version.id] };
+const reply = receive(
+  linkTo(changeLine(receive(link), '1', { formula: '100' })),
+);
+const saved = { ...settingsRecord(), [`replay/${bill.id}`]: record(bill, 2) };
 
 const failing =
   (...operations) =>
@@ -89,7 +87,7 @@ test('a failed write is reported, never shown as saved, and retried', async () =
 test.each([
   ['cut short', '{"version":1,"da'],
   ['of the wrong shape', record({ lines: 7 })],
-  ['from a newer version', record(bill, 2)],
+  ['from a newer version', record(bill, 99)],
 ])(
   'a record %s is kept and reported once, and the rest load',
   async (_, text) => {
@@ -180,17 +178,20 @@ test('a copy whose original was overwritten is loaded again, and purchases come 
 describe('a kill at each write', () => {
   const replyRecords = {
     ...saved,
-    [`snapshot/${bill.id}.1`]: record({
-      replayId: bill.id,
-      revision: 1,
-      position: 1,
-      sheet: contentOf(bill),
-    }),
-    [`draft/${reply.id}`]: record({ replay: reply, changed: true }),
+    [`snapshot/${bill.id}.${link.version.id}`]: record(
+      {
+        replayId: bill.id,
+        version: link.version,
+        position: 1,
+        sentAs: 'original',
+      },
+      2,
+    ),
+    [`draft/${reply.id}`]: record({ replay: reply, isProtected: false }, 2),
   };
   const draftRecords = {
     ...settingsRecord(),
-    [`draft/${bill.id}`]: record({ replay: bill, changed: true }),
+    [`draft/${bill.id}`]: record({ replay: bill, isProtected: true }, 2),
   };
   const state = () => ({
     saved: stored('replay/').map(replay => replay.lines[0].formula),
@@ -238,7 +239,7 @@ test('a double SAVE makes one record', async () => {
   await startApp();
   await press('9', 'SEND', 'SAVE', 'SAVE');
   expect(stored('replay/')).toHaveLength(1);
-  expect(lineResults()[0]).toBe('9');
+  expect(lineResults()[0]).toBe('9.00');
 });
 
 test('a render error shows a way back, with what was typed', async () => {

@@ -7,7 +7,7 @@ import {
 } from '../core/library/library';
 import { replaySchema } from '../core/library/replay';
 import { lastingSteps } from '../core/library/undo';
-import { draft1, replay1, snapshot1 } from './replaysVersion1';
+import { appliedReplies1, draft1, replay1, snapshot1 } from './replaysVersion1';
 import { defineRepository, type Repository } from './repository';
 
 export const replayRepository = defineRepository('replay', replaySchema, [
@@ -19,6 +19,9 @@ export const draftRepository = defineRepository('draft', draftSchema, [
 export const snapshotRepository = defineRepository('snapshot', snapshotSchema, [
   v.parser(snapshot1),
 ]);
+
+/** Reads a Replay or a draft of version 1 for the replies inside it. */
+export const readAppliedReplies = defineRepository('', appliedReplies1).decode;
 
 const steps = defineRepository('undo', v.array(undoStepSchema));
 

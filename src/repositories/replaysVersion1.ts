@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import type { Snapshot } from '../core/library/library';
 import { lineageOf } from '../core/link/link';
 import {
   revisionsUpTo,
@@ -71,4 +72,31 @@ export const snapshot1 = v.pipe(
       content: upgradeContent(sheet),
     },
   })),
+);
+
+const withReplies1 = v.object({
+  id: v.string(),
+  sourceId: v.nullable(v.string()),
+  applied: v.array(link1),
+});
+
+/** Version 1 kept the replies that were applied inside their Replay or draft. */
+export const appliedReplies1 = v.pipe(
+  v.union([
+    withReplies1,
+    v.pipe(
+      v.object({ replay: withReplies1 }),
+      v.transform(({ replay }) => replay),
+    ),
+  ]),
+  v.transform(({ id, sourceId, applied }) =>
+    applied.map(
+      (reply): Snapshot => ({
+        replayId: sourceId ?? id,
+        version: upgradeLink(reply, null).version,
+        position: 0,
+        sentAs: null,
+      }),
+    ),
+  ),
 );

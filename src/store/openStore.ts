@@ -16,7 +16,7 @@ import { readOwned } from './purchases/actions';
 import { slices, type State } from './state';
 import { changedRecords, loadSharedRecords } from './storage/records';
 import { loadStorage } from './storage/recovery';
-import { upgradeUnevenForm } from './storage/upgrade';
+import { upgradeRecords } from './storage/upgrade';
 import { setAsideChanged, toastShown, writesFailed } from './ui/slice';
 
 const otherTabWrote = createAction<Batch>('storage/otherTabWrote');
@@ -29,7 +29,7 @@ const reducer: Reducer<State> = (state, action) =>
 /** Rejects if storage cannot be read. Nothing is written before it has been. */
 export async function openStore(billing: Billing) {
   const read = await readAll();
-  const upgraded = upgradeUnevenForm(read);
+  const upgraded = upgradeRecords(read);
   const stored = { ...read, ...upgraded };
   const blank = slices(undefined, { type: 'storage/opened' });
   const returning = settingsRepository.keyOf(ONLY) in stored;

@@ -1,7 +1,7 @@
 import { encodeFragment } from '../../../src/core';
 import { newReplay } from '../../../src/core/library/replay';
-import { newLine } from '../../../src/core/replay/model';
 import { returningSettings } from '../../../src/core/settings';
+import { contentFrom } from '../../core/support/replays';
 import { installLauncher } from './launcher';
 import { record, resetPhone, stored } from './phone';
 
@@ -11,11 +11,10 @@ const LINK = `billcalc://r/#${encodeFragment({
   k: 'general',
   l: [['Fare', '6×7']],
 })}`;
-const draft = newReplay({
-  name: 'Rent',
-  kind: 'general',
-  lines: [newLine('Flat', '1200')],
-});
+const draft = {
+  replay: newReplay(contentFrom(['Flat: 1200'], { name: 'Rent' })),
+  isProtected: true,
+};
 
 const used = {
   'settings/current': record({ ...returningSettings, mode: 'scientific' }),
@@ -29,7 +28,7 @@ const STATES = {
   'empty storage': {},
   'an open draft, converter locked': {
     ...used,
-    [`draft/${draft.id}`]: record({ replay: draft, changed: true }),
+    [`draft/${draft.replay.id}`]: record(draft, 2),
   },
   'converter owned': { ...used, 'entitlements/current': record(['converter']) },
 };
@@ -112,8 +111,8 @@ export function testLaunches(platform) {
         expect(screen.queryByText('Try example')).toBeNull();
         expect(screen.queryByText('Rename')).toBeNull();
         await LANDINGS[intent](state);
-        expect(stored(`draft/${draft.id}`)).toEqual(
-          state.includes('draft') ? [{ replay: draft, changed: true }] : [],
+        expect(stored(`draft/${draft.replay.id}`)).toEqual(
+          state.includes('draft') ? [draft] : [],
         );
         expect(launcher.shortcuts().map(shortcut => shortcut.title)).toEqual([
           'New calculation',

@@ -13,6 +13,9 @@ const KEPT_VERSIONS = 300;
 const newestFirst = ([, a]: [string, Snapshot], [, b]: [string, Snapshot]) =>
   b.position - a.position;
 
+export const snapshotKey = (replayId: string, { id }: Version): string =>
+  `${replayId}.${id}`;
+
 export const snapshotsOf = (library: Library, replayId: string): Snapshot[] =>
   Object.entries(library.snapshots)
     .filter(([, snapshot]) => snapshot.replayId === replayId)
@@ -26,7 +29,7 @@ export function keepVersion(
   version: Version,
   sentAs: Snapshot['sentAs'],
 ): Library {
-  const key = `${replayId}.${version.id}`;
+  const key = snapshotKey(replayId, version);
   const others = Object.entries(library.snapshots)
     .filter(([other]) => other !== key)
     .sort(newestFirst)

@@ -120,6 +120,9 @@ export function upgradeLink(
   };
 }
 
+export const isVersion1Reply = ({ original }: Link): boolean =>
+  !!original && !original.content && /^\d+$/.test(original.id);
+
 export function linkOfPayload1({ n, k, l, r = 0, i, o }: Payload1): Link {
   const lines = l.map(([label, formula], index) => {
     const origin = o?.[index] ?? index + 1;

@@ -7,6 +7,7 @@ import {
   type Link,
   type Version,
 } from '../link/link';
+import { isVersion1Reply } from '../link/version1';
 import { MAX_PEOPLE } from '../money/split';
 import { byId } from '../replay/binding';
 import { contentOf, MAX_LINES, type Content } from '../replay/model';
@@ -15,7 +16,12 @@ import { describeFields, describeLines, nameOf, typeName } from './changes';
 import { keyOf, type Choices, type Conflict } from './choices';
 import { mergeContents } from './merge';
 import { mapSides } from './sides';
-import { idsByLikeness, idsByPosition, withLineIds } from './version1Ids';
+import {
+  idsByLikeness,
+  idsByPosition,
+  withAdoptedLines,
+  withLineIds,
+} from './version1';
 
 const KEPT_ANCESTORS = 200;
 
@@ -113,20 +119,29 @@ function obstacleOf({ lines, people }: Content): string | null {
 function sidesOf({ link, mine, kept }: MergeInput) {
   const owners =
     mine.origin === 'local' ? idsByPosition(kept) : new Map<string, string>();
+  const withOwnIds = (version: Version) => ({
+    ...version,
+    content: withLineIds(version.content, owners),
+  });
   const carried = [
     ...versionsIn(link),
     ...(mine.received ? versionsIn(mine.received) : []),
-  ].map(version => ({
-    ...version,
-    content: withLineIds(version.content, owners),
-  }));
-  const theirs = carried[0]!.content;
-  const versions = byId([...carried, ...kept]);
-  const base = commonAncestor(
+  ];
+  const versions = byId([...carried, ...kept].map(withOwnIds));
+  const theirs = withOwnIds(link.version).content;
+  const common = commonAncestor(
     mine.ancestors,
     lineageOf(link.version),
     versions,
   );
+  const base =
+    common && isVersion1Reply(link)
+      ? withAdoptedLines(
+          common,
+          theirs,
+          mine.ancestors.flatMap(id => versions.get(id)?.content ?? []),
+        )
+      : common;
   const toMine = idsByLikeness(base ?? theirs, mine);
   const ids = toMine.size > 0 ? toMine : idsByLikeness(base ?? mine, theirs);
   return {

@@ -1,5 +1,7 @@
 import type { Version } from '../link/link';
+import { bind, byId, unbind } from '../replay/binding';
 import type { Content, Line } from '../replay/model';
+import { sameLine } from './sides';
 
 // A version 1 link knows its lines only by position, so they arrive as "<revision>.<position>".
 
@@ -62,4 +64,26 @@ export function idsByLikeness(from: Content, to: Content): Ids {
     }
   }
   return ids;
+}
+
+/**
+ * A version 1 reply names no earlier reply. So each line that one of those added
+ * joins the base: as this reply repeats it, else as it was last applied.
+ */
+export function withAdoptedLines(
+  base: Content,
+  theirs: Content,
+  appliedNewestFirst: Content[],
+): Content {
+  const known = byId(base.lines);
+  const earlier = appliedNewestFirst.flatMap(content => bind(content.lines));
+  const adopted = bind(theirs.lines).flatMap(line => {
+    const versions = known.has(line.id)
+      ? []
+      : earlier.filter(({ id }) => id === line.id);
+    return (
+      versions.find(version => sameLine(version, line)) ?? versions[0] ?? []
+    );
+  });
+  return { ...base, lines: unbind([...bind(base.lines), ...adopted]) };
 }
