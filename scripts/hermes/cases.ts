@@ -1,6 +1,8 @@
 /** Runs inside Hermes: every shared case through the core. Throws on a mismatch. */
 import amounts from '../../__tests__/cases/amounts.json';
+import bills from '../../__tests__/cases/bills.json';
 import formulas from '../../__tests__/cases/formulas.json';
+import links2 from '../../__tests__/cases/links-2.json';
 import links from '../../__tests__/cases/links.json';
 import lists from '../../__tests__/cases/lists.json';
 import replays from '../../__tests__/cases/replays.json';
@@ -8,6 +10,11 @@ import splits from '../../__tests__/cases/splits.json';
 import typed from '../../__tests__/cases/typed.json';
 import { ecbFeed } from '../../__tests__/fixtures/ecbFeed';
 import { parseAmount } from '../../src/core/amount/parse';
+import {
+  linkFor,
+  workOut,
+  type PlainBill,
+} from '../../src/core/bill/plainBill';
 import { convertCurrency } from '../../src/core/convert/currency';
 import { parseRates } from '../../src/core/convert/rates';
 import { calculate } from '../../src/core/formula/calculate';
@@ -64,7 +71,20 @@ for (const { bill, tipPercent, people, ...split } of splits) {
 for (const replay of replays) {
   check(replay.case, recalculate(replay.formulas).map(shown), replay.results);
 }
-for (const link of links) {
+for (const { bill, ...expected } of bills) {
+  const { results, shares, difference } = workOut(bill as PlainBill);
+  check(
+    expected.case,
+    [results, shares, difference],
+    [expected.results, expected.shares ?? null, expected.difference ?? null],
+  );
+  check(
+    `${expected.case} in a link`,
+    decodeLink(`/r/#${linkFor(bill as PlainBill)}`).ok,
+    true,
+  );
+}
+for (const link of [...links, ...links2]) {
   const decoded = decodeLink(link.text);
   const actual = decoded.ok ? decoded.payload : decoded.error;
   check(link.case, actual, link.payload ?? link.error);

@@ -12,9 +12,15 @@ globalThis.TextEncoder = class {
   }
 };
 
+const alphabet =
+  'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789+/';
+
+globalThis.btoa = binary =>
+  Array.from(binary, byte => byte.charCodeAt(0).toString(2).padStart(8, '0'))
+    .join('')
+    .replace(/.{1,6}/g, bits => alphabet[parseInt(bits.padEnd(6, '0'), 2)]);
+
 globalThis.atob = base64 => {
-  const alphabet =
-    'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789+/';
   let [binary, buffer, bits] = ['', 0, 0];
   for (const character of base64.replace(/[=]+$/, '')) {
     buffer = (buffer << 6) | alphabet.indexOf(character);

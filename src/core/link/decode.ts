@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { fromBase64Url, fromUtf8 } from './bytes';
 import { decompress, MAX_JSON_BYTES } from './compression';
-import { findFragments } from './find';
+import { findFragments, MAX_SEARCHED } from './find';
 import type { Link } from './link';
 import { linkOf } from './packing';
 import {
@@ -122,10 +122,13 @@ export function readLinks(text: string): {
   const { latest, problem, failures } = readAll(text);
   const links = latest.map(({ link }) => link);
   if (failures === 0) {
+    const none =
+      text.length > MAX_SEARCHED
+        ? 'This text is too long to search to its end. Paste just the link.'
+        : 'There is no Replay link in this text.';
     return {
       links,
-      problem:
-        links.length > 0 ? null : 'There is no Replay link in this text.',
+      problem: links.length > 0 ? null : none,
     };
   }
   return {

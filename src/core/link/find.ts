@@ -1,4 +1,4 @@
-const MAX_SEARCHED = 100_000;
+export const MAX_SEARCHED = 100_000;
 
 const VIEWER_PATH = /\/r\/?(index\.html)?(\?|$)/;
 const BEYOND_FRAGMENT = /[^\w-]/;

@@ -13,6 +13,9 @@ import { readClipboard } from '../../../services/device/clipboard';
 import { numberStyle } from '../../../services/device/region';
 import type { PasteLinkProps } from './PasteLink';
 
+/** Laying out a longer text would freeze the app, so it is searched and not shown. */
+const LONGEST_SHOWN = 5000;
+
 export function PasteLinkForm({ onOpen, onClose }: PasteLinkProps) {
   const [text, setText] = useState('');
   const [error, setError] = useState<string | null>(null);
@@ -21,7 +24,7 @@ export function PasteLinkForm({ onOpen, onClose }: PasteLinkProps) {
   function open(message: string) {
     const { links, problem } = readLinks(message);
     const [only] = links;
-    setText(message);
+    setText(message.length > LONGEST_SHOWN ? '' : message);
     setError(problem);
     setChoices(links);
     if (only && links.length === 1 && !problem) {
@@ -52,6 +55,10 @@ export function PasteLinkForm({ onOpen, onClose }: PasteLinkProps) {
         error={error}
         value={text}
         onChangeText={typed => {
+          if (typed.length > LONGEST_SHOWN) {
+            open(typed);
+            return;
+          }
           setText(typed);
           setError(null);
           setChoices([]);
