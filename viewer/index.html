@@ -13,13 +13,13 @@
       property="og:description"
       content="See how every line adds up, and change any number. No app needed."
     />
-    <title>Replay · Bill Calculator</title>
+    <title>Bill Calculator</title>
     <script type="module" src="./main.ts"></script>
   </head>
   <body>
     <noscript>
-      This page works out the Replay on your device, which takes JavaScript.
-      Turn it on and reload.
+      This page works out the bill on your device, which takes JavaScript. Turn
+      it on and reload.
     </noscript>
   </body>
 </html>

@@ -1,99 +1,147 @@
-import { localizeFormula } from '../../src/core/amount/style';
-import type { LinkPayload } from '../../src/core/link/payload';
+import { asOperand } from '../../src/core/amount/parse';
+import {
+  localize,
+  localizeFormula,
+  ungrouped,
+  type NumberStyle,
+} from '../../src/core/amount/style';
+import { currencyMarks } from '../../src/core/bill/wording';
+import { referenceOf, type Token } from '../../src/core/formula/tokens';
+import { nameOf, type LineChange } from '../../src/core/merge/changes';
+import { figuresOf, type Figure } from '../../src/core/replay/figures';
+import { MARKS } from '../../src/core/replay/marks';
+import {
+  answerIndex,
+  type Content,
+  type Line,
+} from '../../src/core/replay/model';
 import { presentLines } from '../../src/core/replay/present';
 import { plainText } from '../../src/core/text';
-import {
-  editedFormula,
-  numberStyle,
-  readLine,
-  textOf,
-  type Edits,
-  type Line,
-} from './line';
+import type { Copy } from './copy';
+import { isAdded, type Edited } from './edited';
+import type { Field } from './fields';
+import { nameReferences } from './names';
 
 /** Everything that one line shows. Absent text is empty. */
 export interface Row {
   line: Line;
-  /** Null while one of the line's fields holds no readable number. */
-  formula: string | null;
-  changed: boolean;
-  /** The received formula of a changed line, unless it was a bare number. */
-  received: string;
+  number: number;
+  /** The formula as words and fields. Empty if it has no number to change. */
+  parts: (string | Field)[];
+  /** Its formula is one number, whose field stands in the column of results. */
+  isBare: boolean;
+  /** Its field already reads as its result. */
+  isEvident: boolean;
+  isSum: boolean;
+  isAnswer: boolean;
+  isAdded: boolean;
+  /** Who it is for, where that can be changed. */
+  audience: string;
+  oldAudience: string;
+  payer: string;
+  /** "Changed" or "Added". */
+  tags: string;
+  remark: string;
   result: string;
+  marks: string[];
+  was: string;
   failed: boolean;
   /** It has no result only because another line has none. */
   waiting: boolean;
-  /** The received result, where it differs. */
-  was: string;
   working: string;
   note: string;
   problem: string;
 }
 
-interface Rows {
-  lines: Line[];
-  rowsFor(edits: Edits): Row[];
-}
-
-/** Never parses, so the lines that depend on it show no result either. */
-const UNREADABLE_FORMULA = '?';
 /** The most characters that a field shows at once on the smallest screen. */
 const FIELD_CAPACITY = 12;
 
-const UNREADABLE = {
-  result: '—',
-  failed: true,
-  waiting: false,
-  was: '',
-  working: '',
-  note: '',
-  problem: `Enter a number, such as 12${numberStyle.decimal}50`,
-};
-
-const readable = (formula: string) =>
-  plainText(localizeFormula(formula, numberStyle));
-
-/** A field cannot wrap, so a formula with a long number is also written out. */
-function spelledOut(line: Line, formula: string, edits: Edits): string {
-  return line.fields.some(field => textOf(field, edits).length > FIELD_CAPACITY)
-    ? readable(formula)
-    : '';
+/** What a formula with fields came to before it was rounded. */
+function roundingOf({ unrounded, passed, shown }: Figure, style: NumberStyle) {
+  const full = unrounded ?? (passed === shown ? '' : passed);
+  return (
+    full &&
+    `= ${localize(full, style)}${
+      unrounded ? ` → ${localize(shown, style)}` : ''
+    }`
+  );
 }
 
-export function openRows(payload: LinkPayload): Rows {
-  const lines = payload.l.map(readLine);
-  const present = (formulas: string[]) =>
-    presentLines(payload.k, formulas, numberStyle);
-  const asReceived = present(lines.map(line => line.formula));
+/** `content` is the edited bill with every line labelled, and `changes` are its lines'. */
+export function rowsOf(
+  copy: Copy,
+  { outline, formulas }: Edited,
+  content: Content,
+  changes: LineChange[],
+): Row[] {
+  const { style } = copy;
+  const asReceived = presentLines(outline, style);
+  const figures = figuresOf(content);
 
-  function rowsFor(edits: Edits): Row[] {
-    const formulas = lines.map(line => editedFormula(line, edits));
-    const shown = present(formulas.map(each => each ?? UNREADABLE_FORMULA));
-    return lines.map((line, index) => {
-      const formula = formulas[index] ?? null;
-      const now = shown[index];
-      const changed = formula !== line.formula;
-      const received =
-        changed && line.tokens.length > 1 ? readable(line.formula) : '';
-      if (formula === null || !now) {
-        return { line, formula, changed, received, ...UNREADABLE };
-      }
-      const before = asReceived[index]?.result ?? '';
-      return {
-        line,
-        formula,
-        changed,
-        received,
-        result: now.result,
-        failed: now.failed,
-        waiting: now.waiting,
-        was: now.failed || now.result === before ? '' : before,
-        working: now.working || spelledOut(line, formula, edits),
-        note: now.note ?? '',
-        problem: plainText(now.cause ?? ''),
-      };
-    });
+  function wordFor(token: Token): string {
+    if (token.kind !== 'reference') {
+      return plainText(token.text);
+    }
+    const value = figures[referenceOf(token) - 1]?.passed ?? '';
+    const name = nameReferences(token.text, content);
+    return `${name} ${asOperand(localize(value, style))}`;
   }
 
-  return { lines, rowsFor };
+  return presentLines(content, style).map((now, index) => {
+    const [line, first] = [content.lines[index]!, asReceived[index]!];
+    const [change, figure] = [changes[index]!, figures[index]!];
+    const { parts, fields, formula } = formulas[index]!;
+    const unreadable = fields.find(field => field.problem);
+    const isBare = !first.formula;
+    const added = isAdded(copy, line.id);
+    const steps =
+      fields.length > 0
+        ? roundingOf(figure, style)
+        : now.working ?? nameReferences(now.formula ?? '', content);
+    // A field cannot wrap, so a formula with a long number is also written out.
+    const spelledOut =
+      formula &&
+      fields.some(field => field.text.length > FIELD_CAPACITY) &&
+      nameReferences(plainText(localizeFormula(formula, style)), content);
+    const typed = fields[0]?.text.trim() ?? '';
+    const isAnswer = index === answerIndex(content);
+    const isItem = first.isMoney && (!first.isSum || !!first.audience);
+    return {
+      line,
+      number: index + 1,
+      parts:
+        fields.length > 0
+          ? parts.map(part => ('id' in part ? part : wordFor(part)))
+          : [],
+      isBare,
+      isEvident:
+        isBare &&
+        !now.formula &&
+        ungrouped(figure.shown, style).startsWith(typed),
+      isSum: first.isSum,
+      isAnswer,
+      isAdded: added,
+      audience:
+        content.people.length > 0 && (isItem || added)
+          ? now.audience ?? 'nobody'
+          : '',
+      oldAudience: change.oldAudience ?? '',
+      payer: nameOf(content, line.paidBy) ?? '',
+      tags: change.tags.join(', '),
+      remark: change.remark ?? '',
+      result: unreadable ? '—' : now.result,
+      marks: currencyMarks(
+        isAnswer && now.isMoney && !now.failed ? content.currency : null,
+        style,
+      ),
+      was: (!now.failed && change.oldResult) || '',
+      failed: now.failed,
+      waiting: now.waiting,
+      working: [spelledOut, steps].filter(Boolean).join(' '),
+      note: now.note ?? '',
+      problem:
+        unreadable?.problem ??
+        (now.mark ? MARKS[now.mark] : nameReferences(now.cause ?? '', content)),
+    };
+  });
 }

@@ -2,21 +2,25 @@
 
 * {
   box-sizing: border-box;
-  margin: 0;
   min-width: 0;
+  margin: 0;
+  padding: 0;
 }
 
 html {
+  --rule: var(--stroke-thin) solid var(--border);
   -webkit-text-size-adjust: 100%;
   text-size-adjust: 100%;
   /* Keeps a focused field clear of the bar. */
-  scroll-padding: var(--space-xl) 0 8rem;
+  scroll-padding: var(--space-sm) 0 8rem;
+  /* The page anchors itself, for Safari does not. */
+  overflow-anchor: none;
 }
 
 body {
   background: var(--ground);
   color: var(--text);
-  font: var(--font-body) / 1.4 system-ui, -apple-system, 'Segoe UI', Roboto,
+  font: var(--font-body) / 1.3 system-ui, -apple-system, 'Segoe UI', Roboto,
     sans-serif;
   overflow-wrap: break-word;
 }
@@ -27,14 +31,27 @@ main {
     env(safe-area-inset-left),
     env(safe-area-inset-right)
   );
-  display: flex;
-  flex-direction: column;
-  gap: var(--space-md);
   max-width: 40rem;
   min-height: 100vh;
   min-height: 100dvh;
   margin: auto;
-  padding: var(--space-lg) var(--gutter) 0;
+  padding: var(--space-md) var(--gutter) 0;
+}
+
+main,
+.overview,
+.details,
+.form,
+.panel,
+.reply,
+.receipt {
+  display: flex;
+  flex-direction: column;
+  gap: var(--space-sm);
+}
+
+header {
+  margin-bottom: var(--space-xs);
 }
 
 noscript {
@@ -43,46 +60,66 @@ noscript {
 }
 
 h1 {
-  margin: var(--space-xs) 0;
-  font-size: var(--font-display);
-  line-height: 1.2;
-  letter-spacing: -0.02em;
-  outline: none;
+  font-size: var(--font-title);
+  letter-spacing: -0.01em;
 }
 
-.eyebrow {
-  color: var(--accent);
-  font-size: var(--font-caption);
-  font-weight: 700;
-  letter-spacing: 0.08em;
-  text-transform: uppercase;
+h2 {
+  font: inherit;
 }
 
-.lead,
-.privacy {
+ul,
+ol {
+  list-style: none;
+}
+
+small,
+.lead {
+  display: block;
   color: var(--muted);
   font-size: var(--font-small);
-  text-wrap: pretty;
 }
 
-.privacy {
-  font-size: var(--font-caption);
+[hidden],
+:is(small, s, mark, ul, fieldset, .about span, .about bdi, .passed):empty {
+  display: none !important;
 }
 
 .card {
-  border: var(--stroke-thin) solid var(--border);
+  overflow: hidden;
+  border: var(--rule);
   border-radius: var(--radius-lg);
   background: var(--surface);
 }
 
-.problem {
-  color: var(--error);
-  font-size: var(--font-small);
+.form {
+  padding: var(--space-md);
 }
 
-.unseen {
-  position: fixed;
-  top: 0;
+.heading {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  justify-content: space-between;
+  gap: 0 var(--space-sm);
+  margin-top: var(--space-md);
+}
+
+.heading h2 {
+  color: var(--muted);
+  font-size: var(--font-caption);
+  font-weight: 700;
+  letter-spacing: 0.06em;
+  text-transform: uppercase;
+}
+
+.problem {
+  color: var(--error);
+}
+
+.unseen,
+.evident .amount {
+  position: absolute;
   width: 1px;
   height: 1px;
   overflow: hidden;
@@ -90,41 +127,9 @@ h1 {
   white-space: nowrap;
 }
 
-.actions {
-  display: contents;
-}
-
-.toolbar {
-  display: flex;
-  flex-wrap: wrap;
-  gap: var(--space-sm);
-}
-
-.toolbar > * {
-  flex: 1 1 7.5rem;
-}
-
-.bar {
-  position: sticky;
-  bottom: 0;
-  order: 1;
-  display: flex;
-  flex-direction: column;
-  margin: auto calc(-1 * var(--gutter)) 0;
-  padding: var(--space-sm) var(--gutter)
-    max(var(--space-sm), env(safe-area-inset-bottom));
-  border-top: var(--stroke-thin) solid var(--border);
-  background: var(--surface);
-}
-
-.bar > :not(.button, :empty),
-.bar > textarea {
-  margin-bottom: var(--space-sm);
-}
-
 .notice {
   max-width: 32rem;
-  gap: var(--space-lg);
+  gap: var(--space-md);
   padding-top: 12vh;
   padding-bottom: var(--space-xl);
 }
@@ -134,63 +139,43 @@ h1 {
   font-size: var(--font-body);
 }
 
-.paste {
-  display: grid;
-  gap: var(--space-sm);
-  padding: var(--space-md);
-}
-
-.paste label {
-  font-size: var(--font-small);
-  font-weight: 600;
-}
-
-/* With large text or a phone on its side, the lines need the height. */
-@media (max-height: 30em) {
-  .bar {
-    position: static;
-  }
-}
-
-@media (min-width: 40em) {
-  .bar {
-    padding-bottom: var(--space-md);
-    border: 0;
-    background: var(--ground);
-  }
+/* The bar sticks to the whole page, and not only to the bill. */
+.details {
+  display: contents;
 }
 
 @media screen and (min-width: 56em) {
-  .replay {
+  .bill {
     display: grid;
-    grid-template-columns: 1fr 18rem;
+    grid-template-columns: 5fr 6fr;
     place-content: start stretch;
     align-items: start;
-    gap: var(--space-lg);
-    max-width: 58rem;
-    padding: calc(2 * var(--space-xl)) var(--space-xl);
+    gap: 0 var(--space-xl);
+    max-width: 64rem;
+    padding: var(--space-xl) var(--space-xl) 0;
   }
 
-  .replay header {
+  header {
     grid-column: 1 / -1;
   }
 
-  .actions {
+  h1 {
+    font-size: var(--font-display);
+  }
+
+  .overview {
     position: sticky;
-    top: var(--space-lg);
-    display: grid;
-    gap: var(--space-sm);
+    top: var(--space-md);
+    overflow-y: auto;
+    max-height: calc(100vh - var(--space-xl));
+    margin-top: var(--space-md);
   }
 
-  .bar {
-    position: static;
-    order: 0;
-    margin: 0;
-    padding: 0;
+  .overview > * {
+    flex: none;
   }
 
-  .bar > .button {
-    order: -1;
-    margin-bottom: var(--space-sm);
+  .details {
+    display: flex;
   }
 }

@@ -1,45 +1,90 @@
 @media print {
-  body {
+  @page {
+    margin: 18mm;
+  }
+
+  html {
+    font-size: 11pt;
+  }
+
+  body,
+  .card,
+  .changed,
+  .open {
     background: none;
   }
 
-  main {
+  main,
+  .receipt {
     display: block;
     max-width: none;
     min-height: 0;
     padding: 0;
   }
 
-  .actions,
-  .lead {
+  h1 {
+    margin-bottom: var(--space-md);
+    font-size: var(--font-display);
+  }
+
+  .reply,
+  .bar,
+  .lead,
+  .add,
+  .panel,
+  .sign,
+  .link,
+  .heading small,
+  .figure .formula,
+  button.row::after,
+  button .audience::after {
     display: none;
   }
 
-  .lines {
-    margin-top: var(--space-md);
+  .card {
     overflow: visible;
     border-width: var(--stroke-thin) 0;
     border-radius: 0;
   }
 
-  .line {
-    padding: var(--space-sm) 0;
+  .heading {
+    margin: var(--space-lg) 0 var(--space-sm);
+  }
+
+  li {
     break-inside: avoid;
   }
 
-  .line.changed {
-    box-shadow: none;
-    background: none;
+  .row,
+  button.row,
+  .checks,
+  .history,
+  .why li {
+    min-height: 0;
+    padding: var(--space-xs) 0;
   }
 
-  .line input {
-    width: calc((var(--characters) + 0.25) * 1ch);
+  .about {
+    min-height: 0;
+  }
+
+  .evident .amount {
+    position: static;
+    width: auto;
+    height: auto;
+    clip-path: none;
+  }
+
+  .formula input {
+    width: calc(var(--characters) * 1ch);
     min-width: 0;
     min-height: 0;
     padding: 0;
     border: 0;
     border-radius: 0;
     outline: 0;
-    text-align: left;
+    background: none;
+    color: inherit;
+    font-size: inherit;
   }
 }

@@ -1,3 +1,4 @@
+import type { Page } from '../model/page';
 import type { Row } from '../model/rows';
 import { element } from './dom';
 
@@ -7,10 +8,15 @@ const MAX_SPOKEN_LINES = 4;
 
 function sentence({ line, result, note, problem, failed }: Row): string {
   const outcome = failed ? problem || 'no result' : result;
-  return `${line.title}: ${outcome}${note && `, ${note}`}.`;
+  return `${line.label}: ${outcome}${note && `, ${note}`}.`;
 }
 
-/** The first line that changed and the last few, where totals usually are. */
+const sentencesOf = (page: Page) => [
+  ...page.rows.map(sentence),
+  ...page.summary.people.map(({ caption, amount }) => `${caption}: ${amount}.`),
+];
+
+/** The first that changed and the last few, where totals and shares are. */
 function summary(sentences: string[]): string {
   const skipped = sentences.length - MAX_SPOKEN_LINES;
   if (skipped <= 1) {
@@ -18,22 +24,22 @@ function summary(sentences: string[]): string {
   }
   return [
     sentences[0],
-    `${skipped} more lines changed.`,
+    `${skipped} more changed.`,
     ...sentences.slice(skipped + 1),
   ].join(' ');
 }
 
 /** Tells a screen reader which results changed, once typing pauses. */
-export function announcer(first: Row[]) {
+export function announcer(first: Page) {
   const root = element('p', { class: 'unseen', 'aria-live': 'polite' });
-  let spoken = first.map(sentence);
+  let spoken = sentencesOf(first);
   let timer: number | undefined;
 
-  function update(rows: Row[]): void {
+  function update(page: Page): void {
     clearTimeout(timer);
     timer = window.setTimeout(() => {
-      const now = rows.map(sentence);
-      root.textContent = summary(now.filter((text, at) => text !== spoken[at]));
+      const now = sentencesOf(page);
+      root.textContent = summary(now.filter(text => !spoken.includes(text)));
       spoken = now;
     }, PAUSE_MS);
   }

@@ -1,85 +1,77 @@
-import { referenceOf, type Token } from '../../src/core/formula/tokens';
-import { plainText } from '../../src/core/text';
+import { typeNumber } from '../model/copy';
+import { negated, type Field } from '../model/fields';
+import type { Row } from '../model/rows';
+import type { Edit } from './billPage';
 import {
-  operandOf,
-  textOf,
-  type Edits,
-  type Field,
-  type Line,
-} from '../model/line';
-import { element } from './dom';
+  button,
+  element,
+  setAttribute,
+  setLength,
+  setText,
+  setValue,
+} from './dom';
 
-export type OnType = (field: Field, text: string) => void;
-
-interface FormulaView {
-  root: HTMLElement;
-  update(edits: Edits): void;
-}
-
-function numberInput(name: string, describedBy: string): HTMLInputElement {
-  const input = element('input', {
-    type: 'text',
-    inputmode: 'decimal',
-    enterkeyhint: 'next',
-    autocomplete: 'off',
-    spellcheck: 'false',
-    'aria-label': name,
-    'aria-describedby': describedBy,
-  });
-  input.onfocus = () => input.select();
-  return input;
-}
-
-function symbol(token: Token, lines: Line[]): HTMLElement {
-  if (token.kind !== 'reference') {
-    return element('span', { class: token.kind }, plainText(token.text));
-  }
-  const target = lines[referenceOf(token) - 1];
-  return element(
-    'span',
-    { class: 'chip', title: target?.title ?? 'Missing line' },
-    token.text,
+/** A phone's decimal keyboard may have no minus, so one stands beside the focused field. */
+function signKey(input: HTMLInputElement, onType: (text: string) => void) {
+  const key = button(
+    'button sign',
+    () => {
+      const { value, selectionStart, selectionEnd } = input;
+      onType(negated(value));
+      const shift = (at: number | null) =>
+        Math.max(0, (at ?? 0) + input.value.length - value.length);
+      input.focus();
+      input.setSelectionRange(shift(selectionStart), shift(selectionEnd));
+    },
+    '±',
   );
+  key.tabIndex = -1;
+  setAttribute(key, 'aria-label', 'Change sign');
+  // The field keeps its focus, and the keyboard stays open.
+  key.onmousedown = event => event.preventDefault();
+  return key;
 }
 
 /** A formula in which every number is a field. */
-export function formulaView(
-  line: Line,
-  lines: Line[],
-  problemId: string,
-  onType: OnType,
-): FormulaView {
-  const count = line.fields.length;
-  const fields = line.fields.map((field, index) => {
-    const position = count > 1 ? `, number ${index + 1} of ${count}` : '';
-    const input = numberInput(line.title + position, problemId);
-    input.oninput = () => onType(field, input.value);
-    return { field, input, shown: null as string | null };
-  });
-  const inputs = new Map(
-    fields.map(({ field, input }) => [field.token, input]),
-  );
-
-  const root = element('div', { class: 'formula', translate: 'no' });
-  for (const token of line.tokens) {
-    root.append(inputs.get(token) ?? symbol(token, lines));
+export function formulaView(first: Row, problemId: string, edit: Edit) {
+  function numberInput({ id }: Field): HTMLInputElement {
+    const input = element('input', {
+      id,
+      inputmode: 'decimal',
+      enterkeyhint: 'next',
+      autocomplete: 'off',
+      spellcheck: 'false',
+      'aria-describedby': problemId,
+    });
+    const onType = (text: string) => edit(copy => typeNumber(copy, id, text));
+    input.oninput = () => onType(input.value);
+    input.onfocus = () => {
+      input.select();
+      root.querySelector('.sign')?.remove();
+      root.append(signKey(input, onType));
+    };
+    return input;
   }
 
-  function update(edits: Edits): void {
-    for (const entry of fields) {
-      const { field, input } = entry;
-      const text = textOf(field, edits);
-      if (text === entry.shown) {
-        continue;
+  const nodes = first.parts.map(part =>
+    typeof part === 'string' ? element('bdi') : numberInput(part),
+  );
+  const count = nodes.filter(node => node instanceof HTMLInputElement).length;
+  const root = element('div', { class: 'formula', translate: 'no' }, ...nodes);
+
+  function update({ parts, line }: Row): void {
+    let position = 0;
+    parts.forEach((part, index) => {
+      const node = nodes[index]!;
+      if (typeof part === 'string') {
+        return setText(node, part);
       }
-      entry.shown = text;
-      // Assigning the value while it is being typed would move the caret.
-      if (input.value !== text) {
-        input.value = text;
-      }
-      input.style.setProperty('--characters', String(text.length));
-      input.setAttribute('aria-invalid', `${operandOf(field, edits) === null}`);
-    }
+      const which = count > 1 ? `, number ${++position} of ${count}` : '';
+      setValue(node as HTMLInputElement, part.text);
+      setLength(node, part.text);
+      setAttribute(node, 'aria-label', line.label + which);
+      setAttribute(node, 'aria-invalid', !!part.problem);
+    });
   }
 
   return { root, update };

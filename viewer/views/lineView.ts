@@ -1,60 +1,75 @@
-import type { Edits, Line } from '../model/line';
+import type { Copy } from '../model/copy';
 import type { Row } from '../model/rows';
-import { element, setText } from './dom';
-import { formulaView, type OnType } from './formulaView';
+import type { Edit } from './billPage';
+import { button, element, setAttribute, setText } from './dom';
+import { figure } from './figure';
+import { formulaView } from './formulaView';
+import { itemPanel } from './itemPanel';
 
-interface LineView {
-  root: HTMLElement;
-  update(row: Row, edits: Edits): void;
-}
+export type LineView = ReturnType<typeof lineView>;
 
-export function lineView(line: Line, lines: Line[], onType: OnType): LineView {
-  const badge = element('span', { class: 'badge' });
-  const was = element('s');
-  // One announcer speaks for all lines, so that an edit is not fifty messages.
-  const result = element('output', { 'aria-live': 'off' });
-  const working = element('p', { class: 'working' });
-  const received = element('p', { class: 'received' });
-  const note = element('p', { class: 'note' });
-  const problem = element('p', {
+/** One row of the receipt. `onToggle` asks for its panel to be opened or closed. */
+export function lineView(first: Row, edit: Edit, onToggle: () => void) {
+  const title = element('bdi');
+  const [oldAudience, audience] = [element('s'), element('bdi', 'audience')];
+  const [payer, tags] = [element('span'), element('mark')];
+  const caption = element('small', {}, oldAudience, audience, payer, tags);
+  const hasPanel = first.audience || first.isAdded;
+  const about = hasPanel
+    ? button('about', onToggle, title, caption)
+    : element('div', 'about', title, caption);
+  const result = figure();
+  const [working, note] = [element('small'), element('small')];
+  const remark = element('small', 'remark');
+  const problem = element('small', {
     class: 'problem',
-    id: `problem-${line.number}`,
+    id: `problem-${first.line.id}`,
   });
-  const formula = formulaView(line, lines, problem.id, onType);
+  const formula = formulaView(first, problem.id, edit);
+  const row = element('div', 'row', about, result.root);
+  const details = [working, note, remark, problem];
+  if (first.isBare) {
+    result.amount.before(formula.root);
+  }
+  if (first.parts.length === 0 && !hasPanel) {
+    about.append(...details);
+  } else {
+    row.append(first.isBare ? '' : formula.root, ...details);
+  }
+  const root = element('li', 'line', row);
+  root.classList.toggle('sum', first.isSum);
+  root.classList.toggle('result', first.isAnswer);
+  let panel: ReturnType<typeof itemPanel> | null = null;
 
-  const root = element(
-    'li',
-    { class: 'line', 'data-line': String(line.number) },
-    element(
-      'div',
-      { class: 'name' },
-      element('span', { class: 'chip' }, `L${line.number}`),
-      element('p', {}, element('bdi', {}, line.title), ' ', badge),
-    ),
-    element('p', { class: 'figures' }, was, result),
-    element(
-      'div',
-      { class: 'detail' },
-      formula.root,
-      note,
-      working,
-      problem,
-      received,
-    ),
-  );
-
-  function update(row: Row, edits: Edits): void {
-    root.classList.toggle('changed', row.changed);
-    root.classList.toggle('waiting', row.waiting);
-    result.classList.toggle('failed', row.failed);
-    setText(badge, row.changed ? 'Changed' : '');
-    setText(was, row.was);
-    setText(result, row.result);
-    setText(working, row.working);
-    setText(received, row.received && `Received as ${row.received}`);
-    setText(note, row.note);
-    setText(problem, row.problem);
-    formula.update(edits);
+  function update(now: Row, copy: Copy, isOpen: boolean): void {
+    setAttribute(row, 'data-line', now.number);
+    root.classList.toggle('changed', !!now.tags);
+    root.classList.toggle('failed', now.failed && !now.waiting);
+    root.classList.toggle('waiting', now.waiting);
+    root.classList.toggle('open', isOpen);
+    result.root.classList.toggle('evident', now.isEvident);
+    setText(title, now.line.label);
+    setText(oldAudience, now.oldAudience);
+    setText(audience, now.audience);
+    setText(payer, now.payer && `paid by ${now.payer}`);
+    setText(tags, now.tags);
+    result.update(now.result, now.marks, now.was);
+    setText(working, now.working);
+    setText(note, now.note);
+    setText(remark, now.remark);
+    setText(problem, now.problem);
+    formula.update(now);
+    if (hasPanel) {
+      setAttribute(about, 'aria-expanded', isOpen);
+    }
+    if (!isOpen) {
+      panel?.root.remove();
+      panel = null;
+    } else if (!panel) {
+      panel = itemPanel(now, copy.link.version.content.people, edit);
+      root.append(panel.root);
+    }
+    panel?.update(now, copy);
   }
 
   return { root, update };

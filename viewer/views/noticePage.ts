@@ -1,7 +1,11 @@
-import { LINK_PROBLEMS } from '../../src/core/link/decode';
-import { encodeFragment } from '../../src/core/link/encode';
-import { element, pageHeader } from './dom';
-import { openInApp } from './toolbar';
+import { answerOf } from '../../src/core/bill/wording';
+import { replayLink } from '../../src/core/link/address';
+import { LINK_PROBLEMS, readLinks } from '../../src/core/link/decode';
+import { noteText, type Link } from '../../src/core/link/link';
+import { numberStyle } from '../browser/device';
+import { billTitle, labelled } from '../model/names';
+import { button, element, pageHeader, setText } from './dom';
+import { openInApp } from './replyCard';
 
 const NOTICES = {
   none: {
@@ -18,61 +22,92 @@ const NOTICES = {
   },
 };
 
+function choice(link: Link, open: (link: Link) => void): HTMLElement {
+  const { content } = link.version;
+  const { label, result } = answerOf(labelled(content), numberStyle);
+  const about = [
+    `${label} ${result}`,
+    link.original && 'Edited copy',
+    noteText(link.note),
+  ];
+  return button(
+    'button choice',
+    () => open(link),
+    element('bdi', {}, billTitle(content)),
+    element('small', {}, about.filter(Boolean).join(' · ')),
+  );
+}
+
 function pasteCard(): HTMLElement {
   const message = element('textarea', {
-    id: 'message',
     rows: '4',
     spellcheck: 'false',
     autocapitalize: 'off',
     'aria-describedby': 'paste-problem',
   });
-  const problem = element('p', {
+  const problem = element('small', {
     class: 'problem',
     id: 'paste-problem',
     role: 'alert',
   });
-  const open = element(
-    'button',
-    { type: 'button', class: 'button primary' },
-    'Open Replay',
-  );
+  const choices = element('fieldset');
 
-  message.oninput = () => problem.replaceChildren();
-  open.onclick = () => {
-    const link = readPasted(message.value);
-    if (link.ok) {
-      location.hash = encodeFragment(link.payload);
-    } else {
-      problem.textContent = link.problem;
+  function open(link: Link): void {
+    try {
+      location.hash = replayLink('', link).split('#')[1]!;
+    } catch (tooLarge) {
+      setText(problem, (tooLarge as Error).message);
     }
-  };
+  }
 
+  function read(): void {
+    const { links, problem: found } = readLinks(message.value);
+    setText(problem, found ?? '');
+    if (links.length === 1 && !found) {
+      open(links[0]!);
+    } else if (links.length > 0) {
+      const buttons = links.map(link => choice(link, open));
+      choices.replaceChildren(
+        element('legend', {}, 'Choose the bill to open'),
+        ...buttons,
+      );
+      buttons[0]?.focus();
+    }
+  }
+
+  message.oninput = () => {
+    problem.replaceChildren();
+    choices.replaceChildren();
+  };
   return element(
     'div',
-    { class: 'card paste' },
-    element('label', { for: 'message' }, 'Link, or the message that holds it'),
-    message,
+    'card form',
+    element(
+      'label',
+      'text-field',
+      'Link, or the message that holds it',
+      message,
+    ),
     problem,
-    open,
+    button('button primary', read, 'Open Replay'),
+    choices,
   );
 }
 
-function updateButtons(): HTMLElement {
-  const reload = element(
-    'button',
-    { type: 'button', class: 'button' },
-    'Reload',
+const updateButtons = () =>
+  element(
+    'div',
+    'buttons',
+    button('button', () => location.reload(), 'Reload'),
+    openInApp(`r/${location.hash}`),
   );
-  reload.onclick = () => location.reload();
-  return element('div', { class: 'toolbar' }, reload, openInApp(location.hash));
-}
 
 /** The page for an address that holds no Replay that can be shown. */
 export function noticePage(reason: keyof typeof NOTICES): HTMLElement {
   const { title, lead } = NOTICES[reason];
   return element(
     'main',
-    { class: 'notice' },
+    'notice',
     pageHeader(title, lead),
     reason === 'newer' ? updateButtons() : pasteCard(),
   );

@@ -1,0 +1,89 @@
+import { addItem, blankItem, fieldId, hasRoom, type Copy } from '../model/copy';
+import type { Row } from '../model/rows';
+import type { Edit } from './billPage';
+import { button, element, setShown } from './dom';
+import { lineView, type LineView } from './lineView';
+
+/** Enter moves to the next field, and after the last closes the keyboard. */
+function advanceOnEnter(list: HTMLElement): void {
+  list.onkeydown = ({ key, target, isComposing }) => {
+    if (key === 'Enter' && !isComposing && target instanceof HTMLInputElement) {
+      const inputs = [...list.querySelectorAll('input')];
+      inputs[inputs.indexOf(target) + 1]?.focus();
+      target.blur();
+    }
+  };
+}
+
+/** The bill, line by line. At most one line's panel is open. */
+export function receipt(first: Row[], edit: Edit, redraw: () => void) {
+  const views = new Map<string, LineView>();
+  let openId: string | undefined;
+
+  const reveal = () =>
+    views.get(openId ?? '')?.root.scrollIntoView({ block: 'nearest' });
+
+  function toggle(id: string): void {
+    openId = id === openId ? undefined : id;
+    redraw();
+    reveal();
+  }
+
+  function add(): void {
+    edit(copy => {
+      const next = blankItem(copy) ? copy : addItem(copy);
+      openId = blankItem(next);
+      return next;
+    });
+    document.getElementById(fieldId(openId ?? ''))?.focus();
+    reveal();
+  }
+
+  const addButton = button('link', add, 'Add a forgotten item');
+  const addRow = element('li', 'add', addButton);
+  const list = element('ol', 'card lines', addRow);
+  advanceOnEnter(list);
+  const hint = first.some(row => row.audience)
+    ? 'Tap an item to change who it is for.'
+    : 'Tap a number to change it.';
+  const root = element(
+    'section',
+    'receipt',
+    element(
+      'div',
+      'heading',
+      element('h2', {}, 'The bill'),
+      element('small', {}, hint),
+    ),
+    list,
+  );
+
+  function update(rows: Row[], copy: Copy, addAt: number): void {
+    views.forEach((view, id) => {
+      if (!rows.some(row => row.line.id === id)) {
+        if (view.root.contains(document.activeElement)) {
+          setShown(addRow, true);
+          addButton.focus({ preventScroll: true });
+        }
+        view.root.remove();
+        views.delete(id);
+      }
+    });
+    const nodes: HTMLElement[] = rows.map(row => {
+      const { id } = row.line;
+      const view = views.get(id) ?? lineView(row, edit, () => toggle(id));
+      views.set(id, view);
+      view.update(row, copy, id === openId);
+      return view.root;
+    });
+    nodes.splice(addAt, 0, addRow);
+    nodes.forEach((node, index) => {
+      if (list.children[index] !== node) {
+        list.insertBefore(node, list.children[index] ?? null);
+      }
+    });
+    setShown(addRow, hasRoom(copy));
+  }
+
+  return { root, update };
+}
