@@ -20,6 +20,6 @@ export default defineConfig({
       output: { minify: { mangleProps: { include: PAKO_FIELDS } } },
     },
     // Recipients do not choose this page, so it reaches back to old phones.
-    target: ['chrome88', 'firefox85', 'safari14.1', 'ios14.5'],
+    target: ['chrome91', 'firefox85', 'safari14.1', 'ios14.5'],
   },
 });

@@ -18,6 +18,11 @@ function hashSource(text: string): string {
   return `'sha256-${createHash('sha256').update(text).digest('base64')}'`;
 }
 
+const withoutUnusedVariables = (style: string) =>
+  style.replace(/(--[\w-]+):[^;{}]+;/g, (declaration, name) =>
+    style.includes(`var(${name}`) ? declaration : '',
+  );
+
 /** Lets this script and this style run, and nothing be requested. */
 function securityPolicy(script: string, style: string): string {
   return [
@@ -56,6 +61,7 @@ export function singleFile({ css, icon, maxGzipBytes }: Options): Plugin {
           delete bundle[name];
         }
       }
+      style = withoutUnusedVariables(style);
       const policy = securityPolicy(script, style);
       const head = [
         `<meta http-equiv="Content-Security-Policy" content="${policy}" />`,

@@ -15,18 +15,22 @@ const sourcesIn = (folder: string) =>
     .map(file => readFileSync(`${folder}/${file}`, 'utf8'))
     .join('\n');
 
-/** Drops each definition that no other code names, until all that is left is named. */
+/** Drops each name that no other code uses, until all that is left is used. */
 function withoutUnused(library: string, callers: string): string {
   const trimmed = library.replace(
     DEFINITION,
     (definition, methods: string | undefined, name: string | undefined) => {
       const rest = library.replace(definition, '');
-      const isUsed = methods
-        ? new RegExp(
-            `(?<!Math)[.'](${methods.match(/(?<=\.)\w+/g)?.join('|')})[(']`,
-          ).test(rest + callers)
-        : new RegExp(`(?<![.\\w])${name}\\b`).test(rest);
-      return isUsed ? definition : '';
+      if (!methods) {
+        return new RegExp(`(?<![.\\w])${name}\\b`).test(rest) ? definition : '';
+      }
+      const body = definition.slice(methods.length);
+      const used = methods.replace(/P\.(\w+) = /g, (assignment, method) =>
+        new RegExp(`(?<!Math)[.']${method}[(']`).test(rest + body + callers)
+          ? assignment
+          : '',
+      );
+      return used && used + body;
     },
   );
   return trimmed === library ? library : withoutUnused(trimmed, callers);

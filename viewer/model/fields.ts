@@ -49,7 +49,9 @@ function readField(id: string, source: string, { edits, style }: Copy) {
   const typed = edits.typed[id];
   const formula =
     typed === undefined ? source : readFormula(typed, style.decimal);
-  const replacement = isSameNumber(formula, source) ? null : formula;
+  const replacement = isSameNumber(formula, source)
+    ? null
+    : formula.replace(/\*/g, '×').replace(/-/g, '−');
   const field: Field = {
     id,
     text: typed ?? ungrouped(source, style),

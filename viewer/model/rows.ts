@@ -92,7 +92,7 @@ export function rowsOf(
     const [change, figure] = [changes[index]!, figures[index]!];
     const { parts, fields, formula } = formulas[index]!;
     const unreadable = fields.find(field => field.problem);
-    const isBare = !first.formula;
+    const isBare = !first.formula && fields.length > 0;
     const added = isAdded(copy, line.id);
     const steps =
       fields.length > 0

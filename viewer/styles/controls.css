@@ -80,7 +80,7 @@ fieldset {
 }
 
 .buttons > * {
-  flex: 1 1 7.5rem;
+  flex: auto;
 }
 
 /* The tick has room of its own, so a tap moves no chip. */

@@ -68,6 +68,11 @@
     min-height: 0;
   }
 
+  button.about small {
+    display: inline;
+    margin-left: var(--space-sm);
+  }
+
   .evident .amount {
     position: static;
     width: auto;

@@ -20,7 +20,7 @@
 }
 
 .about small > * {
-  margin-right: var(--space-sm);
+  margin-right: 0.4em;
 }
 
 button .audience::after {
@@ -68,6 +68,7 @@ mark {
 /* Its digits stand in the column of the other results. */
 .figure .formula {
   flex-wrap: nowrap;
+  justify-content: flex-end;
   margin-right: calc(-1 * var(--space-sm) - var(--stroke-thin));
 }
 

@@ -8,7 +8,7 @@
   gap: 0 var(--space-sm);
   width: 100%;
   min-height: calc(var(--touch-target) + var(--space-xs));
-  padding: var(--space-xs) var(--space-md);
+  padding: calc(1.5 * var(--space-xs)) var(--space-md);
   /* A label's stacked accents cannot spill over another row's amount. */
   overflow: hidden;
 }

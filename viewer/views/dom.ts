@@ -90,6 +90,17 @@ export function textField(label: string, onType: (text: string) => void) {
   return { root: element('label', 'text-field', label, input), input };
 }
 
+/** Enter moves to the next field, and after the last closes the keyboard. */
+export function advanceOnEnter(form: HTMLElement): void {
+  form.onkeydown = ({ key, target, isComposing }) => {
+    if (key === 'Enter' && !isComposing && target instanceof HTMLInputElement) {
+      const inputs = [...form.querySelectorAll('input')];
+      inputs[inputs.indexOf(target) + 1]?.focus();
+      target.blur();
+    }
+  };
+}
+
 export function pageHeader(title: string, lead: string): HTMLElement {
   return element(
     'header',

@@ -27,9 +27,9 @@ export function lineView(first: Row, edit: Edit, onToggle: () => void) {
   });
   const formula = formulaView(first, problem.id, edit);
   const row = element('div', 'row', about, result.root);
-  const details = [working, note, remark, problem];
+  const details = [problem, working, note, remark];
   if (first.isBare) {
-    result.amount.before(formula.root);
+    result.root.append(element('div', {}, formula.root, result.amount));
   }
   if (first.parts.length === 0 && !hasPanel) {
     about.append(...details);
@@ -51,7 +51,7 @@ export function lineView(first: Row, edit: Edit, onToggle: () => void) {
     setText(title, now.line.label);
     setText(oldAudience, now.oldAudience);
     setText(audience, now.audience);
-    setText(payer, now.payer && `paid by ${now.payer}`);
+    setText(payer, now.payer && `· paid by ${now.payer}`);
     setText(tags, now.tags);
     result.update(now.result, now.marks, now.was);
     setText(working, now.working);

@@ -1,19 +1,8 @@
 import { addItem, blankItem, fieldId, hasRoom, type Copy } from '../model/copy';
 import type { Row } from '../model/rows';
 import type { Edit } from './billPage';
-import { button, element, setShown } from './dom';
+import { advanceOnEnter, button, element, setShown } from './dom';
 import { lineView, type LineView } from './lineView';
-
-/** Enter moves to the next field, and after the last closes the keyboard. */
-function advanceOnEnter(list: HTMLElement): void {
-  list.onkeydown = ({ key, target, isComposing }) => {
-    if (key === 'Enter' && !isComposing && target instanceof HTMLInputElement) {
-      const inputs = [...list.querySelectorAll('input')];
-      inputs[inputs.indexOf(target) + 1]?.focus();
-      target.blur();
-    }
-  };
-}
 
 /** The bill, line by line. At most one line's panel is open. */
 export function receipt(first: Row[], edit: Edit, redraw: () => void) {

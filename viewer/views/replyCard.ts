@@ -12,6 +12,7 @@ import {
 import type { Reply } from '../model/reply';
 import type { Edit } from './billPage';
 import {
+  advanceOnEnter,
   button,
   element,
   setAttribute,
@@ -84,6 +85,8 @@ export function replyCard(edit: Edit, handOut: () => void) {
     ),
     element('small', {}, PRIVACY),
   );
+
+  advanceOnEnter(root);
 
   function update(copy: Copy, sentences: string[], reply: Reply): void {
     const { note } = copy.edits;
