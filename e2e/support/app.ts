@@ -1,6 +1,6 @@
 import { expect, test as base } from '@playwright/test';
 
-const KEY_NAMES = {
+export const KEY_NAMES = {
   '+': 'plus',
   '−': 'minus',
   '×': 'times',
@@ -33,6 +33,7 @@ export function drive(page) {
     toast: page.getByTestId('toast'),
     line: number => app.id(`line-${number}`),
     results: () => app.id('line-result'),
+    labels: () => app.id('line-label'),
     tab: name => role('tab', name).click(),
     async press(...names) {
       for (const name of names) {
@@ -74,14 +75,29 @@ export function drive(page) {
       await app.keys(`C${keys}`);
       await app.press('Done');
     },
-    /** Adds a line at the end. `formula` is typed as text. */
+    async setLabel(number, label) {
+      await app.press(new RegExp(`^Formula of L${number}:`));
+      await app.field(`Label of L${number}`).fill(label);
+      await app.press('Done');
+    },
+    /** Adds an item, above the totals. `formula` is typed as text. */
     async addLine(label, formula) {
       await app.press('Add line');
+      await app.field(/^Label of L/).fill(label);
       await app.typeFormula(formula);
-      await page
-        .getByLabel(/^Label of L/)
-        .last()
-        .fill(label);
+    },
+    /** Chooses from a line's menu, which is in the dock. */
+    lineMenu: (number, ...names) =>
+      app.press(
+        new RegExp(`^Formula of L${number}:`),
+        `More for L${number}`,
+        ...names,
+      ),
+    /** `names` has commas between them. */
+    async addPeople(names) {
+      await app.press(/^(Add people|\d+ (people|person))$/);
+      await app.field('Names').fill(names);
+      await app.press('Done');
     },
     async typeFormula(formula) {
       await app.press('Type as text');

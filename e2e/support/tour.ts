@@ -1,7 +1,19 @@
 import { expect } from './app';
+import { LABEL, tourBill } from './tourBill';
 import { payloadOf, viewerPath } from './viewer';
 
-const LABEL = 'Grilled sea bass and two sides to share';
+/** Someone else's edit of a shared Replay. */
+const replyTo = shared => ({
+  ...shared,
+  l: shared.l.map(([label, formula, ...rest], index) => [
+    label,
+    ['123456789.12', 'L1×10%'][index] ?? formula,
+    ...rest,
+  ]),
+  h: 'Reply1',
+  a: [shared.h],
+  o: shared.h,
+});
 
 /** Visits every screen and sheet with long numbers and labels, calling `stop` at each. */
 export async function tour(
@@ -42,7 +54,7 @@ export async function tour(
     .fill('The annual dinner of the rowing club, with wine and the taxi');
   await stop('rename');
   await app.press('Save');
-  await app.field('Label of L1').fill(LABEL);
+  await app.setLabel(1, LABEL);
   await app.press('SHARE REPLAY');
   const shared = payloadOf(await app.id('link').textContent());
   await stop('link');
@@ -51,11 +63,11 @@ export async function tour(
   await stop('editor with keypad');
   await app.press('Type as text');
   await stop('editor with text field');
-  await app.press('More for L3');
+  await app.press('More for L2');
   await stop('line menu');
   await app.press('Delete line');
   await stop('question');
-  await app.press('Cancel', 'More');
+  await app.press('Cancel', 'Done', 'More');
   await expect(app.id('menu-surface')).toHaveCSS(
     'transform',
     'matrix(1, 0, 0, 1, 0, 0)',
@@ -115,27 +127,16 @@ export async function tour(
   await stop('tape correction');
   await app.press('Cancel');
 
-  const l = [
-    [LABEL, '123456789.12'],
-    ['Tip', 'L1×10%'],
-    ['Wine', '30'],
-    ['Total', 'L1+L2'],
-  ];
   await app.paste('https://example.org/r/#cut');
   await stop('paste');
-  await app
-    .field('Link or message')
-    .fill(viewerPath({ ...shared, l, o: [1, 2, 'abcdef', 3] }));
+  await app.field('Link or message').fill(viewerPath(replyTo(shared)));
   await app.press('Open');
   await stop('review');
   await app.press('Back');
   await stop('Replays');
   await app.press('Search, with Replay Pro', 'Buy Replay Pro, No charge');
   await stop('Replays with Pro');
-  await app.press('Split unevenly', 'Add person');
-  await app.field('Ordered by person 1').fill('12+soup');
-  await app.press('Add person');
-  await stop('uneven split');
+  await tourBill(app, stop);
   await page.evaluate(() => (location.hash = 'cut'));
   await expect(app.text('This Replay link is damaged.')).toBeVisible();
   await stop('damaged link');

@@ -9,6 +9,12 @@ export const fold = (text: string): string =>
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
 
+/** Whether a text holds every word of a search, in any order. */
+export const holdsWords = (text: string, query: string): boolean =>
+  fold(query)
+    .split(/\s+/)
+    .every(word => fold(text).includes(word));
+
 export const counted = (count: number, noun: string): string =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;
 const CONTROLS =

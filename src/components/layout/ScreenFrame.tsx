@@ -4,6 +4,7 @@ import { Appbar } from 'react-native-paper';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme/theme';
 import { IconButton } from '../buttons/IconButton';
+import { Touchable } from '../buttons/Touchable';
 import { StorageNotice } from '../messages/StorageNotice';
 import { Toast } from '../messages/Toast';
 import { ThemedText } from '../text/ThemedText';
@@ -16,6 +17,8 @@ interface Props {
   title?: string;
   /** Only a screen that covers the tabs has a way back. */
   onBack?(): void;
+  /** A tap on the title. */
+  onRename?(): void;
   actions?: ReactNode;
   footer?: ReactNode;
   /** A keypad that stays put: below the body, or beside it in landscape. */
@@ -31,6 +34,7 @@ interface Props {
 export function ScreenFrame({
   title,
   onBack,
+  onRename,
   actions,
   footer,
   dock,
@@ -45,6 +49,16 @@ export function ScreenFrame({
   const edges: Edge[] | undefined = onBack
     ? undefined
     : ['top', 'right', besideTabs];
+  const heading = title && (
+    <ThemedText
+      role="heading"
+      aria-level={pane ? 2 : 1}
+      variant={title.length > SHORT_TITLE ? 'longTitle' : 'title'}
+      style={[styles.title, !onBack && styles.inset]}
+    >
+      {title}
+    </ThemedText>
+  );
   return (
     <SafeAreaView edges={pane ? [] : edges} style={styles.frame}>
       <KeyboardAvoidingView
@@ -56,14 +70,17 @@ export function ScreenFrame({
             {onBack && (
               <IconButton icon="arrow-left" label="Back" onPress={onBack} />
             )}
-            <ThemedText
-              role="heading"
-              aria-level={pane ? 2 : 1}
-              variant={title.length > SHORT_TITLE ? 'longTitle' : 'title'}
-              style={[styles.title, !onBack && styles.inset]}
-            >
-              {title}
-            </ThemedText>
+            {onRename ? (
+              <Touchable
+                aria-label={`${title}, rename`}
+                style={styles.fill}
+                onPress={onRename}
+              >
+                {heading}
+              </Touchable>
+            ) : (
+              <View style={styles.fill}>{heading}</View>
+            )}
             {actions}
           </Appbar>
         )}

@@ -21,7 +21,7 @@ export function ThemedText({
   const styles = useStyles();
   const tones = useTones();
   const { fitNumbers } = useTheme();
-  const isFigure = variant === 'figure' || variant === 'bigFigure';
+  const isFigure = ['amount', 'figure', 'bigFigure'].includes(variant);
   const numbers =
     fits ??
     (isFigure && typeof rest.children === 'string' ? rest.children : '');

@@ -41,7 +41,7 @@ export const setCurrency = (
 ): Content => ({ ...(currency ? asBill(content) : content), currency });
 
 /** With the first person, items are for everyone and what follows from them in proportion. */
-function withDefaultAudiences(content: Content): Content {
+export function withDefaultAudiences(content: Content): Content {
   const solved = solveContent(content);
   const share = quotientOf(solved[answerIndex(content)]!.tokens);
   const answer = (share && content.lines[share[0] - 1]?.id) ?? content.answer;

@@ -1,6 +1,6 @@
 import { localDay } from '../calendar';
 import type { Replay } from '../library/replay';
-import { fold } from '../text';
+import { holdsWords } from '../text';
 
 /** Days are YYYY-MM-DD and inclusive; an empty one leaves that end open. */
 export interface ReplayFilter {
@@ -15,10 +15,9 @@ export function searchReplays(
   replays: Replay[],
   { name, from, to }: ReplayFilter,
 ): Replay[] {
-  const words = fold(name).trim();
   return replays.filter(
     replay =>
-      (!words || fold(replay.name).includes(words)) &&
+      holdsWords(replay.name, name) &&
       (!from || localDay(replay.createdAt) >= from) &&
       (!to || localDay(replay.createdAt) <= to),
   );

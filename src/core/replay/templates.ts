@@ -1,4 +1,6 @@
+import { addPerson } from '../bill/people';
 import type { Term } from '../display/terms';
+import { standInName } from '../editing/names';
 import { isOneOperand } from '../formula/structure';
 import type { TapeEntry } from '../tape/tape';
 import { clip } from '../text';
@@ -18,8 +20,62 @@ import {
 const numbered = (lines: Partial<Line>[]): Line[] =>
   lines.map((fields, index) => newLine({ ...fields, id: String(index + 1) }));
 
+const NAMES = {
+  blank: 'Replay',
+  tip: 'Bill split',
+  items: 'Split by item',
+  trip: 'Trip',
+  quote: 'Quote',
+};
+
+/** Whether a Replay is still called what it was when it was started. */
+export const isUnnamed = (content: Content): boolean =>
+  Object.values(NAMES).includes(titleOf(content));
+
 export const blankTemplate = (): Content =>
-  newContent({ lines: numbered([{}]) });
+  newContent({ name: NAMES.blank, lines: numbered([{}]) });
+
+const billOf = (name: string, lines: Partial<Line>[]): Content =>
+  newContent({
+    name,
+    kind: 'bill',
+    lines: numbered(lines.map(line => ({ type: 'amount', ...line }))),
+  });
+
+/** The shares are checked against the total, so it stays the answer whatever is added below it. */
+const withTotalAsAnswer = (content: Content): Content => ({
+  ...content,
+  answer: String(content.lines.length),
+});
+
+export const itemsTemplate = (tipPercent = 0, people = 0): Content =>
+  Array.from({ length: people }, (_, index) => standInName(index)).reduce(
+    addPerson,
+    withTotalAsAnswer(
+      billOf(NAMES.items, [
+        {},
+        { label: 'Subtotal', formula: 'L1' },
+        { label: 'Tip', formula: `L2×${tipPercent}%` },
+        { label: 'Total', formula: 'L2+L3' },
+      ]),
+    ),
+  );
+
+export const tripTemplate = (): Content =>
+  withTotalAsAnswer(
+    billOf(NAMES.trip, [{}, { label: 'Total', formula: 'L1' }]),
+  );
+
+export const quoteTemplate = (): Content =>
+  billOf(NAMES.quote, [
+    {},
+    { label: 'Subtotal', formula: 'L1' },
+    { label: 'Discount', formula: '−L2×0%' },
+    { label: 'Net', formula: 'L2+L3' },
+    { label: 'VAT rate', formula: '0%' },
+    { label: 'VAT', formula: 'L4×L5' },
+    { label: 'Total', formula: 'L4+L6' },
+  ]);
 
 /** Its results equal those of the Tip screen, which rounds nothing on the way. */
 export const tipTemplate = (
@@ -28,7 +84,7 @@ export const tipTemplate = (
   people: number,
 ): Content =>
   newContent({
-    name: 'Bill split',
+    name: NAMES.tip,
     kind: 'bill',
     lines: numbered([
       { label: 'Bill', formula: bill.replace(/\.$/, ''), type: 'amount' },

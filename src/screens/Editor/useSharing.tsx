@@ -1,17 +1,19 @@
 import { useRef, useState } from 'react';
+import { messageOf } from '../../core/bill/message';
 import type { Replay } from '../../core/library/replay';
 import { linkAudience } from '../../core/link/address';
-import { titleOf } from '../../core/replay/model';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { writeClipboard } from '../../services/device/clipboard';
+import { numberStyle } from '../../services/device/region';
 import { linkBase } from '../../services/sharing/linkBase';
 import { hasShareSheet, shareText } from '../../services/sharing/share';
+import { selectNote } from '../../store/editor/selectors';
 import { editingEnded } from '../../store/editor/slice';
 import { createLink } from '../../store/replays/actions';
 import { settingsChanged } from '../../store/settings/slice';
 import { guideMoved, toastShown } from '../../store/ui/slice';
-import { LinkSheet, type ShownLink } from './components/LinkSheet';
+import { LinkSheet, type ShownLink } from './sheets/LinkSheet';
 
 const ANYONE_CAN_READ =
   'The whole Replay is inside the link, so anyone who holds the link can read it.';
@@ -21,9 +23,16 @@ export function useSharing(replay: Replay) {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const told = useAppSelector(state => state.settings.linkNoticeSeen);
+  const note = useAppSelector(state => selectNote(state, replay.id));
   const [shown, setShown] = useState<ShownLink | null>(null);
   const busy = useRef(false);
   const audience = linkAudience(linkBase);
+
+  /** The link stands last, on a line of its own, so that no app takes other text for part of it. */
+  const messageWith = (link: string) =>
+    [messageOf(replay, numberStyle, note), audience, link]
+      .filter(Boolean)
+      .join('\n');
 
   const withLink = (use: (link: string) => Promise<void>) => async () => {
     if (busy.current) {
@@ -32,7 +41,7 @@ export function useSharing(replay: Replay) {
     busy.current = true;
     dispatch(editingEnded());
     dispatch(guideMoved(null));
-    const link = await dispatch(createLink(replay.id));
+    const link = await dispatch(createLink(replay.id, note));
     busy.current = false;
     if (link) {
       await use(link);
@@ -48,6 +57,7 @@ export function useSharing(replay: Replay) {
       ));
     setShown({
       link,
+      message: messageWith(link),
       qrCode,
       copied,
       remarks: [!told && ANYONE_CAN_READ, audience].filter(Boolean).join(' '),
@@ -70,10 +80,7 @@ export function useSharing(replay: Replay) {
     if (audience) {
       dispatch(toastShown(audience));
     }
-    const intro = `${titleOf(replay)}: check every line, or change a number. ${
-      audience ?? ''
-    }`.trim();
-    await shareText(`${intro}\n${link}`).catch(() => showLink(link, false));
+    await shareText(messageWith(link)).catch(() => showLink(link, false));
   }
 
   return {

@@ -11,14 +11,15 @@ import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { EmptyMessage } from '../../components/messages/EmptyMessage';
 import { Tag } from '../../components/messages/Tag';
 import { Icon } from '../../components/text/Icon';
+import type { Replay } from '../../core/library/replay';
 import { FREE_REPLAYS } from '../../core/library/saving';
 import { noFilter, searchReplays } from '../../core/replay/search';
-import { blankTemplate } from '../../core/replay/templates';
 import { useOpenReplay } from '../../hooks/useOpenReplay';
 import { useAppSelector, useFocusedSelector } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { selectIsPro } from '../../store/purchases/selectors';
-import { selectSaved, selectUnsavedIds } from '../../store/replays/selectors';
+import { selectSaved, selectUnsaved } from '../../store/replays/selectors';
+import { NewReplayMenu } from './components/NewReplayMenu';
 import { PasteLink } from './components/PasteLink';
 import { ReplayRow } from './components/ReplayRow';
 import { ReplaySearch } from './components/ReplaySearch';
@@ -32,21 +33,21 @@ export function ReplaysScreen() {
   const { openNew, openLink } = useOpenReplay();
   const today = useToday();
   const saved = useFocusedSelector(selectSaved);
-  const drafts = useFocusedSelector(selectUnsavedIds);
+  const drafts = useFocusedSelector(selectUnsaved);
   const isPro = useAppSelector(selectIsPro);
   const [filter, setFilter] = useState(noFilter);
   const [pasting, setPasting] = useState(false);
-  const found = useMemo(
-    () => (isPro ? searchReplays(saved, filter) : saved),
-    [isPro, saved, filter],
-  );
-  const groups = useMemo(
-    () => [
-      { title: drafts.length > 1 ? 'Drafts' : 'Draft', rows: drafts },
-      { title: 'Saved', rows: found.map(({ id }) => id) },
-    ],
-    [drafts, found],
-  );
+  const [adding, setAdding] = useState(false);
+  const groups = useMemo(() => {
+    const rowsOf = (replays: Replay[]) =>
+      searchReplays(replays, isPro ? filter : noFilter).map(({ id }) => id);
+    return [
+      { title: drafts.length > 1 ? 'Drafts' : 'Draft', rows: rowsOf(drafts) },
+      { title: 'Saved', rows: rowsOf(saved) },
+    ];
+  }, [drafts, saved, isPro, filter]);
+  const hasReplays = saved.length + drafts.length > 0;
+  const noMatch = hasReplays && groups.every(({ rows }) => rows.length === 0);
   const count = `${saved.length}/${FREE_REPLAYS}`;
   const offerPro = () =>
     navigation.navigate('Store', { product: 'replay_pro' });
@@ -85,21 +86,21 @@ export function ReplaysScreen() {
                 onPress={() => setPasting(true)}
               />
             </ButtonRow>
-            {isPro && saved.length > 0 && (
+            {isPro && hasReplays && (
               <ReplaySearch filter={filter} onChange={setFilter} />
             )}
           </View>
         }
         footer={
           <View style={styles.belowList}>
-            {saved.length === 0 && (
+            {saved.length === 0 && !noMatch && (
               <EmptyMessage
                 icon="link-variant"
                 title="No saved Replays yet."
                 advice="A Replay is a set of linked lines that you can send as a link. Start one with +, or with SEND on a split bill."
               />
             )}
-            {saved.length > 0 && found.length === 0 && (
+            {noMatch && (
               <EmptyMessage
                 icon="magnify"
                 title="Nothing matches."
@@ -114,8 +115,11 @@ export function ReplaysScreen() {
         icon={plus}
         accessibilityLabel="New Replay"
         style={styles.add}
-        onPress={() => openNew(blankTemplate())}
+        onPress={() => setAdding(true)}
       />
+      {adding && (
+        <NewReplayMenu onChoose={openNew} onClose={() => setAdding(false)} />
+      )}
       {pasting && (
         <PasteLink onOpen={openLink} onClose={() => setPasting(false)} />
       )}

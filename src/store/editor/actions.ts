@@ -1,27 +1,43 @@
+import { lineEntry, renumbered } from '../../core/editing/lineEntry';
+import {
+  addedLine,
+  blankItem,
+  isBlank,
+  nextAddsLine,
+  withoutUntouched,
+  type AddedLine,
+} from '../../core/editing/newLines';
 import { complete } from '../../core/formula/structure';
 import { newRecordId } from '../../core/ids';
 import { edit } from '../../core/keypad/edit';
-import { entryToEdit, type Entry } from '../../core/keypad/entry';
+import type { Entry } from '../../core/keypad/entry';
 import type { Input } from '../../core/keypad/keys';
 import { FORMULA_FULL } from '../../core/keypad/preview';
-import {
-  addSum,
-  insertLine,
-  newItem,
-  setFormula,
-} from '../../core/replay/lines';
+import { byId } from '../../core/replay/binding';
+import { changeLine, setFormula } from '../../core/replay/lines';
 import {
   contentOf,
+  MAX_LABEL,
   MAX_LINES,
+  sameContent,
   type Content,
   type Line,
 } from '../../core/replay/model';
+import { itemIndex } from '../../core/replay/sums';
+import { clip, oneLine } from '../../core/text';
 import { selectReplay } from '../replays/selectors';
 import { contentEdited, undone } from '../replays/slice';
 import type { Thunk } from '../state';
 import { toastShown } from '../ui/slice';
-import { selectEditedLine } from './selectors';
-import { editingEnded, lineEditChanged } from './slice';
+import {
+  selectAddedLine,
+  selectEditedLine,
+  selectShownReplay,
+  selectWaitsForLine,
+} from './selectors';
+import { editingEnded, inputChosen, lineEditChanged } from './slice';
+
+const REPLAY_FULL = `A Replay holds ${MAX_LINES} lines`;
 
 /** Edits in a row under one `run` are one step for undo. False if a limit refuses the edit. */
 export const editContent =
@@ -31,24 +47,50 @@ export const editContent =
     run?: string,
   ): Thunk<boolean> =>
   (dispatch, getState) => {
-    const replay = selectReplay(getState(), id);
-    const content = replay && change(contentOf(replay));
-    const fits = !!content && content.lines.length <= MAX_LINES;
-    dispatch(
-      fits
-        ? contentEdited({ id, change: content, run })
-        : toastShown(`A Replay holds ${MAX_LINES} lines`),
-    );
+    const shown = selectShownReplay(getState(), id);
+    if (!shown) {
+      return false;
+    }
+    const changed = change(contentOf(shown));
+    const content = withoutUntouched(changed, selectAddedLine(getState(), id));
+    const fits = content.lines.length <= MAX_LINES;
+    if (!fits) {
+      dispatch(toastShown(REPLAY_FULL));
+    } else if (!sameContent(changed, shown)) {
+      dispatch(contentEdited({ id, change: content, run }));
+    }
     return fits;
   };
 
-export const writeFormula =
-  (entry: Entry, asText: boolean): Thunk =>
+export const editLine = (
+  id: string,
+  lineId: string,
+  change: Partial<Line>,
+  run?: string,
+) => editContent(id, content => changeLine(content, lineId, change), run);
+
+export const writeLabel =
+  (text: string): Thunk =>
   (dispatch, getState) => {
     const edited = selectEditedLine(getState());
+    const label = clip(oneLine(text), MAX_LABEL);
     if (edited) {
+      const { replayId, lineId, run } = edited;
+      dispatch(editLine(replayId, lineId, { label }, `label ${run}`));
+    }
+    if (label !== oneLine(text)) {
+      dispatch(toastShown(`A label holds ${MAX_LABEL} characters`));
+    }
+  };
+
+export const writeFormula =
+  (typed: Entry, asText: boolean): Thunk =>
+  (dispatch, getState) => {
+    const edited = selectEditedLine(getState());
+    const shown = edited && selectShownReplay(getState(), edited.replayId);
+    if (edited && shown) {
       const { replayId, lineId } = edited;
-      const formula = complete(entry.formula);
+      const formula = complete(typed.formula);
       // Clearing is a step of its own, so that undo brings back what it removed.
       const run = formula ? edited.run : undefined;
       dispatch(
@@ -58,20 +100,29 @@ export const writeFormula =
           run,
         ),
       );
-      dispatch(lineEditChanged({ ...edited, entry, asText }));
+      dispatch(
+        lineEditChanged({
+          ...edited,
+          entry: renumbered(shown, lineId, typed),
+          input: asText ? 'text' : 'keypad',
+        }),
+      );
     }
   };
 
 export const startEditing =
-  (replayId: string, { id, formula }: Line): Thunk =>
-  dispatch => {
+  (replayId: string, { id }: Line, added: AddedLine | null = null): Thunk =>
+  (dispatch, getState) => {
+    // The draft's own numbering counts, for an untouched new line goes now.
+    const lines = selectReplay(getState(), replayId)?.lines;
     dispatch(
       lineEditChanged({
         replayId,
         lineId: id,
-        entry: entryToEdit(formula),
+        entry: lineEntry(lines?.find(line => line.id === id)?.formula ?? ''),
         run: newRecordId(),
-        asText: false,
+        input: 'keypad',
+        added,
       }),
     );
   };
@@ -93,23 +144,64 @@ export const pressFormulaKey =
     }
   };
 
-/** Without an index the line goes above the totals. */
-export const addLine =
-  (id: string, index?: number): Thunk =>
+/** A tap on a line: it fills the operand that a formula is waiting for, or else is edited. */
+export const chooseLine =
+  (id: string, index: number): Thunk =>
   (dispatch, getState) => {
-    const replay = selectReplay(getState(), id);
-    const line = replay && newItem(replay);
-    if (
-      line &&
-      dispatch(editContent(id, content => insertLine(content, line, index)))
-    ) {
+    const line = selectShownReplay(getState(), id)?.lines[index];
+    if (!line || line.id === selectEditedLine(getState())?.lineId) {
+      return;
+    }
+    if (selectWaitsForLine(getState())) {
+      dispatch(pressFormulaKey({ line: index + 1 }));
+    } else {
       dispatch(startEditing(id, line));
     }
   };
 
-export const addSumLine =
-  (id: string): Thunk =>
-  dispatch => {
-    dispatch(editingEnded());
-    dispatch(editContent(id, addSum));
+/** `index` counts the lines as they are shown. Without it the line is an item, above the totals. */
+export const addLine =
+  (id: string, index?: number): Thunk =>
+  (dispatch, getState) => {
+    const replay = selectReplay(getState(), id);
+    const shown = selectShownReplay(getState(), id);
+    if (!replay || !shown) {
+      return;
+    }
+    const blank = index === undefined && blankItem(replay);
+    if (blank) {
+      dispatch(startEditing(id, blank));
+    } else if (replay.lines.length >= MAX_LINES) {
+      dispatch(toastShown(REPLAY_FULL));
+    } else {
+      const written = byId(replay.lines);
+      const above = shown.lines
+        .slice(0, index)
+        .filter(line => written.has(line.id));
+      const added = addedLine(
+        replay,
+        index === undefined ? itemIndex(replay) : above.length,
+      );
+      dispatch(startEditing(id, added.line, added));
+    }
   };
+
+/** NEXT. Someone who has labelled this line starts a blank one at its label. */
+export const editNextLine = (): Thunk => (dispatch, getState) => {
+  const edited = selectEditedLine(getState());
+  const shown = edited && selectShownReplay(getState(), edited.replayId);
+  if (!edited || !shown) {
+    return;
+  }
+  const index = shown.lines.findIndex(({ id }) => id === edited.lineId);
+  const [line, next] = shown.lines.slice(index);
+  const adds = nextAddsLine(shown, index, !!edited.added);
+  if (adds) {
+    dispatch(addLine(shown.id, index + 1));
+  } else {
+    dispatch(next ? startEditing(shown.id, next) : editingEnded());
+  }
+  if (line?.label && (adds || (next && isBlank(next)))) {
+    dispatch(inputChosen('label'));
+  }
+};

@@ -1,15 +1,24 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { waitsForOperand } from '../../core/editing/lineEntry';
+import { withAdded } from '../../core/editing/newLines';
 import { complete } from '../../core/formula/structure';
 import { entryOf } from '../../core/keypad/entry';
-import { presentLines, type ShownLine } from '../../core/replay/present';
-import { numberStyle } from '../../services/device/region';
-import { selectReplay } from '../replays/selectors';
+import { selectReplay, selectSaved } from '../replays/selectors';
 import type { State } from '../state';
 import type { EditedLine } from './slice';
 
+export const selectAddedLine = ({ editor: { edited } }: State, id: string) =>
+  edited?.replayId === id ? edited.added : null;
+
+/** A Replay as the editor shows it: with the new line that is still untouched. */
+export const selectShownReplay = createSelector(
+  [selectReplay, selectAddedLine],
+  (replay, added) => replay && withAdded(replay, added),
+);
+
 const editedFormula = (state: State) => {
   const { edited } = state.editor;
-  const lines = edited && selectReplay(state, edited.replayId)?.lines;
+  const lines = edited && selectShownReplay(state, edited.replayId)?.lines;
   return lines?.find(line => line.id === edited?.lineId)?.formula;
 };
 
@@ -27,10 +36,20 @@ export const selectEditedLine = createSelector(
   },
 );
 
-export function selectShownLines(
-  state: State,
-  id: string,
-): ShownLine[] | undefined {
-  const replay = selectReplay(state, id);
-  return replay && presentLines(replay, numberStyle);
+/** Whether a tap on another line inserts its reference. */
+export function selectWaitsForLine(state: State): boolean {
+  const edited = selectEditedLine(state);
+  return edited?.input === 'keypad' && waitsForOperand(edited.entry);
 }
+
+export const selectNote = (state: State, id: string) =>
+  state.editor.notes[id] ?? null;
+
+/** Every Replay on this device: drafts, then the saved ones from the latest. */
+export const selectAllReplays = createSelector(
+  [(state: State) => state.replays.drafts, selectSaved],
+  (drafts, saved) => [
+    ...Object.values(drafts).map(({ replay }) => replay),
+    ...saved,
+  ],
+);

@@ -1,7 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { AddedLine } from '../../core/editing/newLines';
 import type { Entry } from '../../core/keypad/entry';
+import type { Link } from '../../core/link/link';
 
-/** The Replay line whose formula is being written. */
+/** The Replay line that is in the dock. */
 export interface EditedLine {
   replayId: string;
   lineId: string;
@@ -9,21 +11,43 @@ export interface EditedLine {
   entry: Entry;
   /** Names this spell of editing, which is one step for undo. */
   run: string;
-  /** Whether a text field stands in for the keypad. */
-  asText: boolean;
+  /** What takes the typing: the label, the keypad, or a text field that stands in for it. */
+  input: 'label' | 'keypad' | 'text';
+  /** Set if the line is new. Left untouched, it never reaches the draft. */
+  added: AddedLine | null;
 }
 
-const initialState: { edited: EditedLine | null } = { edited: null };
+interface EditorState {
+  edited: EditedLine | null;
+  /** What goes with a Replay's next SEND BACK, by its id. */
+  notes: Record<string, Link['note']>;
+}
+
+const initialState: EditorState = { edited: null, notes: {} };
 
 export const editorSlice = createSlice({
   name: 'editor',
   initialState,
   reducers: {
-    lineEditChanged: (_, { payload }: PayloadAction<EditedLine>) => ({
-      edited: payload,
-    }),
-    editingEnded: () => initialState,
+    lineEditChanged(editor, { payload }: PayloadAction<EditedLine>) {
+      editor.edited = payload;
+    },
+    inputChosen({ edited }, { payload }: PayloadAction<EditedLine['input']>) {
+      if (edited) {
+        edited.input = payload;
+      }
+    },
+    editingEnded(editor) {
+      editor.edited = null;
+    },
+    noteChanged(
+      { notes },
+      { payload }: PayloadAction<{ id: string; note: Link['note'] }>,
+    ) {
+      notes[payload.id] = payload.note;
+    },
   },
 });
 
-export const { lineEditChanged, editingEnded } = editorSlice.actions;
+export const { lineEditChanged, inputChosen, editingEnded, noteChanged } =
+  editorSlice.actions;

@@ -15,9 +15,9 @@ export const selectSaved = createSelector(
   saved => Object.values(saved).sort(latestFirst),
 );
 
-export const selectUnsavedIds = createSelector(
+export const selectUnsaved = createSelector(
   [(state: State) => state.replays],
-  library => unsavedDrafts(library).map(({ replay }) => replay.id),
+  library => unsavedDrafts(library).map(({ replay }) => replay),
   {
     memoize: lruMemoize,
     memoizeOptions: { resultEqualityCheck: shallowEqual },

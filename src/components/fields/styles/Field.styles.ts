@@ -31,6 +31,7 @@ export const useStyles = themed(({ colors, outline, type, textScale }) => {
       width: '100%',
     },
     wrong: { borderColor: colors.error },
+    inset: { paddingHorizontal: space.md, paddingBottom: space.xs },
     search: outline,
     searchInput: { ...input, fontSize: type(fontSize.small).fontSize },
   };

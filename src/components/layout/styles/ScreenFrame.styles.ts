@@ -18,7 +18,7 @@ export const useStyles = themed(({ colors, gutter, landscape, tablet }) => ({
     minHeight: touchTarget + gutter,
     backgroundColor: colors.ground,
   },
-  title: { flex: 1, paddingVertical: space.xs },
+  title: { paddingVertical: space.xs },
   inset: { paddingLeft: gutter - space.xs },
   page: {
     flexGrow: 1,

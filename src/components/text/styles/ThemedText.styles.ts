@@ -9,6 +9,7 @@ const capitals: TextStyle = {
 };
 const HEADING_CAP = 1.4;
 const LONG_HEADING_CAP = 1.15;
+const AMOUNT_CAP = 1.5;
 
 export const useStyles = themed(({ type }) => ({
   title: type(fontSize.title, 'bold', HEADING_CAP),
@@ -21,6 +22,7 @@ export const useStyles = themed(({ type }) => ({
   captionStrong: type(fontSize.caption, 'semibold'),
   overline: { ...type(fontSize.caption, 'semibold'), ...capitals },
   action: { ...type(fontSize.small, 'semibold'), ...capitals },
+  amount: { ...type(fontSize.body, 'semibold', AMOUNT_CAP), ...figures },
   figure: { ...type(fontSize.large, 'bold', HEADING_CAP), ...figures },
   bigFigure: { ...type(fontSize.title, 'bold', HEADING_CAP), ...figures },
 }));

@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import type { Choice } from '../../../components/fields/ChoiceList';
 import { Field } from '../../../components/fields/Field';
 import { FieldRow } from '../../../components/fields/FieldRow';
 import { Panel } from '../../../components/layout/Panel';
@@ -21,7 +22,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { numberStyle } from '../../../services/device/region';
 import { compareChanged } from '../../../store/calculator/formsSlice';
-import { ChoiceField, type Choice } from '../components/ChoiceField';
+import { ChoiceField } from '../components/ChoiceField';
 
 type Item = CompareForm['A'];
 

@@ -1,29 +1,23 @@
 import { useState } from 'react';
 import { Touchable } from '../../../components/buttons/Touchable';
+import {
+  ChoiceList,
+  type Choice,
+  type ChoiceListProps,
+} from '../../../components/fields/ChoiceList';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { ThemedText } from '../../../components/text/ThemedText';
 import { useStyles } from '../styles/ChoiceField.styles';
-import { ChoiceList } from './ChoiceList';
 
-export interface Choice<Id extends string = string> {
-  id: Id;
-  symbol: string;
-  name: string;
-  category?: string;
-}
-
-export interface ChoiceProps<Id extends string> {
+interface Props<Id extends string> extends ChoiceListProps<Id> {
   label: string;
   value: Choice;
-  choices: readonly Choice<Id>[];
-  recent?: string[];
   /** Shows the symbol alone. */
   brief?: boolean;
-  onChoose(id: Id): void;
 }
 
 /** A unit or a currency, which opens a searchable list of the others. */
-export function ChoiceField<Id extends string>(props: ChoiceProps<Id>) {
+export function ChoiceField<Id extends string>(props: Props<Id>) {
   const { label, value, brief, onChoose } = props;
   const [open, setOpen] = useState(false);
   const choose = (id: Id) => {

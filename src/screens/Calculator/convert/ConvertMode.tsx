@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { SegmentedControl } from '../../../components/buttons/SegmentedControl';
+import type { Choice } from '../../../components/fields/ChoiceList';
 import { currencyName } from '../../../core/convert/currency';
 import { UNITS } from '../../../core/convert/units';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
@@ -8,7 +9,7 @@ import { chooseSide } from '../../../store/converter/actions';
 import { selectPair } from '../../../store/converter/selectors';
 import { settingsChanged } from '../../../store/settings/slice';
 import { useTheme } from '../../../theme/theme';
-import { ChoiceField, type Choice } from '../components/ChoiceField';
+import { ChoiceField } from '../components/ChoiceField';
 import { ModeLayout } from '../components/ModeLayout';
 import { FormulaReadout } from '../display/FormulaReadout';
 import { TermsButton } from '../display/TermsButton';

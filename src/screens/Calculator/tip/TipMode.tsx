@@ -7,6 +7,7 @@ import { OtherTipKey } from './OtherTipKey';
 import { People } from './People';
 import { SendKey } from './SendKey';
 import { SkipGuide } from './SkipGuide';
+import { SplitByItem } from './SplitByItem';
 import { TipAndTotal } from './TipAndTotal';
 import { TIP_PRESETS, TipKey } from './TipKey';
 
@@ -33,7 +34,12 @@ export function TipMode() {
         readout={<BillReadout />}
         corner={<SkipGuide />}
         sub={<TipAndTotal />}
-        controls={<People />}
+        controls={
+          <>
+            <People />
+            <SplitByItem />
+          </>
+        }
         keys={<MainKeys outer={OUTER_KEYS} />}
       />
       <GuideOffer />

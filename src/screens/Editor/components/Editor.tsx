@@ -1,32 +1,34 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useState } from 'react';
 import { ScreenFrame } from '../../../components/layout/ScreenFrame';
+import { TextPrompt } from '../../../components/overlays/TextPrompt';
 import type { Replay } from '../../../core/library/replay';
-import { compareContents } from '../../../core/merge/changes';
-import { titleOf } from '../../../core/replay/model';
+import { MAX_NAME, titleOf } from '../../../core/replay/model';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { numberStyle } from '../../../services/device/region';
-import { selectEditedLine } from '../../../store/editor/selectors';
+import {
+  selectEditedLine,
+  selectShownReplay,
+} from '../../../store/editor/selectors';
 import { editingEnded } from '../../../store/editor/slice';
+import { replayRenamed } from '../../../store/replays/slice';
 import { useTheme } from '../../../theme/theme';
+import { DockBar } from '../dock/DockBar';
+import { DockSide } from '../dock/DockSide';
+import { LineDock } from '../dock/LineDock';
+import { LineOptions } from '../dock/LineOptions';
+import { LineList } from '../lines/LineList';
 import { useSharing } from '../useSharing';
 import { EditorActions } from './EditorActions';
 import { EditorFooter } from './EditorFooter';
-import { FormulaDock } from './FormulaDock';
-import { LineList } from './LineList';
-import { ReceivedNotice } from './ReceivedNotice';
 
 export function Editor({ replay, onBack }: { replay: Replay; onBack(): void }) {
-  const { compact } = useTheme();
+  const { id } = replay;
+  const { landscape, tablet } = useTheme();
   const dispatch = useAppDispatch();
+  const shown = useAppSelector(state => selectShownReplay(state, id)) ?? replay;
   const editing = useAppSelector(state => selectEditedLine(state) !== null);
-  const { received } = replay;
-  const changes = useMemo(
-    () =>
-      received &&
-      compareContents(received.version.content, replay, numberStyle),
-    [received, replay],
-  );
+  const [renaming, setRenaming] = useState(false);
+  const rename = useCallback(() => setRenaming(true), []);
   const sharing = useSharing(replay);
   useFocusEffect(
     useCallback(
@@ -36,30 +38,59 @@ export function Editor({ replay, onBack }: { replay: Replay; onBack(): void }) {
       [dispatch],
     ),
   );
+  const sideways = landscape && !tablet;
+  const answer = <DockBar replay={replay} />;
+  const options = <LineOptions replay={shown} />;
   return (
     <ScreenFrame
       title={titleOf(replay)}
       onBack={onBack}
+      onRename={rename}
       actions={
         <EditorActions
           replay={replay}
+          onRename={rename}
           onQrCode={sharing.showQrCode}
           onGone={onBack}
         />
       }
-      dock={editing && <FormulaDock replay={replay} />}
+      dock={
+        editing && (
+          <LineDock
+            replay={shown}
+            above={!sideways && answer}
+            options={!sideways && options}
+          />
+        )
+      }
       footer={
-        !(editing && compact) && (
-          <EditorFooter replay={replay} onShare={sharing.share} />
+        !editing && (
+          <EditorFooter
+            replay={replay}
+            onRename={rename}
+            onShare={sharing.share}
+          />
         )
       }
     >
-      <LineList
-        replay={replay}
-        changes={changes}
-        above={received && <ReceivedNotice link={received} />}
-      />
+      <LineList replay={shown} />
+      {editing && sideways && (
+        <DockSide>
+          {answer}
+          {options}
+        </DockSide>
+      )}
       {sharing.sheet}
+      {renaming && (
+        <TextPrompt
+          title="Rename"
+          label="Name"
+          initial={replay.name}
+          limit={MAX_NAME}
+          onSave={name => dispatch(replayRenamed({ id, name: name.trim() }))}
+          onClose={() => setRenaming(false)}
+        />
+      )}
     </ScreenFrame>
   );
 }

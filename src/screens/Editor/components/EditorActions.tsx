@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { AppBarMenu } from '../../../components/overlays/AppBarMenu';
-import { TextPrompt } from '../../../components/overlays/TextPrompt';
 import type { Replay } from '../../../core/library/replay';
-import { MAX_NAME, titleOf } from '../../../core/replay/model';
+import { titleOf } from '../../../core/replay/model';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useOpenReplay } from '../../../hooks/useOpenReplay';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
@@ -14,24 +13,24 @@ import {
   draftDiscarded,
   redone,
   replayDeleted,
-  replayRenamed,
   undone,
 } from '../../../store/replays/slice';
 
 interface Props {
   replay: Replay;
+  onRename(): void;
   onQrCode(): void;
   onGone(): void;
 }
 
 /** The app bar's buttons and its menu. */
-export function EditorActions({ replay, onQrCode, onGone }: Props) {
+export function EditorActions({ replay, onRename, onQrCode, onGone }: Props) {
   const { id } = replay;
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { duplicate } = useOpenReplay();
-  const [open, setOpen] = useState<'menu' | 'rename' | null>(null);
+  const [open, setOpen] = useState(false);
   const isPro = useAppSelector(selectIsPro);
   const isSaved = useAppSelector(state => id in state.replays.saved);
   const hasDraft = useAppSelector(state => id in state.replays.drafts);
@@ -96,18 +95,18 @@ export function EditorActions({ replay, onQrCode, onGone }: Props) {
       <IconButton
         icon="dots-vertical"
         label="More"
-        onPress={() => setOpen('menu')}
+        onPress={() => setOpen(true)}
       />
-      {open === 'menu' && (
+      {open && (
         <AppBarMenu
           title={titleOf(replay)}
-          onClose={() => setOpen(null)}
+          onClose={() => setOpen(false)}
           items={[
             { icon: 'qrcode', title: 'Show QR code', onPress: onQrCode },
             {
               icon: 'pencil-outline',
               title: 'Rename',
-              onPress: () => setOpen('rename'),
+              onPress: onRename,
             },
             {
               icon: 'content-copy',
@@ -132,16 +131,6 @@ export function EditorActions({ replay, onQrCode, onGone }: Props) {
               onPress: remove,
             },
           ]}
-        />
-      )}
-      {open === 'rename' && (
-        <TextPrompt
-          title="Rename"
-          label="Name"
-          initial={replay.name}
-          limit={MAX_NAME}
-          onSave={name => dispatch(replayRenamed({ id, name: name.trim() }))}
-          onClose={() => setOpen(null)}
         />
       )}
     </>

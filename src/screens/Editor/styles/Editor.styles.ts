@@ -10,10 +10,27 @@ export const QR_CODE = {
   backgroundColor: indigo.surface,
 };
 
-export const useStyles = themed(({ outline }) => ({
+/** What stays put grows no further, or it would leave the lines no room. */
+export const DOCK_TEXT_SCALE = 1.25;
+
+export const useStyles = themed(({ outline, landscape }) => ({
   list: { flex: 1 },
   stack: { gap: space.sm },
   centred: { textAlign: 'center' },
   qrCode: { alignItems: 'center' },
   link: { ...outline, padding: space.sm },
+  answer: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: space.sm,
+  },
+  words: { flexShrink: 1 },
+  footer: landscape
+    ? { flexDirection: 'row', gap: space.md }
+    : { gap: space.xs, marginTop: -space.xs },
+  footerButtons: landscape ? { width: '55%', justifyContent: 'center' } : {},
 }));

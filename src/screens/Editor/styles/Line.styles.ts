@@ -7,79 +7,66 @@ import {
   touchTarget,
 } from '../../../theme/tokens';
 
-const NARROWEST_LABEL = 120;
+const NUMBER_WIDTH = 28;
+const NARROWEST_LABEL = 96;
+const NUMBER_CAP = 1.25;
 
 export const useStyles = themed(({ colors, type, textScale }) => {
-  const label = type(fontSize.body, 'semibold');
+  const divided = {
+    borderTopWidth: stroke.thin,
+    borderTopColor: colors.border,
+  };
   return {
-    line: {
-      paddingLeft: space.sm,
-      paddingBottom: space.sm,
-      borderLeftWidth: stroke.bar,
-      borderLeftColor: 'transparent',
-    },
-    divided: { borderTopWidth: stroke.thin, borderTopColor: colors.border },
+    line: { backgroundColor: colors.surface },
+    divided,
+    sum: { borderTopColor: colors.text },
     changed: { backgroundColor: colors.changedGround },
-    idle: {},
-    usable: {},
-    edited: {},
-    used: { borderLeftColor: colors.mark, backgroundColor: colors.tint },
-    head: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      columnGap: space.sm,
-      paddingRight: space.md,
+    edited: { backgroundColor: colors.tint },
+    lifted: {
+      zIndex: 1,
+      backgroundColor: colors.tint,
+      boxShadow: `0 0 0 ${stroke.thick}px ${colors.mark}`,
     },
-    naming: {
-      flexGrow: 1,
-      flexShrink: 1,
-      flexBasis: NARROWEST_LABEL * textScale,
+    row: {
       flexDirection: 'row',
       alignItems: 'center',
       gap: space.sm,
-    },
-    labelBox: { flex: 1 },
-    label: {
-      ...label,
-      minHeight: touchTarget,
-      paddingVertical: Math.max(space.xs, (touchTarget - label.lineHeight) / 2),
-    },
-    labelInput: {
-      position: 'absolute',
-      inset: 0,
-      textAlignVertical: 'top',
-      overflow: 'hidden',
-    },
-    unseen: { opacity: 0 },
-    results: {
-      flexShrink: 1,
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'baseline',
-      justifyContent: 'flex-end',
-      columnGap: space.xs,
-      marginLeft: 'auto',
-    },
-    struck: { textDecorationLine: 'line-through' },
-    formulaRow: { flexDirection: 'row' },
-    formula: {
-      flex: 1,
-      paddingHorizontal: space.sm,
-      paddingVertical: space.xs,
-      borderRadius: radius.md,
-      borderWidth: stroke.thin,
-      borderColor: colors.border,
-    },
-    editedFormula: { borderColor: colors.mark, borderWidth: stroke.thick },
-    foot: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'flex-start',
-      columnGap: space.sm,
-      paddingTop: space.xs,
+      minHeight: touchTarget + stroke.bar,
+      paddingLeft: space.sm,
       paddingRight: space.md,
+      paddingVertical: space.xs,
+      userSelect: 'none',
     },
-    remarks: { flexGrow: 1, flexShrink: 1 },
+    number: {
+      ...type(fontSize.caption, 'semibold', NUMBER_CAP),
+      width: NUMBER_WIDTH * Math.min(textScale, NUMBER_CAP),
+      paddingVertical: space.xs,
+      borderRadius: radius.sm,
+      overflow: 'hidden',
+      textAlign: 'center',
+    },
+    usable: { backgroundColor: colors.accent },
+    used: { backgroundColor: colors.tint },
+    body: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: space.sm,
+    },
+    words: {
+      flexGrow: 1,
+      flexShrink: 1,
+      flexBasis: NARROWEST_LABEL * textScale,
+    },
+    tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+    actions: {
+      ...divided,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'space-between',
+      backgroundColor: colors.surface,
+    },
+    action: { flexShrink: 1, paddingHorizontal: space.md },
   };
 });

@@ -1,4 +1,4 @@
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import type {
   LayoutChangeEvent,
   NativeScrollEvent,
@@ -11,37 +11,38 @@ import type {
 const MARGIN = 100;
 
 /** Keeps one row in view, also when the keypad takes half of the list's height. */
-export function useReveal() {
+export function useReveal(
+  rows: Map<string, View>,
+  id: string | undefined,
+  index: number,
+) {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const row = useRef<View | null>(null);
   const window = useRef({ top: 0, height: 0, whole: 0 });
 
   const reveal = useCallback(() => {
-    if (content.current) {
-      row.current?.measureLayout(content.current, (_x, top, _width, height) => {
-        const lowest = top + height - window.current.height;
-        const y = Math.min(top, Math.max(window.current.top, lowest));
-        scroll.current?.scrollTo({ y, animated: false });
-      });
+    if (content.current && id) {
+      rows
+        .get(id)
+        ?.measureLayout(content.current, (_x, top, _width, height) => {
+          const lowest = top + height - window.current.height;
+          const y = Math.min(top, Math.max(window.current.top, lowest));
+          scroll.current?.scrollTo({ y, animated: false });
+        });
     }
-  }, []);
+  }, [rows, id]);
+  useEffect(reveal, [reveal, index]);
 
   return {
     content,
+    scroll,
+    window,
     /** Whether the row at this share of the list is on screen, or nearly so. */
     isNear(share: number): boolean {
       const { top, height, whole } = window.current;
       const y = share * whole;
       return y > top - height / 2 - MARGIN && y < top + height * 1.5 + MARGIN;
     },
-    rowRef: useCallback(
-      (view: View | null) => {
-        row.current = view;
-        reveal();
-      },
-      [reveal],
-    ),
     scrollProps: {
       ref: scroll,
       scrollEventThrottle: 32,
@@ -50,6 +51,7 @@ export function useReveal() {
       },
       onContentSizeChange: (_: number, whole: number) => {
         window.current.whole = whole;
+        reveal();
       },
       onLayout: ({ nativeEvent }: LayoutChangeEvent) => {
         window.current.height = nativeEvent.layout.height;

@@ -1,27 +1,45 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Chip } from 'react-native-paper';
-import { SearchField } from '../../../components/fields/SearchField';
-import { ListRow } from '../../../components/layout/ListRow';
-import { SectionTitle } from '../../../components/layout/SectionTitle';
-import { EmptyMessage } from '../../../components/messages/EmptyMessage';
-import { fold } from '../../../core/text';
-import { useStyles } from '../styles/ChoiceField.styles';
-import type { ChoiceProps } from './ChoiceField';
+import { holdsWords } from '../../core/text';
+import { Chip } from '../buttons/Chip';
+import { ChipRow } from '../buttons/ChipRow';
+import { ListRow } from '../layout/ListRow';
+import { SectionTitle } from '../layout/SectionTitle';
+import { EmptyMessage } from '../messages/EmptyMessage';
+import { SearchField } from './SearchField';
+import { useStyles } from './styles/Field.styles';
 
+export interface Choice<Id extends string = string> {
+  id: Id;
+  symbol: string;
+  name: string;
+  category?: string;
+  /** Other words that find it. */
+  keywords?: string;
+}
+
+export interface ChoiceListProps<Id extends string> {
+  value: Pick<Choice, 'id'>;
+  choices: readonly Choice<Id>[];
+  recent?: string[];
+  recentTitle?: string;
+  onChoose(id: Id): void;
+}
+
+/** Units or currencies, with a search above them. */
 export function ChoiceList<Id extends string>({
   value,
   choices,
   recent = [],
+  recentTitle = 'Recent',
   onChoose,
-}: ChoiceProps<Id>) {
+}: ChoiceListProps<Id>) {
   const styles = useStyles();
   const [query, setQuery] = useState('');
-  const words = fold(query).trim();
-  const found = choices.filter(({ symbol, name, category }) =>
-    fold(`${symbol} ${name} ${category ?? ''}`).includes(words),
+  const found = choices.filter(({ symbol, name, category, keywords }) =>
+    holdsWords([symbol, name, category, keywords].join(' '), query),
   );
-  const chips = words
+  const chips = query.trim()
     ? []
     : recent.flatMap(id => choices.find(choice => choice.id === id) ?? []);
   return (
@@ -32,20 +50,12 @@ export function ChoiceList<Id extends string>({
           value={query}
           onChange={setQuery}
         />
-        {chips.length > 0 && <SectionTitle>Recent</SectionTitle>}
-        <View style={styles.chips}>
+        {chips.length > 0 && <SectionTitle>{recentTitle}</SectionTitle>}
+        <ChipRow>
           {chips.map(({ id, symbol }) => (
-            <Chip
-              key={id}
-              style={styles.chip}
-              textStyle={styles.chipText}
-              maxFontSizeMultiplier={1}
-              onPress={() => onChoose(id)}
-            >
-              {symbol}
-            </Chip>
+            <Chip key={id} label={symbol} onPress={() => onChoose(id)} />
           ))}
-        </View>
+        </ChipRow>
       </View>
       {found.map(({ id, symbol, name, category }, index) => (
         <View key={id}>

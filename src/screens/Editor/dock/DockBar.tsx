@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+import { Touchable } from '../../../components/buttons/Touchable';
+import { ThemedText } from '../../../components/text/ThemedText';
+import type { Replay } from '../../../core/library/replay';
+import { useAppDispatch } from '../../../hooks/useStore';
+import { editingEnded } from '../../../store/editor/slice';
+import { AnswerBar } from '../components/AnswerBar';
+import { useStyles } from '../styles/Dock.styles';
+
+/** The answer, and the way out of the dock. */
+export function DockBar({ replay }: { replay: Replay }) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  return (
+    <View style={styles.bar}>
+      <AnswerBar content={replay} />
+      <Touchable
+        aria-label="Done"
+        style={styles.done}
+        onPress={() => dispatch(editingEnded())}
+      >
+        <ThemedText variant="action" tone="accent">
+          Done
+        </ThemedText>
+      </Touchable>
+    </View>
+  );
+}

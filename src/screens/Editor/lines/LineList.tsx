@@ -1,0 +1,182 @@
+import {
+  Fragment,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+} from 'react';
+import { View } from 'react-native';
+import { Panel } from '../../../components/layout/Panel';
+import { ScrollPage } from '../../../components/layout/ScrollPage';
+import { ThemedText } from '../../../components/text/ThemedText';
+import type { Replay } from '../../../core/library/replay';
+import { compareContents, nameOf } from '../../../core/merge/changes';
+import { moveLine } from '../../../core/replay/lines';
+import { MAX_LINES } from '../../../core/replay/model';
+import { presentLines } from '../../../core/replay/present';
+import { itemIndex } from '../../../core/replay/sums';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { numberStyle } from '../../../services/device/region';
+import {
+  addLine,
+  chooseLine,
+  editContent,
+} from '../../../store/editor/actions';
+import {
+  selectEditedLine,
+  selectWaitsForLine,
+} from '../../../store/editor/selectors';
+import { editingEnded } from '../../../store/editor/slice';
+import { BillChips } from '../components/BillChips';
+import { ReceivedNotice } from '../components/ReceivedNotice';
+import { WhoOwesWhat } from '../people/WhoOwesWhat';
+import { PasteSheet } from '../sheets/PasteSheet';
+import { SumSheet } from '../sheets/SumSheet';
+import { useStyles } from '../styles/Editor.styles';
+import { ActionRow } from './ActionRow';
+import { LineRow, type LineRole } from './LineRow';
+import { useReveal } from './useReveal';
+import { useRowDrag } from './useRowDrag';
+
+/** More lines than any phone shows at once. */
+const FIRST_SCREEN = 16;
+
+const SHEETS = { paste: PasteSheet, sum: SumSheet };
+
+/** The editor's scrolling body: the Replay's own fields, its lines, and who owes what. */
+export function LineList({ replay }: { replay: Replay }) {
+  const { id, lines, received } = replay;
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const editedId = useAppSelector(state => selectEditedLine(state)?.lineId);
+  const waits = useAppSelector(selectWaitsForLine);
+  const editedIndex = lines.findIndex(line => line.id === editedId);
+  const [open, setOpen] = useState<keyof typeof SHEETS | null>(null);
+  const [rows] = useState(() => new Map<string, View>());
+  const reveal = useReveal(rows, editedId, editedIndex);
+  const drag = useRowDrag(
+    () => lines.map(line => rows.get(line.id)),
+    reveal,
+    (from, to) => dispatch(editContent(id, all => moveLine(all, from, to))),
+  );
+
+  // What is out of sight is mounted, and follows a key press, once its frame is painted.
+  const mounted = useDeferredValue(MAX_LINES, FIRST_SCREEN);
+  const now = useMemo(
+    () => ({
+      replay,
+      shown: presentLines(replay, numberStyle),
+      changes:
+        received &&
+        compareContents(received.version.content, replay, numberStyle).lines,
+    }),
+    [replay, received],
+  );
+  const later = useDeferredValue(now);
+  const figuresOf = (index: number) =>
+    reveal.isNear(index / lines.length) ||
+    later.replay.lines[index]?.id !== lines[index]?.id
+      ? now
+      : later;
+
+  function roleOf(index: number): LineRole {
+    if (index === editedIndex) {
+      return 'edited';
+    }
+    if (waits) {
+      return 'usable';
+    }
+    return now.shown[editedIndex]?.uses.includes(index + 1) ? 'used' : 'idle';
+  }
+
+  const onView = useCallback(
+    (lineId: string, view: View | null) => {
+      if (view) {
+        rows.set(lineId, view);
+      } else {
+        rows.delete(lineId);
+      }
+    },
+    [rows],
+  );
+  const onPress = useCallback(
+    (index: number) => dispatch(chooseLine(id, index)),
+    [dispatch, id],
+  );
+  const show = (sheet: keyof typeof SHEETS) => () => {
+    dispatch(editingEnded());
+    setOpen(sheet);
+  };
+  const items = itemIndex(replay);
+  const hasTotals = items < lines.length;
+  const OpenSheet = open && SHEETS[open];
+
+  return (
+    <ScrollPage
+      {...reveal.scrollProps}
+      scrollEnabled={drag.lifted === undefined}
+      style={styles.list}
+    >
+      <View
+        ref={reveal.content}
+        collapsable={false}
+        style={styles.stack}
+        {...drag.responder}
+      >
+        {received && <ReceivedNotice link={received} />}
+        <BillChips replay={replay} />
+        <Panel>
+          {lines.slice(0, mounted).map((line, index) => (
+            <Fragment key={line.id}>
+              <LineRow
+                line={line}
+                index={index}
+                shown={figuresOf(index).shown[index]!}
+                change={figuresOf(index).changes?.[index]}
+                payer={nameOf(replay, line.paidBy)}
+                isAnswer={line.id === replay.answer && index < lines.length - 1}
+                role={roleOf(index)}
+                shift={drag.shiftOf(index)}
+                lifted={index === drag.lifted}
+                onView={onView}
+                onPress={onPress}
+                onLift={drag.lift}
+                onLetGo={drag.letGo}
+              />
+              {index + 1 === items && (
+                <ActionRow
+                  shift={drag.gapShift(items)}
+                  actions={[
+                    {
+                      label: '+ Add line',
+                      name: 'Add line',
+                      onPress: () => dispatch(addLine(id)),
+                    },
+                    { label: 'Paste a list', onPress: show('paste') },
+                  ]}
+                />
+              )}
+            </Fragment>
+          ))}
+          {lines.length > 1 && (
+            <ActionRow
+              actions={[
+                hasTotals && {
+                  label: '+ Add below totals',
+                  name: 'Add below totals',
+                  onPress: () => dispatch(addLine(id, lines.length)),
+                },
+                { label: 'Sum lines above', onPress: show('sum') },
+              ]}
+            />
+          )}
+        </Panel>
+        <WhoOwesWhat content={later.replay} />
+        <ThemedText variant="caption" tone="muted" style={styles.centred}>
+          Tap a line to edit it. Hold it to move it.
+        </ThemedText>
+      </View>
+      {OpenSheet && <OpenSheet replay={replay} onClose={() => setOpen(null)} />}
+    </ScrollPage>
+  );
+}

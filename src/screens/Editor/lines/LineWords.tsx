@@ -1,0 +1,75 @@
+import { View } from 'react-native';
+import { Tag } from '../../../components/messages/Tag';
+import { ThemedText } from '../../../components/text/ThemedText';
+import { isBlank } from '../../../core/editing/newLines';
+import type { LineChange } from '../../../core/merge/changes';
+import { MARKS } from '../../../core/replay/marks';
+import type { Line } from '../../../core/replay/model';
+import type { ShownLine } from '../../../core/replay/present';
+import { plainText } from '../../../core/text';
+import { useStyles } from '../styles/Line.styles';
+
+export interface LineWordsProps {
+  line: Line;
+  shown: ShownLine;
+  /** How it differs from what was received. */
+  change: LineChange | undefined;
+  /** The name of its own payer. */
+  payer: string | undefined;
+  /** It was chosen as the answer, and is not the last line. */
+  isAnswer: boolean;
+}
+
+/** A line's label, and beneath it whatever says more than its result. */
+export function LineWords({
+  line,
+  shown,
+  change,
+  payer,
+  isAnswer,
+}: LineWordsProps) {
+  const styles = useStyles();
+  const { formula, working, audience, note, cause, mark, isSum } = shown;
+  const details = [
+    formula,
+    isSum && shown.uses.length === 1 ? null : working,
+    audience,
+    payer && `paid by ${payer}`,
+    change?.remark,
+    change?.oldAudience && `was for ${change.oldAudience}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const tags = [...(mark ? [MARKS[mark]] : []), ...(change?.tags ?? [])];
+  return (
+    <View style={styles.words}>
+      {!!line.label && (
+        <ThemedText testID="line-label" variant={isSum ? 'strong' : 'body'}>
+          {line.label}
+        </ThemedText>
+      )}
+      {isBlank(line) && <ThemedText tone="muted">Label and amount</ThemedText>}
+      {!!details && (
+        <ThemedText variant="caption" tone="muted" fits={details}>
+          {plainText(details)}
+        </ThemedText>
+      )}
+      {!!note && <ThemedText variant="captionStrong">{note}</ThemedText>}
+      {!!cause && (
+        <ThemedText variant="caption" tone="error">
+          {cause}
+        </ThemedText>
+      )}
+      {(tags.length > 0 || isAnswer) && (
+        <View style={styles.tags}>
+          {isAnswer && <Tag>Answer</Tag>}
+          {tags.map(tag => (
+            <Tag key={tag} tone="changed">
+              {tag}
+            </Tag>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,91 @@
+import { MenuSheet } from '../../../components/overlays/MenuSheet';
+import { isBlank } from '../../../core/editing/newLines';
+import { deletionWarning } from '../../../core/editing/warnings';
+import { moveLine, removeLine } from '../../../core/replay/lines';
+import {
+  answerIndex,
+  nameLine,
+  type Content,
+} from '../../../core/replay/model';
+import { useConfirm } from '../../../hooks/useConfirm';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { addLine, editContent } from '../../../store/editor/actions';
+import { editingEnded } from '../../../store/editor/slice';
+import { selectReplay } from '../../../store/replays/selectors';
+import type { LineProps } from '../props';
+
+export function LineMenu({
+  replay,
+  line,
+  index,
+  onClose,
+}: LineProps & { onClose(): void }) {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const { id, lines } = replay;
+  const written = useAppSelector(state => selectReplay(state, id)) ?? replay;
+  const name = nameLine(line, index);
+  const isLast = index === lines.length - 1;
+  const change = (rule: (content: Content) => Content) => () =>
+    dispatch(editContent(id, rule));
+
+  async function remove() {
+    const message = deletionWarning(written, line.id);
+    if (
+      !message ||
+      (await confirm({
+        title: `Delete ${name}?`,
+        message,
+        yes: 'Delete',
+        destructive: true,
+      }))
+    ) {
+      dispatch(editingEnded());
+      dispatch(editContent(id, all => removeLine(all, line.id)));
+    }
+  }
+
+  return (
+    <MenuSheet
+      title={name}
+      onClose={onClose}
+      items={[
+        index > 0 && {
+          icon: 'arrow-up',
+          title: 'Move up',
+          onPress: change(all => moveLine(all, index, index - 1)),
+        },
+        !isLast && {
+          icon: 'arrow-down',
+          title: 'Move down',
+          onPress: change(all => moveLine(all, index, index + 1)),
+        },
+        {
+          icon: 'table-row-plus-before',
+          title: 'Insert line above',
+          onPress: () => dispatch(addLine(id, index)),
+        },
+        {
+          icon: 'table-row-plus-after',
+          title: 'Insert line below',
+          onPress: () => dispatch(addLine(id, index + 1)),
+        },
+        index !== answerIndex(replay) &&
+          !isBlank(line) && {
+            icon: 'star-outline',
+            title: 'Make this the answer',
+            onPress: change(all => ({
+              ...all,
+              answer: isLast ? null : line.id,
+            })),
+          },
+        lines.length > 1 && {
+          icon: 'delete-outline',
+          tone: 'error',
+          title: 'Delete line',
+          onPress: remove,
+        },
+      ]}
+    />
+  );
+}
