@@ -1,98 +1,17 @@
-import {
-  addPerson,
-  removePerson,
-  toggledFor,
-} from '../../src/core/bill/people';
-import {
-  changeLine,
-  insertLine,
-  moveLine,
-  removeLine,
-  setFormula,
-} from '../../src/core/replay/lines';
-import { contentOf, newLine } from '../../src/core/replay/model';
-import { add, contentFrom, resultsOf } from '../core/support/replays';
+import { addPerson, toggledFor } from '../../src/core/bill/people';
+import { readLinks } from '../../src/core/link/decode';
+import { changeLine, setFormula } from '../../src/core/replay/lines';
+import { contentOf } from '../../src/core/replay/model';
+import { openCopy } from '../../viewer/model/copy';
+import { applyEdits } from '../../viewer/model/edited';
+import { writeReply } from '../../viewer/model/reply';
+import { add, ENGLISH, resultsOf } from '../core/support/replays';
 import { factsOf, newHistory, subjectsOf } from './support/history';
+import { isItem, randomEdits, startingBill } from './support/randomBills';
 import { newUser } from './support/user';
 
 const SEED = Number(process.env.SEED ?? 14);
 const RUNS = Number(process.env.RUNS ?? 150);
-
-const isItem = line => !/L\d/.test(line.formula);
-
-function startingBill() {
-  const bill = ['Ana', 'Ben', 'Cleo'].reduce(
-    addPerson,
-    contentFrom([
-      'A: 1',
-      'B: 2',
-      'C: 3',
-      'Subtotal: L1+L2+L3',
-      'Tip: L4×10%',
-      'Total: L4+L5',
-    ]),
-  );
-  return {
-    ...bill,
-    lines: bill.lines.map((line, index) =>
-      isItem(line) ? { ...line, for: { [bill.people[index].id]: 1 } } : line,
-    ),
-  };
-}
-
-function randomEdits(seed) {
-  let [state, unique] = [seed * 7919 + 1, 10];
-  const below = bound =>
-    Math.floor(((state = (state * 48271) % 2147483647) / 2147483647) * bound);
-  const pick = list => list[below(list.length)];
-  const edit = (content, mayTouch = () => true) => {
-    const items = content.lines.filter(isItem);
-    const item = pick(items.filter(mayTouch));
-    const person = pick(content.people);
-    const fresh = ++unique;
-    const addItem = () =>
-      insertLine(
-        content,
-        newLine({
-          label: `Item ${fresh}`,
-          formula: String(fresh),
-          type: 'amount',
-          for: person ? { [person.id]: 1 } : null,
-        }),
-        below(items.length + 1),
-      );
-    return (
-      !item || !person
-        ? addItem
-        : pick([
-            addItem,
-            () => setFormula(content, item.id, String(fresh)),
-            () => setFormula(content, item.id, String(fresh)),
-            () => changeLine(content, item.id, { label: `Name ${fresh}` }),
-            () =>
-              changeLine(content, item.id, {
-                for: { ...item.for, [person.id]: fresh % 99 || 99 },
-              }),
-            () =>
-              changeLine(content, item.id, {
-                for: { [person.id]: fresh % 99 || 99 },
-              }),
-            () => (items.length > 1 ? removeLine(content, item.id) : content),
-            () =>
-              moveLine(
-                content,
-                content.lines.indexOf(item),
-                below(items.length),
-              ),
-            () =>
-              below(2)
-                ? addPerson(content, `P${fresh}`)
-                : removePerson(content, person.id),
-          ])
-    )();
-  };
-  return { below, pick, edit };
-}
 
 function expectEverythingCounted(bill) {
   const items = bill.lines.filter(isItem);
@@ -106,7 +25,7 @@ function expectEverythingCounted(bill) {
 }
 
 async function simulate(seed) {
-  const { below, pick, edit } = randomEdits(seed);
+  const { below, pick, edit, editInViewer } = randomEdits(seed);
   const history = newHistory();
   const sent = [];
 
@@ -155,7 +74,7 @@ async function simulate(seed) {
         asked(key) ||
         (!missing && subjects.some(subject => removed.includes(subject)))
       ) {
-        settled.push([key, value]);
+        settled.push([key, missing ? undefined : value]);
       } else if (missing) {
         const isUnseen = write =>
           write.value &&
@@ -221,7 +140,23 @@ async function simulate(seed) {
   note(owner, null, (await owner.user.create(startingBill())).bill());
   await send(owner);
 
+  /** Someone without the app opens a link, then edits and copies it once or twice. */
+  function visit({ address, seen }) {
+    const visitor = { seen: new Set(seen) };
+    let copy = openCopy(readLinks(address).links[0], ENGLISH);
+    for (let copies = 1 + below(2); copies > 0; copies--) {
+      const edited = editInViewer(copy);
+      note(visitor, applyEdits(copy).content, applyEdits(edited).content);
+      const reply = writeReply(edited, '/');
+      sent.push({ address: reply.address, seen: new Set(visitor.seen) });
+      ({ copy } = reply);
+    }
+  }
+
   for (let step = 0; step < 30; step++) {
+    if (below(10) === 0) {
+      visit(pick(sent));
+    }
     const device = pick(devices);
     const before = device.user.bill();
     const action = before ? below(5) : 0;
