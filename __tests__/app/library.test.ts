@@ -100,8 +100,8 @@ async function sitDown() {
         }));
         const reply = linkTo({ ...theirs, name: `Reply ${number}`, lines });
         id =
-          (await dispatch(openIncoming(reply, answering(number % 2 === 0)))) ??
-          id;
+          (await dispatch(openIncoming(reply, answering(number % 2 === 0))))
+            .id ?? id;
       }
     },
     switch(number) {

@@ -202,6 +202,20 @@ test('former values in a link never outrank the version that I kept', async () =
   ]);
 });
 
+test('a changed link under the id of one that I have is an edited copy', async () => {
+  const [link] = readLinks(await me.share()).links;
+  const forged = replayLink('/', {
+    ...link,
+    version: { ...link.version, content: set('Steak', '3')(BILL) },
+  });
+  const review = (await me.open(forged))();
+  expect(compareContents(me.bill(), review.after, ENGLISH).summary).toEqual([
+    'Steak: 30.00 → 3.00',
+  ]);
+  await a.open(forged);
+  expect(a.bill().received.original.content).toEqual(BILL);
+});
+
 test('without the common ancestor, every difference is a choice', async () => {
   const first = await reply(a, set('Soup', '12'));
   await b.take(first);

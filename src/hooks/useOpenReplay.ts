@@ -1,6 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useStore } from 'react-redux';
-import { copyIncluding } from '../core/library/incoming';
 import { newReplay, type Replay } from '../core/library/replay';
 import type { Link } from '../core/link/link';
 import type { Content } from '../core/replay/model';
@@ -9,7 +7,6 @@ import {
   openIncoming,
   openReplay,
 } from '../store/replays/opening';
-import type { State } from '../store/state';
 import { toastShown } from '../store/ui/slice';
 import { useConfirm } from './useConfirm';
 import { useAppDispatch } from './useStore';
@@ -17,7 +14,6 @@ import { useAppDispatch } from './useStore';
 /** Every way into the editor. Each answers whether it got there. */
 export function useOpenReplay() {
   const dispatch = useAppDispatch();
-  const store = useStore<State>();
   const navigation = useNavigation();
   const confirm = useConfirm();
 
@@ -30,9 +26,9 @@ export function useOpenReplay() {
   }
 
   async function openLink(link: Link): Promise<boolean> {
-    const known = copyIncluding(store.getState().replays, link);
-    const opened = show(await dispatch(openIncoming(link, confirm)));
-    if (known && known.received?.version.id !== link.version.id) {
+    const { id, isOutdated } = await dispatch(openIncoming(link, confirm));
+    const opened = show(id);
+    if (isOutdated) {
       dispatch(toastShown('Already included. Nothing changed.'));
     }
     return opened;

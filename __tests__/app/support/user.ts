@@ -48,7 +48,7 @@ export async function newUser(records) {
     share: () => dispatch(createLink(user.id)),
     /** Opens a link. If it has to be reviewed, answers with a function of the choices. */
     async open(address) {
-      const id = await dispatch(
+      const { id } = await dispatch(
         openIncoming(readLinks(address).links[0], agree),
       );
       const input = selectMergeInput(store.getState(), id);

@@ -1,5 +1,7 @@
+import { hashId } from '../ids';
 import { lineageOf, type Link } from '../link/link';
 import type { MergeInput } from '../merge/review';
+import { sameContent, type Content } from '../replay/model';
 import { workingCopy, type Library } from './library';
 import {
   latestFirst,
@@ -18,6 +20,36 @@ export function copiesOf(library: Library, sharedId: string): Replay[] {
     .flatMap(id => workingCopy(library, id) ?? [])
     .filter(replay => sharedIdOf(replay) === sharedId)
     .sort((a, b) => rank(a) - rank(b) || latestFirst(a, b));
+}
+
+/** Version 1 gives the same lines other ids on each device. */
+const withoutLineIds = (content: Content): Content => ({
+  ...content,
+  answer: null,
+  lines: content.lines.map(line => ({ ...line, id: '' })),
+});
+
+/** A link that differs from the version kept here under its id is an edited copy of that, whatever it claims. */
+export function checkedLink(library: Library, link: Link): Link {
+  const { replayId, version } = link;
+  const kept = [
+    ...snapshotsOf(library, replayId).map(snapshot => snapshot.version),
+    ...copiesOf(library, replayId).flatMap(
+      ({ received }) => received?.version ?? [],
+    ),
+  ].find(({ id }) => id === version.id);
+  return !kept ||
+    sameContent(withoutLineIds(kept.content), withoutLineIds(version.content))
+    ? link
+    : {
+        ...link,
+        version: {
+          id: hashId(JSON.stringify(version)),
+          ancestors: lineageOf(kept),
+          content: version.content,
+        },
+        original: link.original ?? { id: kept.id, content: kept.content },
+      };
 }
 
 /** The Replay that has this link's version already, with any edits since. */

@@ -106,7 +106,9 @@ export function upgradeLink(
     label,
     formula,
   ]);
-  const hash = hashId(JSON.stringify([revision, sheet.name, lines]));
+  const hash = hashId(
+    JSON.stringify([revision, sheet.name, sheet.kind, lines]),
+  );
   const [latest, ...earlier] = revisionsUpTo(revision);
   const content = upgradeContent(sheet, revision);
   return {

@@ -7,8 +7,10 @@ import { Panel } from '../../components/layout/Panel';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScrollPage } from '../../components/layout/ScrollPage';
 import { SectionTitle } from '../../components/layout/SectionTitle';
+import { TotalBar } from '../../components/layout/TotalBar';
 import { Notice } from '../../components/messages/Notice';
 import { AppBarMenu } from '../../components/overlays/AppBarMenu';
+import { answerOf } from '../../core/bill/wording';
 import { noteText } from '../../core/link/link';
 import { compareContents } from '../../core/merge/changes';
 import type { MergeInput } from '../../core/merge/review';
@@ -84,6 +86,15 @@ export function ReviewPane({ id, input, onBack }: Props) {
     dispatch(declineReply(id));
   }
 
+  // The choices stand below the answer, which has to follow them in view.
+  const answer = hasLines && answerOf(after, numberStyle);
+  const buttons = (
+    <>
+      <TextButton look="outlined" label="Decline" onPress={decline} />
+      <TextButton label="APPLY" onPress={tryToApply} />
+    </>
+  );
+
   return (
     <ScreenFrame
       title={titleOf(input.mine)}
@@ -96,10 +107,17 @@ export function ReviewPane({ id, input, onBack }: Props) {
         />
       }
       footer={
-        <ButtonRow>
-          <TextButton look="outlined" label="Decline" onPress={decline} />
-          <TextButton label="APPLY" onPress={tryToApply} />
-        </ButtonRow>
+        answer && questions.length > 0 ? (
+          <TotalBar
+            label={answer.label}
+            total={answer.result}
+            testID="footer-answer"
+          >
+            {buttons}
+          </TotalBar>
+        ) : (
+          <ButtonRow>{buttons}</ButtonRow>
+        )
       }
     >
       <ScrollPage ref={page}>

@@ -1,5 +1,5 @@
 import { draftsInTheWay } from '../../core/library/drafts';
-import { copyIncluding } from '../../core/library/incoming';
+import { checkedLink, copyIncluding } from '../../core/library/incoming';
 import type { Draft } from '../../core/library/library';
 import { newReplay, receive, type Replay } from '../../core/library/replay';
 import type { Link } from '../../core/link/link';
@@ -44,12 +44,27 @@ export const openReplay =
     return draft.replay.id;
   };
 
-/** As `openReplay`. A link that a Replay here includes already opens that Replay. */
+/** A link that a Replay here includes already opens that one. It is outdated unless that Replay came from it. */
 export const openIncoming =
-  (link: Link, ask: Ask): Thunk<Promise<string | null>> =>
-  async (dispatch, getState) =>
-    copyIncluding(getState().replays, link)?.id ??
-    dispatch(openReplay({ replay: receive(link), isProtected: false }, ask));
+  (
+    claimed: Link,
+    ask: Ask,
+  ): Thunk<Promise<{ id: string | null; isOutdated: boolean }>> =>
+  async (dispatch, getState) => {
+    const link = checkedLink(getState().replays, claimed);
+    const known = copyIncluding(getState().replays, link);
+    return known
+      ? {
+          id: known.id,
+          isOutdated: known.received?.version.id !== link.version.id,
+        }
+      : {
+          id: await dispatch(
+            openReplay({ replay: receive(link), isProtected: false }, ask),
+          ),
+          isOutdated: false,
+        };
+  };
 
 /** As `openReplay`. The copy never takes the place of its original. */
 export const duplicateReplay =

@@ -26,9 +26,10 @@ export function PasteLinkForm({ onOpen, onClose }: PasteLinkProps) {
     const [only] = links;
     setText(message.length > LONGEST_SHOWN ? '' : message);
     setError(problem);
-    setChoices(links);
     if (only && links.length === 1 && !problem) {
       choose(only);
+    } else {
+      setChoices(links);
     }
   }
 
