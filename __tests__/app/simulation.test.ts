@@ -69,7 +69,7 @@ async function simulate(seed) {
       const values = [...new Set(latest.map(write => write.value))];
       const subjects = subjectsOf(key);
       const missing = subjects.find(subject => !facts.has(subject));
-      // What someone chose to bring back comes back as they had it.
+      // What one side removed, and someone chose to keep, is as the keeper had it.
       if (
         asked(key) ||
         (!missing && subjects.some(subject => removed.includes(subject)))
@@ -111,6 +111,13 @@ async function simulate(seed) {
     expectEverythingCounted(user.bill());
   }
 
+  const removedFrom = (bill, seen) => {
+    const facts = bill && factsOf(bill);
+    return history
+      .keys(seen)
+      .filter(key => subjectsOf(key).length === 0 && !facts.has(key));
+  };
+
   const send = async device =>
     sent[
       sent.push({
@@ -119,10 +126,13 @@ async function simulate(seed) {
       }) - 1
     ];
   async function take(device, link) {
-    const had = device.user.bill() && factsOf(device.user.bill());
-    const removed = history
-      .keys(device.seen)
-      .filter(key => subjectsOf(key).length === 0 && !had.has(key));
+    const removed = [
+      ...removedFrom(device.user.bill(), device.seen),
+      ...removedFrom(
+        readLinks(link.address).links[0].version.content,
+        link.seen,
+      ),
+    ];
     const questions = await device.user.take(link.address, () =>
       pick(['mine', 'theirs']),
     );
