@@ -32,7 +32,7 @@ test('pickers search, swap and remember', async ({ app, page }) => {
   await app.press('Unit', /^From:/, /^°C/);
   await app.keys('C12.5±');
   await expect(app.id('converted')).toHaveText('9.5');
-  await app.press(/^Copy 9.5/);
+  await app.result.click();
   await expect(app.toast).toHaveText('Copied 9.5');
   await app.press('Swap');
   await page.reload();
@@ -74,4 +74,61 @@ test('a lost purchase locks the converter and takes back its theme', async ({
   await expect(app.button('Themes Indigo')).toBeVisible();
   await app.tab('Calculator');
   await expect(app.button('Convert, locked')).toBeVisible();
+});
+
+test('= prints the conversion with its working, and REPLAY carries it on', async ({
+  app,
+  page,
+}) => {
+  await app.buy('Converter');
+  await app.press('Convert', /^From:/);
+  await page.getByRole('searchbox').fill('Japan');
+  await app.press(/^JPY/);
+  await app.keys('1280==');
+  await app.shows('7.88');
+  await app.press('Unit', 'equals');
+  await expect(app.text('km → mi')).toBeVisible();
+  await app.tab('Tape');
+  await expect(app.id('tape-row')).toHaveCount(2);
+  await page.getByRole('searchbox').fill('jpy');
+  await expect(app.id('tape-row')).toContainText(
+    /cents\(.*1,280.*÷.*×.*1\.1415.*= 7\.88.*JPY → USD, ECB 5 Jan 2027/,
+  );
+  await app.press(/^More for/, 'REPLAY');
+  await expect(app.results()).toHaveText(['7.88']);
+  await expect(app.labels()).toHaveText(['JPY → USD, ECB 5 Jan 2027']);
+});
+
+test('the ECB tag is in view in landscape, and Retry answers while offline', async ({
+  app,
+  page,
+  context,
+}) => {
+  await page.setViewportSize({ width: 568, height: 320 });
+  await app.buy('Converter');
+  await app.press('Convert');
+  await expect(app.text('ECB · 5 Jan 2027')).toBeInViewport({ ratio: 1 });
+  await context.setOffline(true);
+  await page.evaluate(() =>
+    navigator.connection.dispatchEvent(new Event('change')),
+  );
+  await expect(app.text('Saved rates')).toBeInViewport({ ratio: 1 });
+  await app.press('Retry');
+  await expect(app.toast).toContainText('No connection');
+});
+
+test('the Store applies a theme, has Restore at the top, and drops a bundle that adds nothing', async ({
+  app,
+}) => {
+  await app.buy(
+    ...['Midnight', 'Amber', 'Phosphor', 'Desk', 'Lagoon', 'Rose'].map(
+      name => `${name} theme`,
+    ),
+  );
+  await app.tab('Settings');
+  await app.press(/^Store/);
+  await expect(app.button('Restore')).toBeInViewport();
+  await expect(app.text('Theme bundle')).toBeHidden();
+  await app.press('Use Amber', 'Back');
+  await expect(app.button('Themes Amber')).toBeVisible();
 });

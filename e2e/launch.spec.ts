@@ -10,8 +10,8 @@ const LANDINGS = {
     await app.press('undo');
     await app.shows(state === 'empty storage' ? '0' : '10');
   },
-  async '/?action=split'(app) {
-    await expect(app.text('Enter the bill amount.')).toBeVisible();
+  async '/?action=split'(app, state) {
+    await app.shows(state === 'an open draft' ? '90' : '0');
     await app.keys('8');
     await app.shows('8');
     await expect(app.button('Undo')).toBeHidden();

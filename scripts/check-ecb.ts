@@ -5,7 +5,6 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { currencyName } from '../src/core/convert/currency';
 import { parseRates } from '../src/core/convert/rates';
 
 const folder = process.argv[2];

@@ -1,6 +1,8 @@
 import { createServer } from 'node:http';
 import { AppState, DeviceEventEmitter } from 'react-native';
 import { parseRates } from '../../src/core';
+import { replaces } from '../../src/core/convert/rateSet';
+import { rateRepository } from '../../src/repositories/rates';
 import { localBilling } from '../../src/services/localBilling';
 import { createRateSource } from '../../src/services/rateSource';
 import { watchRates } from '../../src/store/converter/rateSchedule';
@@ -105,12 +107,35 @@ describe('the real source, against a server on loopback', () => {
       undefined,
     ],
     [
+      'serves a date years ahead',
+      response => response.end(ecbFeed({ date: '2972-01-05' })),
+      undefined,
+    ],
+    [
       'serves an older date',
       response => response.end(ecbFeed({ date: '2026-12-31' })),
       undefined,
     ],
   ])('the saved rates survive one that %s', async (_, answer, elapse) => {
     expect(await fetchFrom(answer, elapse)).toEqual(['failed', saved]);
+  });
+
+  test('a saved set from the future gives way to a real one, and a stored rate of 0 is unreadable', () => {
+    const [real, ahead] = [rateSet('2027-01-05'), rateSet('2072-01-05')];
+    const now = Date.parse('2027-01-06');
+    expect([
+      replaces(real, ahead, now),
+      replaces(rateSet('2027-01-08'), real, now),
+      replaces(rateSet('2027-01-09'), real, now),
+    ]).toEqual([true, true, false]);
+    expect(
+      rateRepository.decode(
+        rateRepository.encode({
+          ...real,
+          rates: { ...real.rates, USD: '0.00' },
+        }),
+      ),
+    ).toBeUndefined();
   });
 
   test('a good answer replaces them', async () => {

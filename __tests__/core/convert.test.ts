@@ -1,9 +1,5 @@
 import Fraction from 'fraction.js';
-import {
-  convertCurrency,
-  crossRate,
-  currencyName,
-} from '../../src/core/convert/currency';
+import { convertCurrency, crossRate } from '../../src/core/convert/currency';
 import { parseRates } from '../../src/core/convert/rates';
 import { convertUnit, UNITS } from '../../src/core/convert/units';
 import { inUnit, UNIT_TABLE } from '../../src/core/convert/unitTable';

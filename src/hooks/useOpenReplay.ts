@@ -11,21 +11,21 @@ import { toastShown } from '../store/ui/slice';
 import { useConfirm } from './useConfirm';
 import { useAppDispatch } from './useStore';
 
-/** Every way into the editor. Each answers whether it got there. */
+/** Every way into the editor. Each answers with the id that it opened, if any. */
 export function useOpenReplay() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const confirm = useConfirm();
 
-  function show(id: string | null): boolean {
+  function show(id: string | null): string | null {
     if (id) {
       navigation.dispatch(StackActions.popTo('Tabs'));
       navigation.navigate('Editor', { id });
     }
-    return !!id;
+    return id;
   }
 
-  async function openLink(link: Link): Promise<boolean> {
+  async function openLink(link: Link): Promise<string | null> {
     const { id, isOutdated } = await dispatch(openIncoming(link, confirm));
     const opened = show(id);
     if (isOutdated) {

@@ -11,7 +11,7 @@ import {
   registerQuickActions,
 } from '../services/launch';
 import { prepareQuickAction } from '../store/ui/launchActions';
-import { launched, launchRouted } from '../store/ui/slice';
+import { guideOfferAllowed, launched } from '../store/ui/slice';
 
 /**
  * The one router for quick actions and links, cold and warm. It is mounted only
@@ -44,9 +44,14 @@ export function LaunchRouter() {
 
   useEffect(() => {
     registerQuickActions();
-    initialIntent()
-      .then(intent => intent && route(intent))
-      .then(() => dispatch(launchRouted()));
+    initialIntent().then(async intent => {
+      if (intent) {
+        await route(intent);
+      }
+      if (intent?.kind !== 'action') {
+        dispatch(guideOfferAllowed(true));
+      }
+    });
     return onIntent(intent => route(intent));
   }, [dispatch]);
 

@@ -60,11 +60,7 @@ export async function openStore(billing: Billing) {
 
   const store = configureStore({
     reducer,
-    // The guide is only for someone who has no settings yet.
-    preloadedState: {
-      ...state,
-      settings: { ...state.settings, guideDone: returning },
-    },
+    preloadedState: state,
     devTools: false,
     middleware: defaults =>
       defaults({

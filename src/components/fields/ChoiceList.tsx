@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { holdsWords } from '../../core/text';
+import { searchChoices, type Choice } from '../../core/choices';
 import { Chip } from '../buttons/Chip';
 import { ChipRow } from '../buttons/ChipRow';
 import { ListRow } from '../layout/ListRow';
@@ -8,15 +8,6 @@ import { SectionTitle } from '../layout/SectionTitle';
 import { EmptyMessage } from '../messages/EmptyMessage';
 import { SearchField } from './SearchField';
 import { useStyles } from './styles/Field.styles';
-
-export interface Choice<Id extends string = string> {
-  id: Id;
-  symbol: string;
-  name: string;
-  category?: string;
-  /** Other words that find it. */
-  keywords?: string;
-}
 
 export interface ChoiceListProps<Id extends string> {
   value: Pick<Choice, 'id'>;
@@ -36,9 +27,7 @@ export function ChoiceList<Id extends string>({
 }: ChoiceListProps<Id>) {
   const styles = useStyles();
   const [query, setQuery] = useState('');
-  const found = choices.filter(({ symbol, name, category, keywords }) =>
-    holdsWords([symbol, name, category, keywords].join(' '), query),
-  );
+  const found = searchChoices(choices, query);
   const chips = query.trim()
     ? []
     : recent.flatMap(id => choices.find(choice => choice.id === id) ?? []);
@@ -59,11 +48,13 @@ export function ChoiceList<Id extends string>({
       </View>
       {found.map(({ id, symbol, name, category }, index) => (
         <View key={id}>
-          {category && category !== found[index - 1]?.category && (
-            <View style={styles.inset}>
-              <SectionTitle>{category}</SectionTitle>
-            </View>
-          )}
+          {found === choices &&
+            category &&
+            category !== found[index - 1]?.category && (
+              <View style={styles.inset}>
+                <SectionTitle>{category}</SectionTitle>
+              </View>
+            )}
           <ListRow
             title={symbol}
             detail={name}

@@ -9,7 +9,7 @@ import {
 import { presentLines } from '../replay/present';
 import { settle, type PersonShare } from './settlement';
 
-const SYMBOLS: Partial<Record<string, string>> = {
+export const CURRENCY_SIGNS: Partial<Record<string, string>> = {
   EUR: '€',
   USD: '$',
   GBP: '£',
@@ -26,7 +26,7 @@ export function currencyMarks(
   if (!currency) {
     return ['', ''];
   }
-  const symbol = SYMBOLS[currency.code];
+  const symbol = CURRENCY_SIGNS[currency.code];
   return style.decimal === ','
     ? ['', `\u00a0${symbol ?? currency.code}`]
     : [symbol ?? `${currency.code}\u00a0`, ''];

@@ -5,8 +5,7 @@ import { formatMoney, formatValue } from '../number/format';
 import { ratioOfText } from '../number/literal';
 import { over, roundToDecimals, type Ratio } from '../number/ratio';
 import { signOf, trusted, type Value } from '../number/value';
-
-export { currencyName } from './currencyNames';
+import { currencyFormula } from './working';
 
 /** Units of each currency for one euro, as `parseRates` gives them. */
 type Rates = Readonly<Record<string, string>>;
@@ -14,6 +13,7 @@ type Rates = Readonly<Record<string, string>>;
 const WITHOUT_MINOR_UNIT = ['JPY', 'KRW', 'ISK'];
 const SMALL_AMOUNT_DIGITS = 3;
 const RATE_DIGITS = 6;
+const MOST_ROUNDED_DECIMALS = 12;
 
 function exactRate(from: string, to: string, rates: Rates): Ratio | null {
   const [fromRate, toRate] = [rates[from], rates[to]];
@@ -42,6 +42,27 @@ export function convertCurrency(
   return rate
     ? calculateWith(amount, value => formatIn(to, multiply(value, rate)))
     : failure('No ECB rate');
+}
+
+/** A formula whose result is exactly the converted amount as it is shown. Null without a rate. */
+export function roundedCurrencyFormula(
+  amount: string,
+  from: string,
+  to: string,
+  rates: Rates,
+): string | null {
+  const formula = currencyFormula(amount, from, to, rates);
+  const shown = convertCurrency(amount, from, to, rates);
+  if (!formula || !shown.ok) {
+    return null;
+  }
+  const decimals = shown.text.split('.')[1]?.length ?? 0;
+  if (shown.text.includes('E') || decimals > MOST_ROUNDED_DECIMALS) {
+    return formula;
+  }
+  return decimals === 2
+    ? `cents(${formula})`
+    : `round(${formula}${decimals ? `;${decimals}` : ''})`;
 }
 
 /** What one `from` is in `to`, for display; null if either has no rate. */

@@ -1,3 +1,7 @@
+import { CURRENCIES } from '../bill/currencies';
+import { CURRENCY_SIGNS } from '../bill/wording';
+import type { Choice } from '../choices';
+
 /** The euro, and every currency that the ECB's feed has listed. */
 const NAMES = new Map(
   Object.entries({
@@ -46,5 +50,50 @@ const NAMES = new Map(
   }),
 );
 
-/** The English name of a currency, or its code if it is unknown. */
-export const currencyName = (code: string): string => NAMES.get(code) ?? code;
+/** Signs and other spellings that people look for. Countries come from ISO 4217. */
+const KEYWORDS = new Map(
+  Object.entries({
+    AUD: '$ A$',
+    BRL: 'R$ reais',
+    CAD: '$ C$',
+    CHF: 'Fr',
+    CNY: '¥ renminbi rmb',
+    CZK: 'Kč crown',
+    DKK: 'kr crown kroner',
+    EUR: '€',
+    GBP: '£ sterling UK England Scotland Wales',
+    HKD: '$ HK$',
+    HUF: 'Ft',
+    IDR: 'Rp',
+    ILS: '₪',
+    INR: '₹',
+    ISK: 'kr crown',
+    JPY: '¥',
+    KRW: '₩',
+    MXN: '$',
+    MYR: 'RM',
+    NOK: 'kr crown kroner',
+    NZD: '$ NZ$',
+    PHP: '₱',
+    PLN: 'zł',
+    RON: 'lei',
+    SEK: 'kr crown kronor',
+    SGD: '$ S$',
+    THB: '฿',
+    TRY: '₺ Turkey',
+    USD: '$ US$ USA',
+    ZAR: 'R',
+  }),
+);
+
+/** A currency for a picker. One that the feed has never listed goes by its ISO name. */
+export function currencyChoice(code: string): Choice {
+  const iso = CURRENCIES.find(currency => currency.code === code);
+  return {
+    id: code,
+    symbol: code,
+    name: NAMES.get(code) ?? iso?.name ?? code,
+    sign: CURRENCY_SIGNS[code],
+    keywords: [KEYWORDS.get(code), ...(iso?.countries ?? [])].join(' '),
+  };
+}

@@ -1,27 +1,19 @@
 import { calculateWith, type Calculation } from '../formula/calculate';
 import { failure } from '../formula/failure';
 import { formatValue } from '../number/format';
-import {
-  findUnit,
-  inUnit,
-  UNIT_TABLE,
-  type UnitCategory,
-  type UnitId,
-} from './unitTable';
+import { findUnit, inUnit, UNIT_TABLE, type UnitId } from './unitTable';
 
 export type { UnitId };
 
-export const UNITS: readonly {
-  id: UnitId;
-  category: UnitCategory;
-  symbol: string;
-  name: string;
-}[] = UNIT_TABLE.map(({ id, category, symbol, name }) => ({
-  id,
-  category,
-  symbol,
-  name,
-}));
+export const UNITS = UNIT_TABLE.map(
+  ({ id, category, symbol, name, keywords }) => ({
+    id,
+    category,
+    symbol,
+    name,
+    keywords,
+  }),
+);
 
 /** Converts the full value of a formula, and rounds only the result. */
 export function convertUnit(

@@ -8,19 +8,26 @@ export const BILL_RULE =
 
 export const isBill = (amount: string): boolean => BILL.test(amount);
 
-/** The tip screen's bill after a key. It holds one amount, not a formula. */
-export function editBill(bill: string, input: Input): string {
-  if (input === 'clear') {
-    return '0';
+/**
+ * The tip screen's bill after a key. It holds one amount, not a formula, and a digit
+ * replaces a selected one. Null if it would not fit, and undefined for a key that does nothing here.
+ */
+export function editBill(
+  bill: string,
+  input: Input,
+  isSelected: boolean,
+): string | null | undefined {
+  if (input === 'clear' || input === 'backspace') {
+    return (input === 'backspace' && bill.slice(0, -1)) || '0';
   }
-  if (input === 'backspace') {
-    return bill.slice(0, -1) || '0';
+  const start = isSelected ? '0' : bill;
+  if (input === '.') {
+    return start.includes('.') ? start : `${start}.`;
   }
-  let next = bill;
-  if (isNumberKey(input)) {
-    next = bill === '0' && input !== '.' ? input : bill + input;
-  } else if (typeof input === 'object' && 'paste' in input) {
-    next = input.paste;
-  }
-  return isBill(next) ? next : bill;
+  const next = isNumberKey(input)
+    ? start.replace(/^0$/, '') + input
+    : typeof input === 'object' && 'paste' in input
+    ? input.paste
+    : undefined;
+  return next === undefined || isBill(next) ? next : null;
 }

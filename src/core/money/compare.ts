@@ -21,7 +21,7 @@ interface PricedItem {
 }
 
 interface Costs {
-  /** The larger of the two units; both costs are per one of it. */
+  /** The larger of the two units, and at least a kilogram or a litre for grams and millilitres; both costs are per one of it. */
   unit: PricedItem['unit'];
   costs: [string, string];
 }
@@ -34,6 +34,12 @@ export type PriceComparison =
 
 const EACH = { category: 'each', size: wholeRatio(1) };
 const MIN_COST_DIGITS = 3;
+
+/** As shops price them. */
+const SHELF_UNITS: Partial<Record<PricedItem['unit'], UnitId>> = {
+  g: 'kg',
+  ml: 'l',
+};
 
 const measureOf = (item: PricedItem) => findUnit(item.unit) ?? EACH;
 
@@ -98,7 +104,8 @@ export function comparePrices(a: PricedItem, b: PricedItem): PriceComparison {
   if (first.category !== second.category) {
     return { kind: 'unitsDiffer' };
   }
-  const larger = signOf(minus(first.size, second.size)) < 0 ? b : a;
+  const { unit } = signOf(minus(first.size, second.size)) < 0 ? b : a;
+  const larger = { ...a, unit: SHELF_UNITS[unit] ?? unit };
   const costA = costOf(a, measureOf(larger).size);
   const costB = costOf(b, measureOf(larger).size);
   if (!costA || !costB) {

@@ -20,3 +20,19 @@ const compareItem = v.object({
 export const compareFormSchema = v.object({ A: compareItem, B: compareItem });
 
 export type CompareForm = v.InferOutput<typeof compareFormSchema>;
+
+const blankItem = { price: '', quantity: '', unit: 'each' } as const;
+
+export const blankCompareForm: CompareForm = { A: blankItem, B: blankItem };
+
+/** B follows A's unit until it has been given a measured quantity, or a unit of its own. */
+export const withUnitOfA = (
+  { A, B }: CompareForm,
+  unit: CompareForm['A']['unit'],
+): CompareForm => ({
+  A: { ...A, unit },
+  B:
+    B.unit === A.unit && (!B.quantity || B.unit === 'each')
+      ? { ...B, unit }
+      : B,
+});

@@ -1,4 +1,5 @@
 import { addPerson } from '../bill/people';
+import { describeConversion, labelWith } from '../convert/conversion';
 import type { Term } from '../display/terms';
 import { standInName } from '../editing/names';
 import { isOneOperand } from '../formula/structure';
@@ -104,8 +105,10 @@ const asHundredth = (formula: string) =>
 /** One line an entry, oldest first, and a total if there are several. */
 export function fromTape(newestFirst: TapeEntry[]): Content {
   const entries = newestFirst
-    .map(({ note, expression }) => ({
-      label: clip(note ?? '', MAX_LABEL),
+    .map(({ note, expression, conversion }) => ({
+      label: conversion
+        ? labelWith(note ?? '', describeConversion(conversion))
+        : clip(note ?? '', MAX_LABEL),
       formula: asHundredth(expression),
     }))
     .reverse();

@@ -1,5 +1,6 @@
 import { localize, type NumberStyle } from '../amount/style';
 import { formatDay } from '../calendar';
+import { describeConversion } from '../convert/conversion';
 import { BREAK, wrappable } from '../display/spans';
 import { bareNumber, groupByDay, subtotalOf, type TapeEntry } from './tape';
 
@@ -33,6 +34,9 @@ function rowsOf(entry: TapeEntry, style: NumberStyle): ReceiptRow[] {
   const rows = (number ? [] : wrap(entry.expression, style)).map(
     (text): ReceiptRow => ({ kind: 'formula', text }),
   );
+  if (entry.conversion) {
+    rows.unshift({ kind: 'note', text: describeConversion(entry.conversion) });
+  }
   if (entry.note) {
     rows.unshift({ kind: 'note', text: entry.note });
   }

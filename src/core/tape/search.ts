@@ -1,5 +1,6 @@
 import { parseAmount } from '../amount/parse';
 import { localize, localizeFormula, type NumberStyle } from '../amount/style';
+import { describeConversion } from '../convert/conversion';
 import { fold } from '../text';
 import type { TapeEntry } from './tape';
 
@@ -22,10 +23,12 @@ function matcher(word: string, style: NumberStyle) {
   const symbols = foldFormula(word);
   const amount = parseAmount(word, style.decimal);
   const value = byValue(amount ? foldFormula(amount) : symbols);
-  return ({ expression, result, note }: TapeEntry) => {
+  return ({ expression, result, note, conversion }: TapeEntry) => {
     const plain = foldFormula(`${expression}=${result}`);
     return (
-      fold(note ?? '').includes(word) ||
+      fold(
+        `${note ?? ''} ${conversion ? describeConversion(conversion) : ''}`,
+      ).includes(word) ||
       plain.includes(symbols) ||
       byValue(plain).includes(value) ||
       foldFormula(

@@ -1,21 +1,27 @@
+import * as v from 'valibot';
 import { asOperand, parseAmount } from '../amount/parse';
 import { localize, type NumberStyle } from '../amount/style';
 import { localDay } from '../calendar';
+import { conversionSchema } from '../convert/conversion';
 import { BREAK, wrappable } from '../display/spans';
 import { calculate, type Calculation } from '../formula/calculate';
+import { count, decimal, moment } from '../schema';
 
 export const TAPE_LENGTH = 100;
 export const MAX_NOTE = 80;
 
-export interface TapeEntry {
-  id: string;
+export const tapeEntrySchema = v.object({
+  id: v.string(),
   /** Insertion order, which a change of the clock cannot disturb. */
-  position: number;
-  createdAt: string;
-  expression: string;
-  result: string;
-  note: string | null;
-}
+  position: count,
+  createdAt: moment,
+  expression: v.string(),
+  result: decimal,
+  note: v.nullable(v.string()),
+  conversion: v.optional(conversionSchema),
+});
+
+export type TapeEntry = v.InferOutput<typeof tapeEntrySchema>;
 
 export const newestFirst = (entries: TapeEntry[]): TapeEntry[] =>
   [...entries].sort(

@@ -1,6 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
+import { View } from 'react-native';
 import { BuyButton } from '../../components/buttons/BuyButton';
 import { TextButton } from '../../components/buttons/TextButton';
+import { ThemeButton } from '../../components/buttons/ThemeButton';
 import { Panel } from '../../components/layout/Panel';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScrollPage } from '../../components/layout/ScrollPage';
@@ -9,10 +11,11 @@ import { Notice } from '../../components/messages/Notice';
 import { ThemedText } from '../../components/text/ThemedText';
 import { ECB_NOTICE } from '../../core/convert/ecbNotice';
 import { FREE_REPLAYS } from '../../core/library/saving';
-import type { ProductId } from '../../core/products';
+import { THEME_IDS, themeProduct, type ProductId } from '../../core/products';
 import { useProducts } from '../../hooks/useProducts';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
+import type { Product } from '../../services/billing';
 import { restorePurchases } from '../../store/purchases/actions';
 import { selectOwns } from '../../store/purchases/selectors';
 import { saveReplay } from '../../store/replays/actions';
@@ -24,6 +27,15 @@ const PITCHES: Partial<Record<ProductId, string>> = {
   converter: `30 currencies and 28 units, converted as you type, also offline. ${ECB_NOTICE}`,
   theme_bundle: 'All six extra themes, three of them dark.',
 };
+
+function buttonFor(product: Product) {
+  const themeId = THEME_IDS.find(theme => themeProduct(theme) === product.id);
+  return themeId ? (
+    <ThemeButton themeId={themeId} product={product} />
+  ) : (
+    <BuyButton product={product} />
+  );
+}
 
 export function StoreScreen({ route, navigation }: ScreenProps<'Store'>) {
   const dispatch = useAppDispatch();
@@ -48,7 +60,19 @@ export function StoreScreen({ route, navigation }: ScreenProps<'Store'>) {
   }, [fulfilled]);
 
   return (
-    <ScreenFrame title="Store" onBack={navigation.goBack}>
+    <ScreenFrame
+      title="Store"
+      onBack={navigation.goBack}
+      actions={
+        <View>
+          <TextButton
+            look="bare"
+            label="Restore"
+            onPress={() => dispatch(restorePurchases())}
+          />
+        </View>
+      }
+    >
       <ScrollPage>
         {thenSave && (
           <Notice
@@ -71,16 +95,9 @@ export function StoreScreen({ route, navigation }: ScreenProps<'Store'>) {
                 {PITCHES[product.id]}
               </ThemedText>
             )}
-            <SpaceBetween>
-              <BuyButton product={product} />
-            </SpaceBetween>
+            <SpaceBetween>{buttonFor(product)}</SpaceBetween>
           </Panel>
         ))}
-        <TextButton
-          look="bare"
-          label="Restore"
-          onPress={() => dispatch(restorePurchases())}
-        />
         <TrialBilling />
       </ScrollPage>
     </ScreenFrame>

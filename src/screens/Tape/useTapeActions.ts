@@ -58,7 +58,7 @@ export function useTapeActions() {
     },
     async replay(entries: TapeEntry[]): Promise<boolean> {
       if (entries.length < MAX_LINES) {
-        return openNew(fromTape(entries));
+        return !!(await openNew(fromTape(entries)));
       }
       dispatch(
         toastShown(

@@ -1,48 +1,21 @@
 import { BuyButton } from '../../components/buttons/BuyButton';
-import { TextButton } from '../../components/buttons/TextButton';
+import { ThemeButton } from '../../components/buttons/ThemeButton';
 import { Panel } from '../../components/layout/Panel';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScrollPage } from '../../components/layout/ScrollPage';
 import { SpaceBetween } from '../../components/layout/SpaceBetween';
-import { Tag } from '../../components/messages/Tag';
 import { ThemedText } from '../../components/text/ThemedText';
-import {
-  owns,
-  THEME_IDS,
-  themeName,
-  themeProduct,
-  type ThemeId,
-} from '../../core/products';
+import { THEME_IDS, themeName, themeProduct } from '../../core/products';
 import { useProducts } from '../../hooks/useProducts';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectThemeId } from '../../store/purchases/selectors';
-import { settingsChanged } from '../../store/settings/slice';
 import { ThemePreview } from './components/ThemePreview';
 
 export function ThemesScreen({ navigation }: ScreenProps<'Themes'>) {
-  const dispatch = useAppDispatch();
   const products = useProducts();
-  const owned = useAppSelector(state => state.purchases.owned);
   const current = useAppSelector(selectThemeId);
   const bundle = products.find(({ id }) => id === 'theme_bundle');
-
-  function controlOf(themeId: ThemeId) {
-    const wear = () => dispatch(settingsChanged({ themeId }));
-    const product = products.find(({ id }) => id === themeProduct(themeId));
-    if (themeId === current) {
-      return <Tag>In use</Tag>;
-    }
-    return owns(owned, themeProduct(themeId)) ? (
-      <TextButton
-        label="Use"
-        name={`Use ${themeName(themeId)}`}
-        onPress={wear}
-      />
-    ) : (
-      product && <BuyButton product={product} onBought={wear} />
-    );
-  }
 
   return (
     <ScreenFrame title="Themes" onBack={navigation.goBack}>
@@ -60,7 +33,14 @@ export function ThemesScreen({ navigation }: ScreenProps<'Themes'>) {
               {themeName(themeId)}
             </ThemedText>
             <ThemePreview themeId={themeId} />
-            <SpaceBetween>{controlOf(themeId)}</SpaceBetween>
+            <SpaceBetween>
+              <ThemeButton
+                themeId={themeId}
+                product={products.find(
+                  ({ id }) => id === themeProduct(themeId),
+                )}
+              />
+            </SpaceBetween>
           </Panel>
         ))}
       </ScrollPage>

@@ -13,22 +13,33 @@ import { BILL_RULE, editBill, isBill } from '../../core/money/billInput';
 import { announce } from '../../services/device/announce';
 import { readClipboard, writeClipboard } from '../../services/device/clipboard';
 import { numberStyle } from '../../services/device/region';
+import {
+  selectConversion,
+  selectPrintedConversion,
+} from '../converter/selectors';
 import { selectHasConverter } from '../purchases/selectors';
 import { settingsChanged } from '../settings/slice';
 import type { State, Thunk } from '../state';
+import { selectTape } from '../tape/selectors';
 import { calculationTaped } from '../tape/slice';
 import { toastShown } from '../ui/slice';
-import { tipChanged } from './formsSlice';
+import { billTyped } from './formsSlice';
 import { keyPressed } from './keypadSlice';
 import { selectPreview } from './selectors';
 
 const inTipMode = (state: State) => state.settings.mode === 'tip';
 
 /** The number on the display, or null while there is none. */
-const shownValue = (state: State) =>
-  inTipMode(state)
-    ? state.forms.tip.bill.replace(/\.$/, '')
-    : selectPreview(state).value;
+function shownValue(state: State): string | null {
+  if (inTipMode(state)) {
+    return state.forms.tip.bill.replace(/\.$/, '');
+  }
+  if (state.settings.mode === 'convert') {
+    const converted = selectConversion(state);
+    return converted?.ok ? converted.text : null;
+  }
+  return selectPreview(state).value;
+}
 
 /** Presses a key of the formula keypad, and prints to the tape what it finishes. */
 const pressAndPrint =
@@ -43,9 +54,24 @@ const pressAndPrint =
       dispatch(toastShown(FORMULA_FULL));
     } else if (problem === 'failed' && finishes) {
       announce(`Error. ${cause}`);
-    } else if (finishes && value && phase !== before.phase) {
-      dispatch(calculationTaped(formula, value));
-      announce(`Equals ${speak(value, numberStyle)}`);
+    } else if (finishes && value) {
+      const printed =
+        input === '=' && selectPrintedConversion(getState(), formula);
+      const [last] = selectTape(getState());
+      // = on a finished amount prints it again only as another conversion.
+      if (
+        phase !== before.phase ||
+        (printed &&
+          printed.expression !== last?.expression &&
+          phase === 'finished')
+      ) {
+        dispatch(
+          calculationTaped(printed || { expression: formula, result: value }),
+        );
+        announce(
+          `Equals ${speak(printed ? printed.result : value, numberStyle)}`,
+        );
+      }
     }
   };
 
@@ -54,7 +80,16 @@ export const pressKey =
   (dispatch, getState) => {
     const state = getState();
     if (inTipMode(state)) {
-      dispatch(tipChanged({ bill: editBill(state.forms.tip.bill, input) }));
+      const bill = editBill(
+        state.forms.tip.bill,
+        input,
+        state.forms.billIsSelected,
+      );
+      if (bill === null) {
+        dispatch(toastShown(BILL_RULE));
+      } else if (bill !== undefined) {
+        dispatch(billTyped(bill));
+      }
     } else {
       dispatch(pressAndPrint(input));
     }
@@ -74,7 +109,7 @@ export const sendToKeypad =
     dispatch(pressAndPrint(input));
   };
 
-export const copyAmount =
+const copyAmount =
   (amount: string | null): Thunk<Promise<void>> =>
   async dispatch => {
     if (amount === null) {

@@ -1,20 +1,25 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { CompareForm, TipForm } from '../../core/money/forms';
+import {
+  blankCompareForm,
+  type CompareForm,
+  type TipForm,
+} from '../../core/money/forms';
 
 interface Forms {
   tip: TipForm;
+  /** The bill is from earlier, so a digit replaces it. It starts so, and is not stored. */
+  billIsSelected: boolean;
   compare: CompareForm;
 }
 
-const blankItem = { price: '', quantity: '', unit: 'each' } as const;
-
 const initialState: Forms = {
   tip: { bill: '0', tipPercent: 18, people: 2 },
-  compare: { A: blankItem, B: blankItem },
+  billIsSelected: true,
+  compare: blankCompareForm,
 };
 
 const patch =
-  <Name extends keyof Forms>(name: Name) =>
+  <Name extends 'tip' | 'compare'>(name: Name) =>
   (state: Forms, { payload }: PayloadAction<Partial<Forms[Name]>>) => {
     Object.assign(state[name], payload);
   };
@@ -25,8 +30,16 @@ export const formsSlice = createSlice({
   initialState,
   reducers: {
     tipChanged: patch('tip'),
+    billTyped(state, { payload }: PayloadAction<string>) {
+      state.tip.bill = payload;
+      state.billIsSelected = false;
+    },
+    billSelected(state) {
+      state.billIsSelected = true;
+    },
     compareChanged: patch('compare'),
   },
 });
 
-export const { tipChanged, compareChanged } = formsSlice.actions;
+export const { tipChanged, billTyped, billSelected, compareChanged } =
+  formsSlice.actions;

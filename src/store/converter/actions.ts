@@ -1,6 +1,11 @@
+import { convertLine } from '../../core/convert/lineConversion';
 import { UNITS } from '../../core/convert/units';
+import { editContent } from '../editor/actions';
+import { editingEnded } from '../editor/slice';
 import { settingsChanged } from '../settings/slice';
 import type { Thunk } from '../state';
+import { toastShown } from '../ui/slice';
+import { ratesRequested } from './ratesSlice';
 
 const RECENT_CHOICES = 10;
 
@@ -35,5 +40,28 @@ export const chooseSide =
           RECENT_CHOICES,
         ),
       }),
+    );
+  };
+
+export const retryRates = (): Thunk => (dispatch, getState) => {
+  dispatch(ratesRequested());
+  if (!getState().rates.online) {
+    dispatch(
+      toastShown('No connection. The rates come as soon as there is one.'),
+    );
+  }
+};
+
+/** Converts a Replay's line from another currency, at the saved rates. */
+export const convertReplayLine =
+  (id: string, lineId: string, from: string): Thunk =>
+  (dispatch, getState) => {
+    const { set } = getState().rates;
+    dispatch(editingEnded());
+    dispatch(
+      editContent(
+        id,
+        content => (set && convertLine(content, lineId, from, set)) || content,
+      ),
     );
   };

@@ -1,4 +1,5 @@
 import { addListener } from '@reduxjs/toolkit';
+import { replaces } from '../../core/convert/rateSet';
 import {
   inForeground,
   onConnection,
@@ -46,8 +47,7 @@ function keepFresh(store: Store, source: RateSource): () => void {
     if (stop.signal.aborted) {
       return;
     }
-    const savedDate = store.getState().rates.set?.referenceDate ?? '';
-    if (fetched && fetched.referenceDate >= savedDate) {
+    if (fetched && replaces(fetched, store.getState().rates.set, Date.now())) {
       [due, failures, notBefore] = [false, 0, 0];
       store.dispatch(ratesArrived(fetched));
     } else {

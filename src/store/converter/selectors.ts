@@ -1,8 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { convertCurrency } from '../../core/convert/currency';
+import {
+  convertCurrency,
+  roundedCurrencyFormula,
+} from '../../core/convert/currency';
 import { convertUnit } from '../../core/convert/units';
-import type { Calculation } from '../../core/formula/calculate';
+import { findUnit } from '../../core/convert/unitTable';
+import { unitFormula } from '../../core/convert/working';
+import { calculate, type Calculation } from '../../core/formula/calculate';
 import { selectPreview } from '../calculator/selectors';
+import { selectHasConverter } from '../purchases/selectors';
 import type { State } from '../state';
 
 export const selectPair = ({ settings }: State) =>
@@ -26,3 +32,30 @@ export const selectConversion = createSelector(
     return set ? convertCurrency(formula, from, to, set.rates) : null;
   },
 );
+
+/** The conversion of a formula as the tape prints it. Null outside the converter, or without a result. */
+export function selectPrintedConversion(state: State, amount: string) {
+  const { mode, converterTab } = state.settings;
+  const { from, to } = selectPair(state);
+  const { set } = state.rates;
+  if (mode !== 'convert' || !selectHasConverter(state)) {
+    return null;
+  }
+  const inUnits = converterTab === 'unit';
+  const expression = inUnits
+    ? convertUnit(amount, from, to).ok && unitFormula(amount, from, to)
+    : set && roundedCurrencyFormula(amount, from, to, set.rates);
+  const result = expression ? calculate(expression) : null;
+  const symbolOf = (id: string) => (inUnits && findUnit(id)?.symbol) || id;
+  return expression && result?.ok
+    ? {
+        expression,
+        result: result.text,
+        conversion: {
+          from: symbolOf(from),
+          to: symbolOf(to),
+          rateDate: inUnits ? null : set?.referenceDate ?? null,
+        },
+      }
+    : null;
+}

@@ -18,13 +18,14 @@ export const tapeSlice = createSlice({
   initialState,
   reducers: {
     calculationTaped: {
-      prepare: (expression: string, result: string) => ({
+      prepare: (
+        calculation: Pick<TapeEntry, 'expression' | 'result' | 'conversion'>,
+      ) => ({
         payload: {
           id: newRecordId(),
           createdAt: new Date().toISOString(),
-          expression,
-          result,
           note: null,
+          ...calculation,
         },
       }),
       reducer(tape, { payload }: PayloadAction<Omit<TapeEntry, 'position'>>) {

@@ -1,26 +1,32 @@
 import type { QuickActionType } from '../../core/launch';
-import { tipChanged } from '../calculator/formsSlice';
+import { billSelected } from '../calculator/formsSlice';
 import { keyPressed } from '../calculator/keypadSlice';
+import { selectPreview } from '../calculator/selectors';
 import { settingsChanged } from '../settings/slice';
 import type { Thunk } from '../state';
-import { toastShown } from './slice';
+import { calculationTaped } from '../tape/slice';
+import { guideOfferAllowed } from './slice';
 
-/** Sets the state that a quick action promises. What it clears can be undone. */
+/** Sets the state that a quick action promises, and loses nothing on the way. */
 export const prepareQuickAction =
   (action: QuickActionType): Thunk =>
   (dispatch, getState) => {
-    const { bill } = getState().forms.tip;
+    dispatch(guideOfferAllowed(false));
     switch (action) {
-      case 'new':
+      case 'new': {
+        const { entry } = getState().keypad;
+        const { formula, value } = selectPreview(getState());
+        // Undo brings the formula back too, but keeps only ten steps over a restart.
+        if (entry.formula && entry.phase !== 'finished' && value) {
+          dispatch(calculationTaped({ expression: formula, result: value }));
+        }
         dispatch(settingsChanged({ mode: 'basic' }));
         dispatch(keyPressed('clear'));
         break;
+      }
       case 'split':
-        dispatch(settingsChanged({ mode: 'tip', guideDone: true }));
-        if (bill !== '0') {
-          dispatch(tipChanged({ bill: '0' }));
-          dispatch(toastShown('New bill', tipChanged({ bill })));
-        }
+        dispatch(settingsChanged({ mode: 'tip' }));
+        dispatch(billSelected());
         break;
       case 'converter':
         dispatch(settingsChanged({ mode: 'convert' }));

@@ -5,7 +5,11 @@ import {
   type PayloadAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { tipChanged } from '../calculator/formsSlice';
+import {
+  billTyped,
+  compareChanged,
+  tipChanged,
+} from '../calculator/formsSlice';
 import { keyPressed } from '../calculator/keypadSlice';
 import { lineEditChanged } from '../editor/slice';
 import { contentEdited, redone, replayRenamed, undone } from '../replays/slice';
@@ -16,14 +20,14 @@ interface Toast {
   undo?: UnknownAction;
 }
 
-/** What follows the guide's opening offer. */
-type GuideStep = 'send' | 'share';
+/** What follows the guide's opening offer: SEND, then sharing the Replay with this id. */
+type GuideStep = 'send' | { share: string };
 
 interface Ui {
   toast: Toast | null;
   guideStep: GuideStep | null;
-  /** Whether whatever the app was opened for has been shown. */
-  routed: boolean;
+  /** The guide waits until it is known what the app was opened for, and for the next launch if that was a quick action. */
+  mayOfferGuide: boolean;
   /** Keys of records that storage has refused so far. */
   unwritten: string[];
   setAside: { total: number; unreported: number };
@@ -32,7 +36,7 @@ interface Ui {
 const initialState: Ui = {
   toast: null,
   guideStep: null,
-  routed: false,
+  mayOfferGuide: false,
   unwritten: [],
   setAside: { total: 0, unreported: 0 },
 };
@@ -40,6 +44,8 @@ const initialState: Ui = {
 const isTyping = isAnyOf(
   keyPressed,
   tipChanged,
+  billTyped,
+  compareChanged,
   contentEdited,
   replayRenamed,
   undone,
@@ -71,8 +77,8 @@ export const uiSlice = createSlice({
     launched(ui) {
       ui.guideStep = null;
     },
-    launchRouted(ui) {
-      ui.routed = true;
+    guideOfferAllowed(ui, { payload }: PayloadAction<boolean>) {
+      ui.mayOfferGuide = payload;
     },
     writesFailed(ui, { payload }: PayloadAction<string[]>) {
       ui.unwritten = payload;
@@ -94,7 +100,7 @@ export const {
   toastEnded,
   guideMoved,
   launched,
-  launchRouted,
+  guideOfferAllowed,
   writesFailed,
   setAsideChanged,
 } = uiSlice.actions;

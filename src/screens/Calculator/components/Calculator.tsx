@@ -12,6 +12,7 @@ import { ConverterOffer } from '../convert/ConverterOffer';
 import { ConvertMode } from '../convert/ConvertMode';
 import { calculatorLayout, LayoutContext } from '../layout';
 import { useStyles } from '../styles/Calculator.styles';
+import { GuideOffer } from '../tip/GuideOffer';
 import { TipMode } from '../tip/TipMode';
 import { FormulaMode } from './FormulaMode';
 import { ModeSwitch } from './ModeSwitch';
@@ -45,6 +46,7 @@ export function Calculator() {
           </>
         )}
       </View>
+      <GuideOffer />
     </LayoutContext>
   );
 }

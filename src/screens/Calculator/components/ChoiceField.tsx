@@ -1,12 +1,14 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Touchable } from '../../../components/buttons/Touchable';
 import {
   ChoiceList,
-  type Choice,
   type ChoiceListProps,
 } from '../../../components/fields/ChoiceList';
 import { Sheet } from '../../../components/overlays/Sheet';
+import { Icon } from '../../../components/text/Icon';
 import { ThemedText } from '../../../components/text/ThemedText';
+import type { Choice } from '../../../core/choices';
 import { useStyles } from '../styles/ChoiceField.styles';
 
 interface Props<Id extends string> extends ChoiceListProps<Id> {
@@ -19,6 +21,7 @@ interface Props<Id extends string> extends ChoiceListProps<Id> {
 /** A unit or a currency, which opens a searchable list of the others. */
 export function ChoiceField<Id extends string>(props: Props<Id>) {
   const { label, value, brief, onChoose } = props;
+  const styles = useStyles();
   const [open, setOpen] = useState(false);
   const choose = (id: Id) => {
     setOpen(false);
@@ -28,15 +31,18 @@ export function ChoiceField<Id extends string>(props: Props<Id>) {
     <>
       <Touchable
         aria-label={`${label}: ${value.symbol}, ${value.name}`}
-        style={useStyles().field}
+        style={styles.field}
         onPress={() => setOpen(true)}
       >
-        <ThemedText variant="smallStrong">{value.symbol}</ThemedText>
-        {!brief && (
-          <ThemedText variant="caption" tone="muted">
-            {value.name}
-          </ThemedText>
-        )}
+        <View style={styles.words}>
+          <ThemedText variant="smallStrong">{value.symbol}</ThemedText>
+          {!brief && (
+            <ThemedText variant="caption" tone="muted">
+              {value.name}
+            </ThemedText>
+          )}
+        </View>
+        <Icon name="chevron-down" tone="muted" size="sm" />
       </Touchable>
       {open && (
         <Sheet flush tall title={label} onClose={() => setOpen(false)}>

@@ -51,12 +51,7 @@ export function ModeLayout({ controls, tools, keys, ...display }: Props) {
       style={sideBySide ? styles.fill : styles.controls}
       contentContainerStyle={styles.stack}
     >
-      {sideBySide && (
-        <View style={styles.subDisplay}>
-          <View>{display.sub}</View>
-          {display.subButton}
-        </View>
-      )}
+      {sideBySide && <View style={styles.subDisplay}>{display.sub}</View>}
       {controls}
     </ScrollView>
   ) : (
@@ -71,7 +66,7 @@ export function ModeLayout({ controls, tools, keys, ...display }: Props) {
         {secondary}
       </View>
       <View style={styles.right}>
-        <Display {...display} sub={null} subButton={null} />
+        <Display {...display} sub={null} />
         {keys}
       </View>
     </View>

@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { SegmentedControl } from '../../../components/buttons/SegmentedControl';
-import type { Choice } from '../../../components/fields/ChoiceList';
-import { currencyName } from '../../../core/convert/currency';
+import { Tag } from '../../../components/messages/Tag';
+import type { Choice } from '../../../core/choices';
+import { currencyChoice } from '../../../core/convert/currencyNames';
 import { UNITS } from '../../../core/convert/units';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { chooseSide } from '../../../store/converter/actions';
@@ -11,24 +12,19 @@ import { settingsChanged } from '../../../store/settings/slice';
 import { useTheme } from '../../../theme/theme';
 import { ChoiceField } from '../components/ChoiceField';
 import { ModeLayout } from '../components/ModeLayout';
-import { FormulaReadout } from '../display/FormulaReadout';
 import { TermsButton } from '../display/TermsButton';
 import { MainKeys } from '../keys/MainKeys';
 import { useLayout } from '../layout';
 import { useStyles } from '../styles/Convert.styles';
-import { Converted } from './Converted';
+import { ConvertedCaption } from './ConvertedCaption';
+import { ConvertedReadout } from './ConvertedReadout';
 import { RateInfo } from './RateInfo';
+import { RateTag } from './RateTag';
 
 const TABS = [
   { value: 'currency', label: 'Currency' },
   { value: 'unit', label: 'Unit' },
 ] as const;
-
-const currency = (id: string): Choice => ({
-  id,
-  symbol: id,
-  name: currencyName(id),
-});
 
 export function ConvertMode() {
   const styles = useStyles();
@@ -41,13 +37,14 @@ export function ConvertMode() {
   const inUnits = converterTab === 'unit';
   const choices: readonly Choice[] = inUnits
     ? UNITS
-    : (rates ? Object.keys(rates) : [pair.from, pair.to]).sort().map(currency);
+    : (rates ? Object.keys(rates) : [pair.from, pair.to])
+        .sort()
+        .map(currencyChoice);
   const chosen = (id: string) =>
-    choices.find(choice => choice.id === id) ?? currency(id);
-  // Either way the pickers stay put when the note on the rates changes its size.
+    choices.find(choice => choice.id === id) ?? currencyChoice(id);
   const { textScale } = useTheme();
   const cramped = useLayout().foldedColumns !== null || textScale > 1;
-  const rateInfo = !inUnits && <RateInfo {...pair} />;
+  const [from, to] = [chosen(pair.from).symbol, chosen(pair.to).symbol];
   const picker = (side: 'from' | 'to', label: string) => (
     <ChoiceField
       label={label}
@@ -60,13 +57,12 @@ export function ConvertMode() {
   );
   return (
     <ModeLayout
-      caption={chosen(pair.from).symbol}
-      readout={<FormulaReadout />}
+      status={inUnits ? <Tag>{`${from} → ${to}`}</Tag> : <RateTag />}
+      readout={<ConvertedReadout symbol={to} />}
       corner={<TermsButton />}
-      subButton={<Converted symbol={chosen(pair.to).symbol} />}
+      sub={<ConvertedCaption from={from} to={to} />}
       controls={
         <>
-          {!cramped && rateInfo}
           <View style={cramped ? styles.oneRow : styles.twoRows}>
             <SegmentedControl
               name="Convert"
@@ -85,7 +81,7 @@ export function ConvertMode() {
               {picker('to', 'To')}
             </View>
           </View>
-          {cramped && <View style={styles.infoRoom}>{rateInfo}</View>}
+          {!inUnits && <RateInfo {...pair} />}
         </>
       }
       keys={<MainKeys />}

@@ -18,23 +18,23 @@ import { KeyboardActions } from './KeyboardActions';
 
 export interface DisplayProps {
   caption?: string;
+  /** Takes the place of the memory lights and the caption. */
+  status?: ReactNode;
   /** A Readout that follows the store by itself, so that a key leaves the rest alone. */
   readout: ReactNode;
   /** A button at the top right. */
   corner?: ReactNode;
   /** The sub-display. */
   sub?: ReactNode;
-  /** A sub-display that takes its own taps. */
-  subButton?: ReactNode;
 }
 
 /** Tap copies, double tap pastes, and a sideways drag moves the caret. */
 export function Display({
   caption,
+  status,
   readout,
   corner,
   sub,
-  subButton,
 }: DisplayProps) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
@@ -51,12 +51,11 @@ export function Display({
     <View testID="lcd" style={styles.display}>
       <GestureDetector gesture={gestures}>
         <View collapsable={false} style={styles.glass}>
-          <DisplayHeader caption={caption} />
+          <DisplayHeader caption={caption} status={status} />
           {readout}
           {sub && <View style={styles.sub}>{sub}</View>}
         </View>
       </GestureDetector>
-      {subButton && <View style={styles.subButton}>{subButton}</View>}
       <KeyboardActions />
       <View style={styles.corner}>{corner}</View>
       <Toast style={styles.toast} />

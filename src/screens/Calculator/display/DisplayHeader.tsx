@@ -5,10 +5,14 @@ import { selectPreview } from '../../../store/calculator/selectors';
 import { selectStorageProblem } from '../../../store/storage/selectors';
 import { useLayout } from '../layout';
 import { useStyles } from '../styles/Display.styles';
+import type { DisplayProps } from './Display';
 import { MemoryLights } from './MemoryLights';
 
 /** The memory lights and a caption, which give way to the cause of an error or a storage problem. */
-export function DisplayHeader({ caption }: { caption?: string }) {
+export function DisplayHeader({
+  caption,
+  status,
+}: Pick<DisplayProps, 'caption' | 'status'>) {
   const styles = useStyles();
   const { tight } = useLayout();
   const cause = useAppSelector(state =>
@@ -27,14 +31,16 @@ export function DisplayHeader({ caption }: { caption?: string }) {
           {cause ?? problem}
         </ThemedText>
       ) : (
-        <>
-          <MemoryLights />
-          {caption && (
-            <ThemedText variant="overline" tone="lcdMuted">
-              {caption}
-            </ThemedText>
-          )}
-        </>
+        status ?? (
+          <>
+            <MemoryLights />
+            {caption && (
+              <ThemedText variant="overline" tone="lcdMuted">
+                {caption}
+              </ThemedText>
+            )}
+          </>
+        )
       )}
     </View>
   );

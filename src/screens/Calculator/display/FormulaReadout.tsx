@@ -10,8 +10,13 @@ import { useLayout } from '../layout';
 import { useFormulaStyles } from '../styles/Display.styles';
 import { Readout } from './Readout';
 
+interface Props {
+  /** Takes the place of the formula's own result. */
+  figure?: { text: string; words: string | null };
+}
+
 /** The only part of the screen that a digit renders again. */
-export function FormulaReadout() {
+export function FormulaReadout({ figure }: Props) {
   const styles = useFormulaStyles();
   const dispatch = useAppDispatch();
   const { tight } = useLayout();
@@ -22,6 +27,7 @@ export function FormulaReadout() {
     speak(entry.formula, numberStyle),
     value === null ? failure : `result ${speak(value, numberStyle)}`,
     cause,
+    figure?.words,
   ];
   return (
     <Readout words={words.filter(Boolean).join(', ')}>
@@ -34,7 +40,11 @@ export function FormulaReadout() {
         onCaret={caret => dispatch(pressKey({ caret }))}
       >
         <Digits
-          text={value === null ? failure : localize(value, numberStyle)}
+          text={
+            value === null
+              ? failure
+              : figure?.text ?? localize(value, numberStyle)
+          }
         />
       </FormulaWindow>
     </Readout>

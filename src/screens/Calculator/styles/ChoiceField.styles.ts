@@ -6,6 +6,10 @@ export const useStyles = themed(({ outline }) => ({
     ...outline,
     flexGrow: 1,
     flexShrink: 1,
-    paddingHorizontal: space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.sm,
+    paddingRight: space.xs,
   },
+  words: { flexGrow: 1, flexShrink: 1 },
 }));

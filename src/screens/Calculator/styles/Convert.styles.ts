@@ -1,27 +1,24 @@
 import { themed } from '../../../theme/theme';
-import { space } from '../../../theme/tokens';
+import { space, touchTarget } from '../../../theme/tokens';
 
-/** The note on the rates at its tallest, with Retry. */
-const INFO_HEIGHT = 100;
-
-export const useStyles = themed(({ gap, textScale }) => ({
+export const useStyles = themed(({ gap }) => ({
   twoRows: { gap },
   oneRow: { flexDirection: 'row', flexWrap: 'wrap', gap },
-  infoRoom: { minHeight: INFO_HEIGHT * textScale },
   pair: { flexGrow: 1, flexDirection: 'row' },
-  converted: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-  },
-  tags: {
+  caption: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: space.sm,
-    rowGap: space.xs,
-    paddingBottom: space.xs,
+    justifyContent: 'flex-end',
+    columnGap: space.xs,
   },
+  // As high as Retry, so that nothing moves when that appears.
+  rateRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: touchTarget,
+  },
+  rate: { flex: 1, textAlign: 'center' },
+  tags: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  info: { paddingBottom: gap },
   centred: { textAlign: 'center' },
 }));

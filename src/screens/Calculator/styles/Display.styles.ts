@@ -54,7 +54,6 @@ export const useStyles = themed(({ colors, gap, type }) => {
     cause: { flex: 1 },
     readout: { ...flexible, justifyContent: 'flex-end' },
     sub: { ...rule, marginTop: gap / 2, paddingTop: gap / 2 },
-    subButton: { ...rule, marginHorizontal: padding },
     corner: { position: 'absolute', top: 0, right: 0 },
     terms: { alignItems: 'center' },
     termCount: type(fontSize.caption, 'semibold', 1),
@@ -67,6 +66,12 @@ export const useStyles = themed(({ colors, gap, type }) => {
       columnGap: space.xs,
     },
     wholeRow: { width: '100%', justifyContent: 'space-between' },
+    bill: {
+      flexShrink: 1,
+      borderBottomWidth: stroke.thick,
+      borderColor: 'transparent',
+    },
+    selectedBill: { borderColor: colors.accent },
     besideCorner: { marginRight: touchTarget - space.sm },
     lights: { flexDirection: 'row' },
     slot: {

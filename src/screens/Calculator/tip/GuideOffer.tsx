@@ -5,23 +5,24 @@ import { Sheet } from '../../../components/overlays/Sheet';
 import { ThemedText } from '../../../components/text/ThemedText';
 import type { TipForm } from '../../../core/money/forms';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { tipChanged } from '../../../store/calculator/formsSlice';
+import { billSelected, tipChanged } from '../../../store/calculator/formsSlice';
 import { settingsChanged } from '../../../store/settings/slice';
 import { guideMoved } from '../../../store/ui/slice';
 
 const EXAMPLE: TipForm = { bill: '90', tipPercent: 20, people: 4 };
 
-/** The first step of the guide. It waits behind a link or a quick action. */
+/** The first step of the guide. It waits behind a link. */
 export function GuideOffer() {
   const dispatch = useAppDispatch();
   const focused = useIsFocused();
   const due = useAppSelector(
-    state => !state.settings.guideDone && state.ui.routed,
+    state => !state.settings.guideDone && state.ui.mayOfferGuide,
   );
   const skip = () => dispatch(settingsChanged({ guideDone: true }));
   const begin = (form: Partial<TipForm>) => {
-    skip();
+    dispatch(settingsChanged({ guideDone: true, mode: 'tip' }));
     dispatch(tipChanged(form));
+    dispatch(billSelected());
     dispatch(guideMoved('send'));
   };
   return due && focused ? (

@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { tipChanged } from '../../../store/calculator/formsSlice';
 import { TIP_PRESETS } from './TipKey';
 
-const OTHER_TIPS = [5, 25, 30];
+const OTHER_TIPS = [0, 5, 25, 30];
 
 export function OtherTipKey() {
   const dispatch = useAppDispatch();
@@ -27,7 +27,7 @@ export function OtherTipKey() {
           title="Other tip"
           onClose={() => setChoosing(false)}
           items={OTHER_TIPS.map(tipPercent => ({
-            title: `${tipPercent}%`,
+            title: tipPercent > 0 ? `${tipPercent}%` : 'No tip',
             selected: tipPercent === percent,
             onPress: () => dispatch(tipChanged({ tipPercent })),
           }))}

@@ -3,6 +3,7 @@ import { KeyCap } from '../../../components/keypad/KeyCap';
 import { tipTemplate } from '../../../core/replay/templates';
 import { useOpenReplay } from '../../../hooks/useOpenReplay';
 import { useAppSelector } from '../../../hooks/useStore';
+import { billSelected } from '../../../store/calculator/formsSlice';
 import { selectHasBill } from '../../../store/calculator/selectors';
 import type { State } from '../../../store/state';
 import { guideMoved, toastShown } from '../../../store/ui/slice';
@@ -18,11 +19,12 @@ export function SendKey() {
     const { bill, tipPercent, people } = store.getState().forms.tip;
     if (!hasBill) {
       store.dispatch(toastShown(ENTER_BILL));
-    } else if (
-      (await openNew(tipTemplate(bill, tipPercent, people))) &&
-      guided
-    ) {
-      store.dispatch(guideMoved('share'));
+      return;
+    }
+    const id = await openNew(tipTemplate(bill, tipPercent, people));
+    if (id) {
+      store.dispatch(billSelected());
+      store.dispatch(guideMoved(guided ? { share: id } : null));
     }
   }
 

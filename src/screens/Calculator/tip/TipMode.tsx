@@ -2,7 +2,6 @@ import { ModeLayout } from '../components/ModeLayout';
 import { MainKeys, type OuterKeys } from '../keys/MainKeys';
 import { BillReadout } from './BillReadout';
 import { DoubleZeroKey } from './DoubleZeroKey';
-import { GuideOffer } from './GuideOffer';
 import { OtherTipKey } from './OtherTipKey';
 import { People } from './People';
 import { SendKey } from './SendKey';
@@ -28,21 +27,18 @@ const OUTER_KEYS: OuterKeys = {
 
 export function TipMode() {
   return (
-    <>
-      <ModeLayout
-        caption="Bill"
-        readout={<BillReadout />}
-        corner={<SkipGuide />}
-        sub={<TipAndTotal />}
-        controls={
-          <>
-            <People />
-            <SplitByItem />
-          </>
-        }
-        keys={<MainKeys outer={OUTER_KEYS} />}
-      />
-      <GuideOffer />
-    </>
+    <ModeLayout
+      caption="Bill"
+      readout={<BillReadout />}
+      corner={<SkipGuide />}
+      sub={<TipAndTotal />}
+      controls={
+        <>
+          <People />
+          <SplitByItem />
+        </>
+      }
+      keys={<MainKeys outer={OUTER_KEYS} />}
+    />
   );
 }

@@ -5,6 +5,7 @@ import { IconButton } from '../../../components/buttons/IconButton';
 import { TextButton } from '../../../components/buttons/TextButton';
 import { Notice } from '../../../components/messages/Notice';
 import { TextScaleLimit } from '../../../components/text/TextScaleLimit';
+import { isEqual } from '../../../core/equal';
 import type { Replay } from '../../../core/library/replay';
 import { titleOf } from '../../../core/replay/model';
 import { isUnnamed } from '../../../core/replay/templates';
@@ -24,7 +25,9 @@ export function EditorFooter({ replay, onRename, onShare }: Props) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const save = useSave(replay.id);
-  const guided = useAppSelector(state => state.ui.guideStep === 'share');
+  const guided = useAppSelector(({ ui }) =>
+    isEqual(ui.guideStep, { share: replay.id }),
+  );
   const isSaved = useAppSelector(state => replay.id in state.replays.saved);
   const [wasSaved] = useState(isSaved);
   const offersName = isSaved && !wasSaved && isUnnamed(replay);

@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { ThemedText } from '../../../components/text/ThemedText';
 import { localize, localizeFormula } from '../../../core/amount/style';
+import { describeConversion } from '../../../core/convert/conversion';
 import { wrappable } from '../../../core/display/spans';
 import { speak } from '../../../core/display/speech';
 import { bareNumber, type TapeEntry } from '../../../core/tape/tape';
@@ -29,7 +30,7 @@ const ONE_LINE = 14;
 export const TapeRow = memo(
   ({ entry, selected, correcting, onTap, onNote, onMenu }: Props) => {
     const styles = useStyles();
-    const { expression, result, note, createdAt } = entry;
+    const { expression, result, note, createdAt, conversion } = entry;
     const taps = useTaps(
       () => onTap(entry),
       () => onNote(entry),
@@ -42,7 +43,12 @@ export const TapeRow = memo(
     const formula = (
       expression.length > ONE_LINE ? wrappable : localizeFormula
     )(expression, numberStyle);
-    const time = formatTime(createdAt);
+    const time = [
+      formatTime(createdAt),
+      conversion && describeConversion(conversion),
+    ]
+      .filter(Boolean)
+      .join(' · ');
     return (
       <View
         testID="tape-row"
