@@ -1,7 +1,11 @@
 import { parseAmount } from '../../src/core/amount/parse';
 import { ungrouped, type NumberStyle } from '../../src/core/amount/style';
 import { calculate } from '../../src/core/formula/calculate';
-import { asOneOperand, isSum } from '../../src/core/formula/structure';
+import {
+  asOneOperand,
+  complete,
+  isSum,
+} from '../../src/core/formula/structure';
 import { tokenize, type Token } from '../../src/core/formula/tokens';
 import { readFormula } from '../../src/core/formula/typed';
 import type { Line } from '../../src/core/replay/model';
@@ -44,14 +48,16 @@ function problemOf(formula: string, style: NumberStyle): string {
   return outcome.text ? '' : `Enter a number, such as 12${style.decimal}50`;
 }
 
+/** With its brackets closed, it cannot take in the rest of the formula. */
+const tidied = (formula: string) =>
+  complete(formula).replace(/\*/g, '×').replace(/-/g, '−');
+
 /** `replacement` is null where the received text stays. */
 function readField(id: string, source: string, { edits, style }: Copy) {
   const typed = edits.typed[id];
   const formula =
     typed === undefined ? source : readFormula(typed, style.decimal);
-  const replacement = isSameNumber(formula, source)
-    ? null
-    : formula.replace(/\*/g, '×').replace(/-/g, '−');
+  const replacement = isSameNumber(formula, source) ? null : tidied(formula);
   const field: Field = {
     id,
     text: typed ?? ungrouped(source, style),

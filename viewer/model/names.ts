@@ -1,3 +1,4 @@
+import { referenceOf, tokenize } from '../../src/core/formula/tokens';
 import type { Content, Line } from '../../src/core/replay/model';
 
 export const billTitle = ({ name }: Content): string =>
@@ -20,6 +21,10 @@ export function labelled(content: Content, current = content): Content {
 
 /** The page shows no line numbers, so the core's `L7` becomes "Subtotal". */
 export const nameReferences = (text: string, { lines }: Content): string =>
-  text.replace(/L(\d+)/gi, (_, number) =>
-    lineTitle(lines[number - 1], number - 1),
-  );
+  tokenize(text)
+    .filter(token => token.kind === 'reference')
+    .reduceRight((named, token) => {
+      const index = referenceOf(token) - 1;
+      const title = lineTitle(lines[index], index);
+      return named.slice(0, token.start) + title + named.slice(token.end);
+    }, text);

@@ -57,6 +57,7 @@
 
   .row,
   button.row,
+  .bare .row,
   .checks,
   .history,
   .why li {
@@ -73,10 +74,12 @@
     margin-left: var(--space-sm);
   }
 
-  .evident .amount {
+  .bare .amount {
+    padding: 0;
     position: static;
     width: auto;
     height: auto;
+    overflow: visible;
     clip-path: none;
   }
 

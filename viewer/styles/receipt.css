@@ -65,11 +65,15 @@ mark {
   text-align: center;
 }
 
-/* Its digits stand in the column of the other results. */
+/* A field's digits stand in the column of the other results. */
+.bare .row,
+.bare .amount {
+  padding-right: var(--space-sm);
+}
+
 .figure .formula {
   flex-wrap: nowrap;
   justify-content: flex-end;
-  margin-right: calc(-1 * var(--space-sm) - var(--stroke-thin));
 }
 
 .figure input {

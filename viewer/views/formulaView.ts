@@ -45,6 +45,16 @@ export function formulaView(first: Row, problemId: string, edit: Edit) {
     });
     const onType = (text: string) => edit(copy => typeNumber(copy, id, text));
     input.oninput = () => onType(input.value);
+    // In WebKit, the tap that enters a field ends by dropping its selection.
+    input.onmousedown = () => {
+      input.onmouseup =
+        document.activeElement === input
+          ? null
+          : event => {
+              event.preventDefault();
+              input.select();
+            };
+    };
     input.onfocus = () => {
       input.select();
       root.querySelector('.sign')?.remove();

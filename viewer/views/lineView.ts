@@ -37,6 +37,7 @@ export function lineView(first: Row, edit: Edit, onToggle: () => void) {
     row.append(first.isBare ? '' : formula.root, ...details);
   }
   const root = element('li', 'line', row);
+  root.classList.toggle('bare', first.isBare);
   root.classList.toggle('sum', first.isSum);
   root.classList.toggle('result', first.isAnswer);
   let panel: ReturnType<typeof itemPanel> | null = null;
