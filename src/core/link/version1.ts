@@ -106,7 +106,9 @@ export function upgradeLink(
     label,
     formula,
   ]);
-  const hash = hashId(JSON.stringify([revision, sheet.name, lines]));
+  const hash = hashId(
+    JSON.stringify([revision, sheet.name, sheet.kind, lines]),
+  );
   const [latest, ...earlier] = revisionsUpTo(revision);
   const content = upgradeContent(sheet, revision);
   return {
@@ -119,6 +121,9 @@ export function upgradeLink(
     note: null,
   };
 }
+
+export const isVersion1Reply = ({ original }: Link): boolean =>
+  !!original && !original.content && /^\d+$/.test(original.id);
 
 export function linkOfPayload1({ n, k, l, r = 0, i, o }: Payload1): Link {
   const lines = l.map(([label, formula], index) => {
