@@ -119,6 +119,27 @@ test('someone taken off a line and put back keeps their parts', async ({
   await expect(item(page, 7)).toHaveText('BeerBen ×3, Dev ×2· paid by Ben');
 });
 
+test('an item that is left for nobody is flagged beside Send back', async ({
+  page,
+}) => {
+  await page.goto(picture);
+  await item(page, 6).click();
+  await button(page, 'Cleo').click();
+  await expect(page.locator('.bar')).toContainText('Shares don’t add up');
+});
+
+test('an item added to a version 1 bill strikes only what it changes', async ({
+  page,
+}) => {
+  await page.goto(viewerPath(dinner));
+  await button(page, 'Add a forgotten item').click();
+  await page.keyboard.type('7');
+  await expect(page.locator('[data-line] s:not(:empty)')).toHaveText([
+    '108',
+    '27',
+  ]);
+});
+
 test('each copy descends from the one before, through reloads and a reset', async ({
   page,
 }) => {

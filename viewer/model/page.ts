@@ -25,7 +25,7 @@ export function pageOf(copy: Copy): Page {
   const before = original ? labelled(original, content) : received;
   const own = compareContents(received, content, style);
   const all = original ? compareContents(before, content, style) : own;
-  const rows = rowsOf(copy, edited, content, all.lines);
+  const rows = rowsOf(copy, edited, content, before, all.lines);
   return {
     rows,
     addAt: placeForItem(edited.outline),

@@ -19,7 +19,7 @@ import { presentLines } from '../../src/core/replay/present';
 import { plainText } from '../../src/core/text';
 import type { Copy } from './copy';
 import { isAdded, type Edited } from './edited';
-import type { Field } from './fields';
+import { isSameNumber, type Field } from './fields';
 import { nameReferences } from './names';
 
 /** Everything that one line shows. Absent text is empty. */
@@ -67,16 +67,20 @@ function roundingOf({ unrounded, passed, shown }: Figure, style: NumberStyle) {
   );
 }
 
-/** `content` is the edited bill with every line labelled, and `changes` are its lines'. */
+/** `content` is the edited bill with every line labelled, and `changes` lead to it from `before`. */
 export function rowsOf(
   copy: Copy,
   { outline, formulas }: Edited,
   content: Content,
+  before: Content,
   changes: LineChange[],
 ): Row[] {
   const { style } = copy;
   const asReceived = presentLines(outline, style);
   const figures = figuresOf(content);
+  const oldValues = new Map(
+    figuresOf(before).map(({ shown }, at) => [before.lines[at]!.id, shown]),
+  );
 
   function wordFor(token: Token): string {
     if (token.kind !== 'reference') {
@@ -104,6 +108,8 @@ export function rowsOf(
       fields.some(field => field.text.length > FIELD_CAPACITY) &&
       nameReferences(plainText(localizeFormula(formula, style)), content);
     const typed = fields[0]?.text.trim() ?? '';
+    // An added amount can turn 18 into 18.00, which is no change.
+    const isSame = isSameNumber(oldValues.get(line.id) ?? '', figure.shown);
     const isAnswer = index === answerIndex(content);
     const isItem = first.isMoney && (!first.isSum || !!first.audience);
     return {
@@ -134,7 +140,7 @@ export function rowsOf(
         isAnswer && now.isMoney && !now.failed ? content.currency : null,
         style,
       ),
-      was: (!now.failed && change.oldResult) || '',
+      was: (!now.failed && !isSame && change.oldResult) || '',
       failed: now.failed,
       waiting: now.waiting,
       working: [spelledOut, steps].filter(Boolean).join(' '),

@@ -33,6 +33,8 @@ export interface Summary {
   people: PersonRow[];
   passed: string;
   problems: string[];
+  /** There are shares, and they do not come to the answer. */
+  hasGap: boolean;
 }
 
 function sharesById(content: Content): Map<string, PersonShare> {
@@ -88,7 +90,8 @@ export function summaryOf(
   const failed = rows.filter(row => row.failed && !row.waiting);
   const payer = nameOf(content, content.paidBy);
   const hasOnePayer = rows.every(row => !row.payer || row.payer === payer);
-  if (failed.length > 0 && problems.length === 0) {
+  const settlement = settle(content);
+  if (failed.length > 0 && settlement?.ok !== false) {
     problems.push(
       `No result: ${failed.map(row => row.line.label).join(', ')}.`,
     );
@@ -103,5 +106,6 @@ export function summaryOf(
     passed:
       passed ?? (isComplete ? 'Nothing is left out or counted twice.' : ''),
     problems,
+    hasGap: !!(settlement?.ok && settlement.difference && !settlement.addsUp),
   };
 }

@@ -39,6 +39,7 @@ export function formulaView(first: Row, problemId: string, edit: Edit) {
       id,
       inputmode: 'decimal',
       enterkeyhint: 'next',
+      placeholder: first.isAdded ? '0' : '',
       autocomplete: 'off',
       spellcheck: 'false',
       'aria-describedby': problemId,

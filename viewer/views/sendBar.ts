@@ -64,7 +64,10 @@ export function sendBar(handOut: () => Reply, startNote: () => void) {
   function update({ changes, summary }: Page): void {
     hasChanges = changes.length > 0;
     const count = counted(changes.length, 'change');
-    setText(outcome, `${count} · ${summary.label} ${summary.result}`);
+    const answer = summary.hasGap
+      ? 'Shares don’t add up'
+      : `${summary.label} ${summary.result}`;
+    setText(outcome, `${count} · ${answer}`);
   }
 
   linkText.onfocus = () => linkText.select();
