@@ -91,10 +91,12 @@ async function simulate(seed) {
           values.length > 1 && subjects.length > 0
             ? values.filter(Boolean)
             : values;
-        if (
-          !rivals.includes(value) ||
-          (rivals.length > 1 && subjects.length > 0)
-        ) {
+        // A value that a choice restored may stand or yield.
+        const isRight = latest.some(write => write.isRestored)
+          ? values.includes(value)
+          : rivals.includes(value) &&
+            (rivals.length === 1 || subjects.length === 0);
+        if (!isRight) {
           faults.push(`${key} is ${value}, of ${values}`);
         }
         settled.push(...(values.length > 1 ? [[key, value]] : []));

@@ -14,13 +14,19 @@ export function newHistory() {
       const write = { key, value, about, past: new Set(seen) };
       record(seen, write);
     },
-    /** A choice writes nothing new: it rules out the latest writes that it did not pick. */
+    /** A choice rules out the latest writes that it did not pick. If it picks an older value, that is restored. */
     settle(seen, key, value) {
-      const losers = this.latest(seen, key).filter(
-        write => write.value !== value,
-      );
-      const ruling = { key, past: new Set(losers), isRuling: true };
-      record(seen, ruling);
+      const latest = this.latest(seen, key);
+      const losers = latest.filter(write => write.value !== value);
+      const isRestored = value !== undefined && losers.length === latest.length;
+      record(seen, {
+        key,
+        value,
+        about: [],
+        past: new Set(losers),
+        isRestored,
+        isRuling: !isRestored,
+      });
     },
     /** The writes to a key that nothing among `seen` has since replaced. */
     latest(seen, key) {
