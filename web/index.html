@@ -25,6 +25,11 @@
       #root [dir] {
         max-width: 100%;
       }
+      button {
+        touch-action: manipulation;
+        -webkit-user-select: none;
+        user-select: none;
+      }
       #announcer {
         position: absolute;
         top: 0;

@@ -45,6 +45,17 @@ export async function fingerOn(page) {
       }
       await send('touchEnd', 16);
     },
+    /** Two thumbs: the second is down before the first is up. */
+    async roll(first, second) {
+      const [one, two] = [
+        { ...(await centreOf(first)), id: 1 },
+        { ...(await centreOf(second)), id: 2 },
+      ];
+      await send('touchStart', pause(), one);
+      await send('touchStart', 30, one, two);
+      await send('touchEnd', 30, one);
+      await send('touchEnd', 30);
+    },
     async hold(point) {
       await send('touchStart', pause(), point);
       await page.waitForTimeout(700);

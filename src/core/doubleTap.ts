@@ -23,8 +23,10 @@ interface Touch {
 const isNear = (a: Touch, b: Touch) =>
   Math.abs(a.x - b.x) <= SAME_SPOT && Math.abs(a.y - b.y) <= SAME_SPOT;
 
-const isInside = ({ x, y }: Touch, { left, top, right, bottom }: Box) =>
-  x > left && x < right && y > top && y < bottom;
+export const isInside = (
+  { x, y }: Pick<Touch, 'x' | 'y'>,
+  { left, top, right, bottom }: Box,
+) => x > left && x < right && y > top && y < bottom;
 
 export const areRelated = <Target extends TouchTarget<Target>>(
   a: Target,

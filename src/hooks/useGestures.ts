@@ -1,10 +1,11 @@
-import { useRef } from 'react';
+import { useMemo } from 'react';
 import {
   useExclusiveGestures,
   useLongPressGesture,
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 
 const BETWEEN_TAPS_MS = 300;
 const HOLD_MS = 400;
@@ -37,35 +38,47 @@ export function useTaps(onTap: () => void, onDoubleTap: () => void) {
   return useExclusiveGestures(double, single);
 }
 
+// The formula renders at every key. A new config would go to the native handler each time.
+
 /** Reports where in its view a finger has come to rest. */
-export const useHold = (onHold: (point: { x: number; y: number }) => void) =>
-  useLongPressGesture(
-    onJsThread({ minDuration: HOLD_MS, maxDistance: SLIP, onActivate: onHold }),
+export function useHold(onHold: (point: { x: number; y: number }) => void) {
+  const onActivate = useLatestCallback(onHold);
+  const config = useMemo(
+    () => onJsThread({ minDuration: HOLD_MS, maxDistance: SLIP, onActivate }),
+    [onActivate],
   );
+  return useLongPressGesture(config);
+}
+
+function dragConfig(horizontal: boolean, onStep: (step: number) => void) {
+  const slack: [number, number] = [-DRAG_STEP, DRAG_STEP];
+  let steps = 0;
+  return onJsThread({
+    ...(horizontal
+      ? { activeOffsetX: slack, failOffsetY: slack }
+      : { activeOffsetY: slack, failOffsetX: slack }),
+    onBegin: () => (steps = 0),
+    onUpdate(drag: { translationX: number; translationY: number }) {
+      const distance = horizontal ? drag.translationX : drag.translationY;
+      const wanted = Math.trunc(distance / DRAG_STEP);
+      while (steps !== wanted) {
+        const step = Math.sign(wanted - steps);
+        onStep(step);
+        steps += step;
+      }
+    },
+  });
+}
 
 /** Reports a drag step by step: 1 to the right or down, and -1 back. */
 export function useDrag(
   axis: 'horizontal' | 'vertical',
   onStep: (step: number) => void,
 ) {
-  const steps = useRef(0);
-  const slack: [number, number] = [-DRAG_STEP, DRAG_STEP];
-  const horizontal = axis === 'horizontal';
-  return usePanGesture(
-    onJsThread({
-      ...(horizontal
-        ? { activeOffsetX: slack, failOffsetY: slack }
-        : { activeOffsetY: slack, failOffsetX: slack }),
-      onBegin: () => (steps.current = 0),
-      onUpdate(drag: { translationX: number; translationY: number }) {
-        const distance = horizontal ? drag.translationX : drag.translationY;
-        const wanted = Math.trunc(distance / DRAG_STEP);
-        while (steps.current !== wanted) {
-          const step = Math.sign(wanted - steps.current);
-          onStep(step);
-          steps.current += step;
-        }
-      },
-    }),
+  const report = useLatestCallback(onStep);
+  const config = useMemo(
+    () => dragConfig(axis === 'horizontal', report),
+    [axis, report],
   );
+  return usePanGesture(config);
 }

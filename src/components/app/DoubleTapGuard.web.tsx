@@ -39,6 +39,7 @@ function guardTaps(signal: AbortSignal) {
   });
   intercept('touchstart');
   intercept('pointerup', event => guard.end(touchOf(event)));
+  intercept('touchend');
   intercept('mousedown', ({ detail: clicks }) => {
     if (down?.event.pointerType === 'mouse') {
       ignoring = down.stray && clicks > 1;

@@ -1,9 +1,3 @@
-import { Pressable } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
 import { useStore } from 'react-redux';
 import type { Key } from '../../core/keypad/keys';
 import { feelKey } from '../../services/device/haptics';
@@ -12,9 +6,9 @@ import { Spotlight } from '../buttons/Spotlight';
 import { Icon } from '../text/Icon';
 import { ThemedText, type Tone } from '../text/ThemedText';
 import type { Face } from './faces';
+import { KeyButton } from './KeyButton';
+import type { KeyButtonProps } from './press';
 import { useStyles } from './styles/Keys.styles';
-
-const PRESS = { shrink: 0.06, fade: 0.35, releaseMs: 140 };
 
 /** A word, such as SEND, fills its key and cannot grow. */
 const WORD = /[A-Z]{4}/;
@@ -28,17 +22,14 @@ const TONES: Record<Face['look'], Tone> = {
   choice: 'accent',
 };
 
-interface Props extends Face {
+interface Props
+  extends Face,
+    Pick<KeyButtonProps, 'selected' | 'onPress' | 'longPress'> {
   /** Chooses the haptic. */
   feel?: Key;
-  /** For a key that stays on, such as a tip percentage. */
-  selected?: boolean;
   highlighted?: boolean;
-  onPress(): void;
-  longPress?: { label: string; run(): void };
 }
 
-/** One key. Its press animation runs without a render. */
 export function KeyCap({
   look,
   label,
@@ -52,11 +43,6 @@ export function KeyCap({
 }: Props) {
   const styles = useStyles();
   const store = useStore<State>();
-  const depth = useSharedValue(0);
-  const sunk = useAnimatedStyle(() => ({
-    opacity: 1 - depth.get() * PRESS.fade,
-    transform: [{ scale: 1 - depth.get() * PRESS.shrink }],
-  }));
   const felt = (run: () => void) => () => {
     run();
     if (store.getState().settings.haptics) {
@@ -66,36 +52,24 @@ export function KeyCap({
   const isLarge = look === 'digit' || look === 'operator' || look === 'equals';
   const symbolStyle = isLarge ? styles.largeLabel : styles.smallLabel;
   return (
-    <Pressable
-      role="button"
-      aria-label={name}
-      aria-pressed={selected}
-      accessibilityState={{ selected }}
-      style={styles.key}
-      onPressIn={() => depth.set(1)}
-      onPressOut={() => depth.set(withTiming(0, { duration: PRESS.releaseMs }))}
+    <KeyButton
+      name={name}
+      selected={selected}
+      capStyle={[styles.cap, styles[look], selected && styles.chosen]}
       onPress={felt(onPress)}
-      onLongPress={longPress && felt(longPress.run)}
-      accessibilityActions={
-        longPress && [{ name: 'longpress', label: longPress.label }]
-      }
-      onAccessibilityAction={longPress?.run}
+      longPress={longPress && { ...longPress, run: felt(longPress.run) }}
     >
-      <Animated.View
-        style={[styles.cap, styles[look], selected && styles.chosen, sunk]}
-      >
-        {highlighted && <Spotlight />}
-        {icon ? (
-          <Icon name={icon} tone={TONES[look]} />
-        ) : (
-          <ThemedText
-            tone={TONES[look]}
-            style={WORD.test(label) ? styles.wordLabel : symbolStyle}
-          >
-            {label}
-          </ThemedText>
-        )}
-      </Animated.View>
-    </Pressable>
+      {highlighted && <Spotlight />}
+      {icon ? (
+        <Icon name={icon} tone={TONES[look]} />
+      ) : (
+        <ThemedText
+          tone={TONES[look]}
+          style={WORD.test(label) ? styles.wordLabel : symbolStyle}
+        >
+          {label}
+        </ThemedText>
+      )}
+    </KeyButton>
   );
 }

@@ -15,6 +15,7 @@ export const useStyles = themed(({ colors, outline, compact, gap, type }) => ({
     minWidth: touchTarget,
     minHeight: touchTarget,
     ...wholeTarget,
+    cursor: 'pointer',
     borderRadius: radius.lg,
   },
   cap: {
