@@ -4,6 +4,7 @@ const transformed = [
   '@react-navigation',
   '@shopify/flash-list',
   '@dr.pogodin',
+  '@iconify-icons',
   'standard-navigation',
   'immer',
   'react-redux',

@@ -1,32 +1,37 @@
+import regularCut from '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf?common';
 import regular from '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf?url';
+import semiboldCut from '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf?common';
 import semibold from '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf?url';
+import boldCut from '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf?common';
 import bold from '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf?url';
-import icons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf?url';
 import { AppRegistry } from 'react-native';
 import { App } from '../App';
 import { name } from '../app.json';
 import { font } from '../src/theme/tokens';
 
-const faces = Object.entries({
-  [font.regular]: regular,
-  [font.semibold]: semibold,
-  [font.bold]: bold,
-  MaterialDesignIcons: icons,
-});
+const faces = [
+  { family: font.regular, whole: regular, cut: regularCut },
+  { family: font.semibold, whole: semibold, cut: semiboldCut },
+  { family: font.bold, whole: bold, cut: boldCut },
+];
 
 // As CSS rules, because the tape's image is drawn from a copy of the page,
-// and FontFace objects are not copied with it.
+// and FontFace objects are not copied with it. A later rule wins its range.
 const rules = document.createElement('style');
 rules.textContent = faces
   .map(
-    ([family, url]) => `@font-face{font-family:"${family}";src:url("${url}")}`,
+    ({ family, whole, cut }) =>
+      `@font-face{font-family:"${family}";src:url("${whole}");font-display:swap}
+       @font-face{font-family:"${family}";src:url("${cut.url}");unicode-range:${cut.range}}`,
   )
   .join('');
 document.head.append(rules);
 
 AppRegistry.registerComponent(name, () => App);
 Promise.allSettled(
-  faces.map(([family]) => document.fonts.load(`1em "${family}"`)),
+  [...document.fonts]
+    .filter(face => face.display !== 'swap')
+    .map(face => face.load()),
 ).then(() =>
   AppRegistry.runApplication(name, {
     rootTag: document.getElementById('root'),

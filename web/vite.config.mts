@@ -3,6 +3,7 @@ import react from '@vitejs/plugin-react';
 import { fileURLToPath } from 'node:url';
 import { defineConfig, type Plugin } from 'vite';
 import { ECB_FEED, FEED_RELAY } from '../src/services/ecbFeed';
+import { commonFont } from './commonFont';
 
 const extensions = [
   '.web.tsx',
@@ -37,6 +38,18 @@ const worklets: Plugin = {
   },
 };
 
+/**
+ * Gesture Handler works without Reanimated, and requires all of it when it is
+ * there. The app's gestures use none of it.
+ */
+const plainGestures: Plugin = {
+  name: 'plain-gestures',
+  load: {
+    filter: { id: /react-native-gesture-handler\/.*\/reanimatedWrapper\.js$/ },
+    handler: () => 'export let Reanimated, Worklets;',
+  },
+};
+
 /** As static hosts do. The browser carries the `#…` over the redirect. */
 const viewerSlash: Plugin = {
   name: 'viewer-slash',
@@ -57,7 +70,7 @@ export default defineConfig({
   root: fileURLToPath(new URL('.', import.meta.url)),
   base: './',
   appType: 'mpa',
-  plugins: [worklets, react(), viewerSlash],
+  plugins: [worklets, plainGestures, commonFont, react(), viewerSlash],
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {
     extensions,

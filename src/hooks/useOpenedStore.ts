@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { localBilling } from '../services/localBilling';
-import { ecbRates } from '../services/rateSource';
+import { ecbRates } from '../services/ecbRates';
 import { watchRates } from '../store/converter/rateSchedule';
 import { openStore, type Store } from '../store/openStore';
 

@@ -1,8 +1,6 @@
 import axios from 'axios';
-import { Platform } from 'react-native';
 import { MAX_FEED_BYTES, parseRates } from '../core/convert/rates';
 import type { RateSet } from '../core/convert/rateSet';
-import { ECB_FEED, FEED_RELAY } from './ecbFeed';
 
 const TIME_LIMIT_MS = 10_000;
 
@@ -41,8 +39,3 @@ export function createRateSource(url: string): RateSource {
     },
   };
 }
-
-/** The ECB sends no CORS headers, so a browser cannot ask it directly. */
-export const ecbRates = createRateSource(
-  Platform.OS === 'web' ? FEED_RELAY : ECB_FEED,
-);

@@ -5,6 +5,8 @@ import { Icon } from '../text/Icon';
 import { useStyles } from './styles/Field.styles';
 
 const magnifier = () => <Icon name="magnify" tone="muted" />;
+/** Paper draws its own clear button even while it hides it, from an icon font that is not shipped. */
+const nothing = () => null;
 
 interface Props {
   label: string;
@@ -27,6 +29,7 @@ export function SearchField({ label, value, onChange }: Props) {
     <Searchbar
       role="searchbox"
       icon={magnifier}
+      clearIcon={nothing}
       aria-label={label}
       placeholder={textScale > 1 ? 'Search' : label}
       placeholderTextColor={colors.muted}

@@ -1,12 +1,12 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons/static';
+import { memo } from 'react';
+import Svg, { Path } from 'react-native-svg';
 import { iconSize } from '../../theme/tokens';
+import { ICONS } from './icons';
+import { styles } from './styles/Icon.styles';
 import { useTones } from './styles/ThemedText.styles';
 import type { Tone } from './ThemedText';
 
-export type IconName = MaterialDesignIconsIconName;
+export type IconName = keyof typeof ICONS;
 
 interface Props {
   name: IconName;
@@ -14,15 +14,17 @@ interface Props {
   size?: keyof typeof iconSize;
 }
 
-export function Icon({ name, tone = 'text', size = 'md' }: Props) {
-  const tones = useTones();
-  return (
-    <MaterialDesignIcons
-      aria-hidden
-      allowFontScaling={false}
-      name={name}
-      size={iconSize[size]}
-      style={tones[tone]}
-    />
-  );
-}
+/** Each icon of the set is one path in a square of 24. */
+const pathOf = (name: IconName) => / d="(.+?)"/.exec(ICONS[name].body)?.[1];
+
+export const Icon = memo(({ name, tone = 'text', size = 'md' }: Props) => (
+  <Svg
+    aria-hidden
+    viewBox="0 0 24 24"
+    width={iconSize[size]}
+    height={iconSize[size]}
+    style={styles.icon}
+  >
+    <Path d={pathOf(name)} fill={useTones()[tone].color} />
+  </Svg>
+));

@@ -1,0 +1,5 @@
+/** See commonFont.ts. */
+declare module '*.ttf?common' {
+  const cut: { url: string; range: string };
+  export default cut;
+}
