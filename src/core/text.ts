@@ -32,3 +32,8 @@ export function clip(text: string, codePoints: number): string {
     .slice(0, codePoints)
     .join('');
 }
+
+export function shortened(text: string, codePoints: number): string {
+  const start = clip(text, codePoints);
+  return start === text ? text : `${start.trimEnd()}…`;
+}

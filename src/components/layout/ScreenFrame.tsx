@@ -43,7 +43,7 @@ export function ScreenFrame({
   children,
 }: Props) {
   const styles = useStyles();
-  const { landscape } = useTheme();
+  const { landscape, compact, textScale } = useTheme();
   const showsMessages = !bare && !pane;
   const besideTabs: Edge = landscape ? 'bottom' : 'left';
   const edges: Edge[] | undefined = onBack
@@ -53,7 +53,11 @@ export function ScreenFrame({
     <ThemedText
       role="heading"
       aria-level={pane ? 2 : 1}
-      variant={title.length > SHORT_TITLE ? 'longTitle' : 'title'}
+      variant={
+        title.length > SHORT_TITLE || (dock && compact && textScale > 1)
+          ? 'longTitle'
+          : 'title'
+      }
       style={[styles.title, !onBack && styles.inset]}
     >
       {title}

@@ -1,6 +1,6 @@
 import { asBill, withDefaultAudiences } from '../bill/people';
 import { bind, boundSum, rebind, unbind } from '../replay/binding';
-import { dependentsOf, insertLine, newItem } from '../replay/lines';
+import { insertLine, newItem } from '../replay/lines';
 import {
   MAX_LINES,
   newContent,
@@ -31,7 +31,11 @@ export function pastedContent(
 /** The line whose place the list takes, which has joined the sum that the list should. */
 function withPlace(content: Content): [Content, string] {
   const blank = blankItem(content);
-  if (blank && dependentsOf(content, blank.id).others.length === 0) {
+  const isOnlySummed = ({ id }: Line) =>
+    bind(content.lines).every(
+      ({ formula }) => formula.terms || !formula.uses.includes(id),
+    );
+  if (blank && isOnlySummed(blank)) {
     return [content, blank.id];
   }
   const line = newItem(content, { formula: '0' });

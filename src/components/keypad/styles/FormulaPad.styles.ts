@@ -18,6 +18,7 @@ export const useStyles = themed(
           minWidth: COLUMNS * (touchTarget + gap) + 2 * space.sm,
           justifyContent: 'flex-end',
         }),
+      flexShrink: 1,
       paddingHorizontal: space.sm,
       paddingBottom: gap,
       backgroundColor: colors.ground,
@@ -30,7 +31,7 @@ export const useStyles = themed(
       gap: space.xs,
       paddingVertical: gap / 2,
     },
-    formula: { flex: 1, borderRadius: radius.sm },
+    formula: { flex: 1, borderRadius: radius.sm, paddingRight: space.xs },
     selected: { backgroundColor: colors.tint },
     text: {
       ...type(

@@ -11,7 +11,7 @@ export const useStyles = themed(({ colors, gutter, landscape, tablet }) => ({
     ? { width: '100%', maxWidth: WIDEST_ON_TABLET, alignSelf: 'center' }
     : {},
   docked: { flex: 1, flexDirection: landscape && !tablet ? 'row' : 'column' },
-  body: { flex: 1, minWidth: 0 },
+  body: { flex: 1, minWidth: 0, minHeight: touchTarget + space.sm },
   notice: { paddingHorizontal: gutter, paddingBottom: space.xs },
   bar: {
     height: 'auto',

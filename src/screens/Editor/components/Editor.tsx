@@ -4,6 +4,8 @@ import { ScreenFrame } from '../../../components/layout/ScreenFrame';
 import { TextPrompt } from '../../../components/overlays/TextPrompt';
 import type { Replay } from '../../../core/library/replay';
 import { MAX_NAME, titleOf } from '../../../core/replay/model';
+import { isUnnamed } from '../../../core/replay/templates';
+import { shortened } from '../../../core/text';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import {
   selectEditedLine,
@@ -21,9 +23,12 @@ import { useSharing } from '../useSharing';
 import { EditorActions } from './EditorActions';
 import { EditorFooter } from './EditorFooter';
 
+/** With the dock open, a small screen has no room for more of the title. */
+const SHORT_TITLE = 22;
+
 export function Editor({ replay, onBack }: { replay: Replay; onBack(): void }) {
   const { id } = replay;
-  const { landscape, tablet } = useTheme();
+  const { landscape, tablet, compact } = useTheme();
   const dispatch = useAppDispatch();
   const shown = useAppSelector(state => selectShownReplay(state, id)) ?? replay;
   const editing = useAppSelector(state => selectEditedLine(state) !== null);
@@ -38,12 +43,13 @@ export function Editor({ replay, onBack }: { replay: Replay; onBack(): void }) {
       [dispatch],
     ),
   );
+  const title = titleOf(replay);
   const sideways = landscape && !tablet;
   const answer = <DockBar replay={replay} />;
   const options = <LineOptions replay={shown} />;
   return (
     <ScreenFrame
-      title={titleOf(replay)}
+      title={editing && compact ? shortened(title, SHORT_TITLE) : title}
       onBack={onBack}
       onRename={rename}
       actions={
@@ -85,7 +91,7 @@ export function Editor({ replay, onBack }: { replay: Replay; onBack(): void }) {
         <TextPrompt
           title="Rename"
           label="Name"
-          initial={replay.name}
+          initial={isUnnamed(replay) ? '' : replay.name}
           limit={MAX_NAME}
           onSave={name => dispatch(replayRenamed({ id, name: name.trim() }))}
           onClose={() => setRenaming(false)}

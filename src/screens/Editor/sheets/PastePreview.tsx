@@ -4,7 +4,6 @@ import { SectionTitle } from '../../../components/layout/SectionTitle';
 import { SpaceBetween } from '../../../components/layout/SpaceBetween';
 import { Notice } from '../../../components/messages/Notice';
 import { ThemedText } from '../../../components/text/ThemedText';
-import { localize } from '../../../core/amount/style';
 import { pastedContent } from '../../../core/editing/pastedLines';
 import type { readLines } from '../../../core/paste/readLines';
 import { MAX_LINES, type Content } from '../../../core/replay/model';
@@ -24,9 +23,16 @@ export function PastePreview({
 }: Props) {
   const styles = useStyles();
   const read = lines.slice(0, MAX_LINES);
-  const shown = presentLines(pastedContent(replay, read), numberStyle);
-  const [stated, sum] = [total?.stated, total?.sum].map(amount =>
-    localize(amount ?? '', numberStyle),
+  const resultsOf = (pasted: typeof lines) =>
+    presentLines(pastedContent(replay, pasted), numberStyle).map(
+      ({ result }) => result,
+    );
+  const results = resultsOf(read);
+  const [stated, sum] = resultsOf(
+    (total ? [total.stated, total.sum] : []).map(formula => ({
+      label: '',
+      formula,
+    })),
   );
   return (
     <>
@@ -47,7 +53,7 @@ export function PastePreview({
           {read.map((line, index) => (
             <SpaceBetween key={index}>
               <ThemedText style={styles.words}>{line.label}</ThemedText>
-              <Amount variant="amount">{shown[index]!.result}</Amount>
+              <Amount variant="amount">{results[index]!}</Amount>
             </SpaceBetween>
           ))}
         </View>

@@ -15,6 +15,7 @@ export const useStyles = themed(({ colors, outline, compact, gap, type }) => {
     },
     done: { alignItems: 'center', paddingHorizontal: space.sm },
     side: {
+      flexShrink: 1,
       paddingLeft: space.sm,
       borderTopWidth: stroke.thin,
       borderTopColor: colors.border,
@@ -37,6 +38,7 @@ export const useStyles = themed(({ colors, outline, compact, gap, type }) => {
     resting: { flex: 1, alignItems: 'flex-end', paddingHorizontal: space.sm },
     options: {
       flexGrow: 0,
+      minHeight: touchTarget,
       maxHeight:
         (touchTarget + space.xs) * OPTION_ROWS[compact ? 'compact' : 'roomy'],
       marginBottom: gap,

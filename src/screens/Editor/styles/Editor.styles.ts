@@ -1,6 +1,6 @@
 import { indigo } from '../../../theme/palettes';
 import { themed } from '../../../theme/theme';
-import { space } from '../../../theme/tokens';
+import { space, touchTarget } from '../../../theme/tokens';
 
 /** Scanners expect dark on light, whatever the theme. */
 export const QR_CODE = {
@@ -14,7 +14,7 @@ export const QR_CODE = {
 export const DOCK_TEXT_SCALE = 1.25;
 
 export const useStyles = themed(({ outline, landscape }) => ({
-  list: { flex: 1 },
+  list: { flex: 1, minHeight: touchTarget },
   stack: { gap: space.sm },
   centred: { textAlign: 'center' },
   qrCode: { alignItems: 'center' },
