@@ -2,6 +2,8 @@ import { expect, test } from './support/app';
 import { requestsOf, typeEntries } from './support/habits';
 import { copyLink, expectResults, field } from './support/viewer';
 
+const WITH_100 = ['100.00', '20.00', '120.00', '4', '30.00'];
+
 test('1. a fresh install offers the guide on Tip, and the example highlights SEND', async ({
   app,
   page,
@@ -104,7 +106,13 @@ test('7. 90 with 20% for 4 is 18, 108 and 27, and SEND makes five lines', async 
     '27.00',
   ]);
   await app.press('SEND');
-  await expect(app.results()).toHaveText(['90', '18', '108', '4', '27']);
+  await expect(app.results()).toHaveText([
+    '90.00',
+    '18.00',
+    '108.00',
+    '4',
+    '27.00',
+  ]);
 });
 
 test('8. changing L1 to 100 makes L5 30', async ({ app }) => {
@@ -112,7 +120,7 @@ test('8. changing L1 to 100 makes L5 30', async ({ app }) => {
   await app.sendBill();
   await app.press('Formula of L1: 90');
   await app.keys('100');
-  await expect(app.results()).toHaveText(['100', '20', '120', '4', '30']);
+  await expect(app.results()).toHaveText(WITH_100);
 });
 
 test('9. a fourth SAVE opens the Store at Replay Pro, and buying completes it', async ({
@@ -152,14 +160,14 @@ test('10. the link recalculates in a clean browser with no request, and comes ba
   await browser.goto(link);
   const requests = requestsOf(browser);
   await field(browser, 1).fill('100');
-  await expectResults(browser, ['100', '20', '120', '4', '30']);
+  await expectResults(browser, WITH_100);
   const updated = await copyLink(browser);
   expect(requests).toEqual([]);
 
   await app.press('Back');
   await app.paste(`I think it was 100: ${updated} thanks`);
   await expect(app.text('1 line changed since you shared it.')).toBeVisible();
-  await expect(app.results()).toHaveText(['100', '20', '120', '4', '30']);
+  await expect(app.results()).toHaveText(WITH_100);
 });
 
 for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {

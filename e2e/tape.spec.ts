@@ -36,7 +36,7 @@ test('REPLAY on a selection has notes as labels and a total', async ({
   await expect(app.text('2 selected')).toBeVisible();
   await app.press('REPLAY');
   await expect(app.results()).toHaveText(['10', '5.5', '15.5']);
-  await expect(app.field('Label of L1')).toHaveValue('Coffees');
+  await expect(app.labels().first()).toHaveText('Coffees');
 });
 
 test('a long tape is shared as several images', async ({ app, page }) => {

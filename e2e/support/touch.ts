@@ -37,12 +37,15 @@ export async function fingerOn(page) {
       await between();
       await tapAt({ x: point.x + 3, y: point.y - 2 }, 120);
     },
-    async drag(from, by) {
+    /** It may rest before it moves, and wait for something before it lets go. */
+    async drag(from, by, { holdMs = 0, until = async () => {} } = {}) {
       await send('touchStart', pause(), from);
+      await page.waitForTimeout(holdMs);
       for (let step = 1; step <= 10; step++) {
         const [x, y] = [(by.x * step) / 10, (by.y * step) / 10];
         await send('touchMove', 16, { x: from.x + x, y: from.y + y });
       }
+      await until();
       await send('touchEnd', 16);
     },
     async hold(point) {

@@ -25,11 +25,11 @@ export async function tourBill(app, stop) {
     .fill(`ROSA'S\n${LABEL} 123456789.12\nWine 38.00\nTOTAL 99.00`);
   await stop('pasted list');
   await app.press('Add 2 lines', /^Formula of L1:/, `For ${FIRST}`);
-  await app.press(`Paid by ${SECOND}`);
   await stop('dock with people');
   await app.press(/^Who L1 is for/);
   await app.field(`Parts for ${SECOND}`).fill('99');
   await stop('parts');
+  await app.press(`Paid by ${SECOND}`);
   await app.press('Close', /^Type of L1/);
   await stop('type');
   await app.press('Close', 'Functions', 'times');

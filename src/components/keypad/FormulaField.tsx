@@ -29,7 +29,10 @@ export function FormulaField({
   const { compact } = useTheme();
   return (
     <View
-      style={[styles.formula, isResult(entry) && !asText && styles.selected]}
+      style={[
+        styles.formula,
+        asText ? styles.typed : isResult(entry) && styles.selected,
+      ]}
     >
       {asText ? (
         <FormulaInput

@@ -32,6 +32,7 @@ export const useStyles = themed(
       paddingVertical: gap / 2,
     },
     formula: { flex: 1, borderRadius: radius.sm, paddingRight: space.xs },
+    typed: { paddingLeft: space.sm },
     selected: { backgroundColor: colors.tint },
     text: {
       ...type(

@@ -31,7 +31,8 @@ export function Editor({ replay, onBack }: { replay: Replay; onBack(): void }) {
   const { landscape, tablet, compact } = useTheme();
   const dispatch = useAppDispatch();
   const shown = useAppSelector(state => selectShownReplay(state, id)) ?? replay;
-  const editing = useAppSelector(state => selectEditedLine(state) !== null);
+  const editedId = useAppSelector(state => selectEditedLine(state)?.lineId);
+  const editing = editedId !== undefined;
   const [renaming, setRenaming] = useState(false);
   const rename = useCallback(() => setRenaming(true), []);
   const sharing = useSharing(replay);
@@ -46,7 +47,7 @@ export function Editor({ replay, onBack }: { replay: Replay; onBack(): void }) {
   const title = titleOf(replay);
   const sideways = landscape && !tablet;
   const answer = <DockBar replay={replay} />;
-  const options = <LineOptions replay={shown} />;
+  const options = <LineOptions key={`options ${editedId}`} replay={shown} />;
   return (
     <ScreenFrame
       title={editing && compact ? shortened(title, SHORT_TITLE) : title}

@@ -18,7 +18,7 @@ import { LineMenu } from '../sheets/LineMenu';
 import { useStyles } from '../styles/Dock.styles';
 
 /** A longer formula takes most of the label's room. */
-const SHORT_FORMULA = 9;
+const SHORT_FORMULA = 7;
 
 interface Props extends LineProps {
   field: FormulaFieldProps;
@@ -33,7 +33,7 @@ export function LineFields({ field, naming, ...target }: Props) {
   const [inMenu, setInMenu] = useState(false);
   const { name, entry, asText } = field;
   const toKeypad = () => dispatch(inputChosen('keypad'));
-  const isWide = asText || entry.formula.length > SHORT_FORMULA;
+  const isLong = entry.formula.length > SHORT_FORMULA;
   return (
     <View style={styles.fields}>
       <Touchable
@@ -60,7 +60,7 @@ export function LineFields({ field, naming, ...target }: Props) {
       <View
         style={[
           styles.formula,
-          isWide && styles.wide,
+          (asText || (isLong && !naming)) && styles.wide,
           !naming && styles.active,
         ]}
       >
@@ -71,7 +71,7 @@ export function LineFields({ field, naming, ...target }: Props) {
             onPress={toKeypad}
           >
             <ThemedText variant="small" tone="muted">
-              {isWide || !entry.formula
+              {isLong || !entry.formula
                 ? 'Formula'
                 : localizeFormula(entry.formula, numberStyle)}
             </ThemedText>

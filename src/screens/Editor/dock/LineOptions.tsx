@@ -4,9 +4,7 @@ import { IconButton } from '../../../components/buttons/IconButton';
 import { TextToggle } from '../../../components/keypad/TextToggle';
 import type { Replay } from '../../../core/library/replay';
 import { presentLines } from '../../../core/replay/present';
-import { useKeyboardShown } from '../../../hooks/useKeyboardShown';
 import { numberStyle } from '../../../services/device/region';
-import { useTheme } from '../../../theme/theme';
 import { LinePeople } from '../people/LinePeople';
 import { useStyles } from '../styles/Dock.styles';
 import { FunctionKeys } from './FunctionKeys';
@@ -17,17 +15,13 @@ import { useEditedLine } from './useEditedLine';
 export function LineOptions({ replay }: { replay: Replay }) {
   const styles = useStyles();
   const { line, index, field } = useEditedLine(replay);
-  const { compact } = useTheme();
-  const keyboardShown = useKeyboardShown();
   const [functions, setFunctions] = useState(false);
   if (!line) {
     return null;
   }
   const target = { replay, line, index };
-  const isShared =
-    replay.people.length > 0 &&
-    presentLines(replay, numberStyle)[index]?.isMoney &&
-    !(keyboardShown && compact);
+  const { isMoney, isSum } = presentLines(replay, numberStyle)[index]!;
+  const isShared = isMoney && replay.people.length > 0;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -38,7 +32,7 @@ export function LineOptions({ replay }: { replay: Replay }) {
       {functions && !field.asText ? (
         <FunctionKeys onKey={field.onInput} />
       ) : (
-        isShared && <LinePeople {...target} />
+        isShared && <LinePeople {...target} isSum={isSum} />
       )}
       <View style={styles.tools}>
         <TypeChip {...target} />

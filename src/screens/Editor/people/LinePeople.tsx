@@ -15,14 +15,24 @@ import { useStyles } from '../styles/Dock.styles';
 import { AudienceSheet } from './AudienceSheet';
 import { PayerChips } from './PayerChips';
 
+/** With more people, a second set of names could be taken for the first, so it stays in the sheet. */
+const MOST_PAYERS = 8;
+
 /** In the dock: a tap on a name says who a line is for, and who paid unless one person paid for all. */
-export function LinePeople(props: LineProps) {
+export function LinePeople({
+  isSum,
+  ...props
+}: LineProps & { isSum: boolean }) {
   const { replay, line, index } = props;
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const [open, setOpen] = useState(false);
   const parts = partsOf(line);
-  const count = Object.keys(parts).length;
+  const isItem = line.for ? line.for !== 'proportion' : !isSum;
+  const asksPayer =
+    line.for &&
+    (!replay.paidBy || line.paidBy) &&
+    replay.people.length <= MOST_PAYERS;
   const opener = {
     name: `Who L${index + 1} is for: ${
       audienceOf(line, replay.people) ?? 'nobody'
@@ -37,7 +47,7 @@ export function LinePeople(props: LineProps) {
   return (
     <>
       <ChipRow>
-        {line.for === 'everyone' || count > 0 ? (
+        {isItem ? (
           <>
             <Touchable
               aria-label={opener.name}
@@ -45,7 +55,7 @@ export function LinePeople(props: LineProps) {
               onPress={opener.onPress}
             >
               <ThemedText variant="captionStrong" tone="accent">
-                {count > 0 ? 'For' : 'For all'}
+                {line.for === 'everyone' ? 'For all' : 'For'}
               </ThemedText>
               <Icon name="chevron-down" tone="accent" size="sm" />
             </Touchable>
@@ -67,7 +77,7 @@ export function LinePeople(props: LineProps) {
           />
         )}
       </ChipRow>
-      {line.for && (!replay.paidBy || line.paidBy) && (
+      {asksPayer && (
         <ChipRow>
           <View style={styles.caption}>
             <ThemedText variant="captionStrong" tone="muted">

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
+import { SectionTitle } from '../../../components/layout/SectionTitle';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { removePerson } from '../../../core/bill/people';
 import { addNames } from '../../../core/editing/names';
@@ -57,6 +58,7 @@ export function PeopleSheet({ replay, onClose }: ReplaySheetProps) {
         onDone={close}
       />
       <View>
+        {replay.people.length > 0 && <SectionTitle>On this bill</SectionTitle>}
         {replay.people.map((person, index) => (
           <PersonField
             key={person.id}
