@@ -48,7 +48,7 @@ test('a tap edits another line, unless the formula waits for an operand', async 
 
 for (const [way, leave] of Object.entries({
   Done: app => app.press('Done'),
-  'another NEXT': app => app.press('NEXT', 'Done'),
+  'another NEXT': app => app.press('NEXT'),
   'a digit taken back': app => app.press('7', 'backspace', 'Done'),
   async 'a restart'(app) {
     await app.page.reload();

@@ -12,6 +12,12 @@ import { resetPhone } from './support/phone';
 
 jest.useFakeTimers();
 
+/** A search by role is slow in a tree of this size. */
+async function tap(label: string | RegExp) {
+  fireEvent.press(screen.getByLabelText(label));
+  await settle();
+}
+
 test('a key in a Replay of 50 lines renders only the rows that it changes', async () => {
   resetPhone(settingsRecord());
   await startApp();
@@ -19,9 +25,11 @@ test('a key in a Replay of 50 lines renders only the rows that it changes', asyn
   await press('New Replay', /Several people paid/, 'Paste a list');
   fireEvent.changeText(screen.getByLabelText('List'), 'Fuel 2.00\n'.repeat(49));
   await settle();
-  await press('Add 49 lines', /^Formula of L1:/, '7');
+  await tap('Add 49 lines');
+  await tap(/^Formula of L1:/);
+  await tap('7');
 
-  const renders = await rendersDuring(() => press('7'));
+  const renders = await rendersDuring(() => tap('7'));
   const count = (component: string) =>
     renders.filter(({ name }) => name === component).length;
   expect(lineResults().pop()).toBe('173.00');

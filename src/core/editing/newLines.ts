@@ -1,7 +1,9 @@
 import { isEqual } from '../equal';
+import { tokenize } from '../formula/tokens';
 import { bind, byId } from '../replay/binding';
 import { insertLine, newItem, removeLine } from '../replay/lines';
 import { MAX_LINES, type Content, type Line } from '../replay/model';
+import { sumTerms } from '../replay/shapes';
 import { itemIndex } from '../replay/sums';
 
 /** A new line. It is shown at once, and enters the Replay only with its first change. */
@@ -66,6 +68,13 @@ export function nextAddsLine(
     !next || (!isBlank(next) && (isNew || index + 1 === itemIndex(content)))
   );
 }
+
+/** Where NEXT goes otherwise. It passes over sums, which a stray digit would spoil. */
+export const lineAfter = (
+  { lines }: Content,
+  index: number,
+): Line | undefined =>
+  lines.slice(index + 1).find(({ formula }) => !sumTerms(tokenize(formula)));
 
 /** The last item, if it is still blank, as in a new Replay. */
 export function blankItem(content: Content): Line | undefined {

@@ -3,6 +3,7 @@ import {
   addedLine,
   blankItem,
   isBlank,
+  lineAfter,
   nextAddsLine,
   withoutUntouched,
   type AddedLine,
@@ -194,7 +195,8 @@ export const editNextLine = (): Thunk => (dispatch, getState) => {
     return;
   }
   const index = shown.lines.findIndex(({ id }) => id === edited.lineId);
-  const [line, next] = shown.lines.slice(index);
+  const line = shown.lines[index];
+  const next = lineAfter(shown, index);
   const adds = nextAddsLine(shown, index, !!edited.added);
   if (adds) {
     dispatch(addLine(shown.id, index + 1));

@@ -1,10 +1,9 @@
 import { themed } from '../../../theme/theme';
-import { font, fontSize, radius, stroke } from '../../../theme/tokens';
+import { font, radius, stroke } from '../../../theme/tokens';
 
 const COUNT_SIZE = 10;
 
-export const useStyles = themed(({ colors, type }) => ({
-  formula: { ...type(fontSize.body), color: colors.text },
+export const useStyles = themed(({ colors }) => ({
   line: {
     flexDirection: 'row',
     justifyContent: 'flex-end',

@@ -27,6 +27,19 @@ export function SumSheet({ replay, onClose }: ReplaySheetProps) {
   const summed = { ...addSum(replay, ids), answer: null };
   return (
     <Sheet title="Sum lines above" onClose={onClose}>
+      {ids.length > 0 ? (
+        <AnswerBar content={summed} />
+      ) : (
+        <ThemedText tone="muted">Tick the lines to add up.</ThemedText>
+      )}
+      <TextButton
+        label="Add sum"
+        disabled={ids.length === 0}
+        onPress={() => {
+          onClose();
+          dispatch(editContent(replay.id, all => addSum(all, ids)));
+        }}
+      />
       <View>
         {replay.lines.map((line, index) => {
           const checked = ids.includes(line.id);
@@ -60,19 +73,6 @@ export function SumSheet({ replay, onClose }: ReplaySheetProps) {
           );
         })}
       </View>
-      {ids.length > 0 ? (
-        <AnswerBar content={summed} />
-      ) : (
-        <ThemedText tone="muted">Tick the lines to add up.</ThemedText>
-      )}
-      <TextButton
-        label="Add sum"
-        disabled={ids.length === 0}
-        onPress={() => {
-          onClose();
-          dispatch(editContent(replay.id, all => addSum(all, ids)));
-        }}
-      />
     </Sheet>
   );
 }
