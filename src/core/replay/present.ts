@@ -61,6 +61,18 @@ function shareNote(
     : null;
 }
 
+/** A moved line would break up a sum's run. Order matters only where a term is a percentage. */
+function inOrderOfLines<Term extends { line: number }>(
+  terms: Term[],
+  lines: SolvedLine[],
+): Term[] {
+  const hasPercentage = terms.some(({ line }) => {
+    const outcome = lines[line - 1]?.outcome;
+    return outcome?.ok && outcome.isPercentage;
+  });
+  return hasPercentage ? terms : [...terms].sort((a, b) => a.line - b.line);
+}
+
 export function audienceOf(
   line: Pick<Line, 'for'>,
   people: Person[],
@@ -109,7 +121,7 @@ function present(content: Content, style: NumberStyle): ShownLine[] {
       ? shareNote(solved[index]!, solved, decimalsOf(content))
       : null;
     const formula = terms
-      ? sumText(terms)
+      ? sumText(isLong ? inOrderOfLines(terms, solved) : terms)
       : plainText(localizeFormula(line.formula.trim(), style));
     return {
       result,
