@@ -76,6 +76,14 @@ test('a line that uses its own subtotal moves below it, with its bracket still o
   await expect(app.id('answer')).toHaveText('€150.00');
 });
 
+test('a sum that has lost its only item takes the next one', async ({
+  app,
+}) => {
+  await startNew(app, 'Trip');
+  await app.lineMenu(1, 'Delete line', 'Delete', 'Add line', '7', 'Done');
+  await expect(app.results()).toHaveText(['7.00', '7.00']);
+});
+
 test('the function keys write a tiered price', async ({ app }) => {
   await startNew(app, 'Blank');
   await app.press('Add line', 'Functions', /^min(imum)?$/);
@@ -94,6 +102,7 @@ test('a held line is dragged to another place, and its references follow', async
   const [from, to] = [await centreOf(app.line(1)), await centreOf(app.line(3))];
   await finger.drag(from, { x: 0, y: to.y - from.y }, { holdMs: 700 });
   await expect(app.labels().nth(2)).toHaveText('Steak');
+  await expect(app.line(7)).toContainText('L1 + … + L6');
   await expect(app.id('answer')).toHaveText('€140.00');
   await app.press('Undo');
   await expect(app.labels().first()).toHaveText('Steak');

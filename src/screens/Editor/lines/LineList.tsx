@@ -109,6 +109,19 @@ export function LineList({ replay }: { replay: Replay }) {
   };
   const items = itemIndex(replay);
   const hasTotals = items < lines.length;
+  const addItems = (
+    <ActionRow
+      shift={drag.gapShift(items)}
+      actions={[
+        {
+          label: '+ Add line',
+          name: 'Add line',
+          onPress: () => dispatch(addLine(id)),
+        },
+        { label: 'Paste a list', onPress: show('paste') },
+      ]}
+    />
+  );
   const OpenSheet = open && SHEETS[open];
 
   return (
@@ -126,6 +139,7 @@ export function LineList({ replay }: { replay: Replay }) {
         {received && <ReceivedNotice link={received} />}
         <BillChips replay={replay} />
         <Panel>
+          {items === 0 && addItems}
           {lines.slice(0, mounted).map((line, index) => (
             <Fragment key={line.id}>
               <LineRow
@@ -143,19 +157,7 @@ export function LineList({ replay }: { replay: Replay }) {
                 onLift={drag.lift}
                 onLetGo={drag.letGo}
               />
-              {index + 1 === items && (
-                <ActionRow
-                  shift={drag.gapShift(items)}
-                  actions={[
-                    {
-                      label: '+ Add line',
-                      name: 'Add line',
-                      onPress: () => dispatch(addLine(id)),
-                    },
-                    { label: 'Paste a list', onPress: show('paste') },
-                  ]}
-                />
-              )}
+              {index + 1 === items && addItems}
             </Fragment>
           ))}
           {lines.length > 1 && (

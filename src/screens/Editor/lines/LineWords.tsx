@@ -56,7 +56,7 @@ export function LineWords({
       )}
       {!!note && <ThemedText variant="captionStrong">{note}</ThemedText>}
       {!!cause && (
-        <ThemedText variant="caption" tone="error">
+        <ThemedText variant="caption" tone={shown.waiting ? 'muted' : 'error'}>
           {cause}
         </ThemedText>
       )}
