@@ -1,5 +1,6 @@
 import { settle } from '../../src/core/bill/settlement';
 import { plainResults } from '../../src/core/bill/plainBill';
+import { editLineEntry, lineEntry } from '../../src/core/editing/lineEntry';
 import { addNames, namesUsedBefore } from '../../src/core/editing/names';
 import {
   addedLine,
@@ -116,4 +117,20 @@ test('a search takes words in any order', () => {
   expect(searchReplays(replays, { ...noFilter, name: ' rome CAFE' })).toEqual([
     replays[0],
   ]);
+});
+
+test.each([
+  ['L1×20%', '15', 'L1×15%'],
+  ['L1×20%', '8.5%', 'L1×8.5%'],
+  ['L1×20%', '15+2', 'L1×15%+2'],
+  ['L1×20%', '÷2', 'L1×20%÷2'],
+  ['L1×20%', '16⌫5', 'L1×15%'],
+  ['L1×20%', '1⌫3', 'L1×3'],
+  ['0%', '19', '19%'],
+  ['90', '100', '100'],
+])('on the line %s, the keys %s write %s', (formula, keys, written) => {
+  const inputs = Array.from(keys, key => (key === '⌫' ? 'backspace' : key));
+  expect(inputs.reduce(editLineEntry, lineEntry(formula)).formula).toBe(
+    written,
+  );
 });

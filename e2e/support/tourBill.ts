@@ -37,7 +37,7 @@ export async function tourBill(app, stop) {
   await app.press('Hide functions');
   await app.field('Label of L1').focus();
   await stop('label');
-  await app.press('Done', 'Who paid?');
+  await app.press('Done', 'Paid line by line');
   await stop('payer');
   await app.press(FIRST, 'Sum lines above');
   await stop('sum');

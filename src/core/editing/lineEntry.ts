@@ -1,6 +1,8 @@
-import { complete, endsOperand } from '../formula/structure';
+import { complete, endsOperand, isDigitRun } from '../formula/structure';
 import { tokenize } from '../formula/tokens';
+import { edit } from '../keypad/edit';
 import { aroundCaret, entryOf, entryToEdit, type Entry } from '../keypad/entry';
+import { isNumberKey, type Input } from '../keypad/keys';
 import { setFormula } from '../replay/lines';
 import type { Content } from '../replay/model';
 
@@ -10,6 +12,34 @@ export function lineEntry(formula: string): Entry {
   return number?.kind === 'number' && percent?.text === '%'
     ? { ...entryOf(formula), selected: true }
     : entryToEdit(formula);
+}
+
+/** As `edit`, but a number typed over a rate keeps its percent sign: 15 for 20% is never meant as 15. */
+export function editLineEntry(
+  entry: Entry,
+  input: Exclude<Input, 'undo'>,
+): Entry {
+  const { formula, selected } = entry;
+  const { after, previous } = aroundCaret(entry);
+  if (selected && formula.endsWith('%') && isNumberKey(input)) {
+    return entryOf(edit(entry, input).formula, '%');
+  }
+  const isInRate = after === '%' && isDigitRun(previous);
+  if (
+    !isInRate ||
+    isNumberKey(input) ||
+    input === 'left' ||
+    input === 'right' ||
+    input === 'delete'
+  ) {
+    return edit(entry, input);
+  }
+  if (input === 'backspace') {
+    const rest = edit(entry, input);
+    const { before, previous: digits } = aroundCaret(rest);
+    return isDigitRun(digits) ? rest : entryOf(before);
+  }
+  return input === '%' ? entryOf(formula) : edit(entryOf(formula), input);
 }
 
 export const waitsForOperand = (entry: Entry): boolean =>

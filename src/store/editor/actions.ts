@@ -1,4 +1,8 @@
-import { lineEntry, renumbered } from '../../core/editing/lineEntry';
+import {
+  editLineEntry,
+  lineEntry,
+  renumbered,
+} from '../../core/editing/lineEntry';
 import {
   addedLine,
   blankItem,
@@ -10,7 +14,6 @@ import {
 } from '../../core/editing/newLines';
 import { complete } from '../../core/formula/structure';
 import { newRecordId } from '../../core/ids';
-import { edit } from '../../core/keypad/edit';
 import type { Entry } from '../../core/keypad/entry';
 import type { Input } from '../../core/keypad/keys';
 import { FORMULA_FULL } from '../../core/keypad/preview';
@@ -137,7 +140,7 @@ export const pressFormulaKey =
     } else if (input === 'undo') {
       dispatch(undone(edited.replayId));
     } else {
-      const entry = edit(edited.entry, input);
+      const entry = editLineEntry(edited.entry, input);
       dispatch(writeFormula(entry, false));
       if (entry.problem === 'full') {
         dispatch(toastShown(FORMULA_FULL));

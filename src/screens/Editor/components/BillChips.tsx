@@ -29,6 +29,9 @@ export function BillChips({ replay }: { replay: Replay }) {
   };
   const { currency, people, paidBy, received } = replay;
   const payer = nameOf(replay, paidBy);
+  const noPayer = replay.lines.some(line => line.paidBy)
+    ? 'Paid line by line'
+    : 'Who paid?';
   const count = `${people.length} ${people.length === 1 ? 'person' : 'people'}`;
   const OpenSheet = open && SHEETS[open];
   return (
@@ -47,7 +50,7 @@ export function BillChips({ replay }: { replay: Replay }) {
       {people.length > 0 && (
         <Chip
           opens
-          label={payer ? `Paid by ${payer}` : 'Who paid?'}
+          label={payer ? `Paid by ${payer}` : noPayer}
           name={payer && `Bill paid by ${payer}`}
           onPress={show('payer')}
         />

@@ -29,10 +29,11 @@ export function LineWords({
   isAnswer,
 }: LineWordsProps) {
   const styles = useStyles();
-  const { formula, working, audience, note, cause, mark, isSum } = shown;
+  const { formula, working, audience, note, cause, mark, isSum, uses } = shown;
   const details = [
-    formula,
-    isSum && shown.uses.length === 1 ? null : working,
+    // Without references the working spells the formula out, and a lone one has nothing to work out.
+    working && uses.length === 0 ? null : formula,
+    isSum && uses.length === 1 ? null : working,
     audience,
     payer && `paid by ${payer}`,
     change?.remark,
