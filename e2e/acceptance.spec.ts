@@ -166,7 +166,7 @@ test('10. the link recalculates in a clean browser with no request, and comes ba
 
   await app.press('Back');
   await app.paste(`I think it was 100: ${updated} thanks`);
-  await expect(app.text('1 line changed since you shared it.')).toBeVisible();
+  await expect(app.text('Bill: 90.00 → 100.00')).toBeVisible();
   await expect(app.results()).toHaveText(WITH_100);
 });
 

@@ -25,7 +25,8 @@ test('a second tap does not land on what the first one opened', async ({
   await finger.tap(app.button('Buy Converter, No charge'), app.button(/^To:/));
   await finger.doubleTap(app.button(/^DKK/), gone(/^DKK/));
   await finger.tap(app.button('4'));
-  await app.shows('4');
+  await app.shows('30.00');
+  expect(await app.formula()).toBe('4');
   await expect(app.button(/^To: DKK/)).toBeVisible();
 });
 

@@ -41,7 +41,7 @@ export function useReveal(
     isNear(share: number): boolean {
       const { top, height, whole } = window.current;
       const y = share * whole;
-      return y > top - height / 2 - MARGIN && y < top + height * 1.5 + MARGIN;
+      return y > top - MARGIN && y < top + height + MARGIN;
     },
     scrollProps: {
       ref: scroll,
