@@ -1,15 +1,19 @@
-import { lineEntry, renumbered } from '../../core/editing/lineEntry';
+import {
+  editLineEntry,
+  lineEntry,
+  renumbered,
+} from '../../core/editing/lineEntry';
 import {
   addedLine,
   blankItem,
   isBlank,
+  lineAfter,
   nextAddsLine,
   withoutUntouched,
   type AddedLine,
 } from '../../core/editing/newLines';
 import { complete } from '../../core/formula/structure';
 import { newRecordId } from '../../core/ids';
-import { edit } from '../../core/keypad/edit';
 import type { Entry } from '../../core/keypad/entry';
 import type { Input } from '../../core/keypad/keys';
 import { FORMULA_FULL } from '../../core/keypad/preview';
@@ -136,7 +140,7 @@ export const pressFormulaKey =
     } else if (input === 'undo') {
       dispatch(undone(edited.replayId));
     } else {
-      const entry = edit(edited.entry, input);
+      const entry = editLineEntry(edited.entry, input);
       dispatch(writeFormula(entry, false));
       if (entry.problem === 'full') {
         dispatch(toastShown(FORMULA_FULL));
@@ -194,7 +198,8 @@ export const editNextLine = (): Thunk => (dispatch, getState) => {
     return;
   }
   const index = shown.lines.findIndex(({ id }) => id === edited.lineId);
-  const [line, next] = shown.lines.slice(index);
+  const line = shown.lines[index];
+  const next = lineAfter(shown, index);
   const adds = nextAddsLine(shown, index, !!edited.added);
   if (adds) {
     dispatch(addLine(shown.id, index + 1));
