@@ -142,10 +142,10 @@ test.describe('in English', () => {
     await app.shows('350');
     await app.tab('Tape');
     await expect(app.id('tape-row')).toHaveText([
-      /^.\(350÷3\)×3 = 350/u,
-      /^.30\d/u,
+      /^\(350÷3\)×3 = 350/,
+      /^30\d/,
       /80÷3 = /,
-      /^.120\d/u,
+      /^120\d/,
     ]);
   });
 
@@ -178,6 +178,7 @@ test.describe('in English', () => {
     await product('B', '0.10', '1', 'each');
     await expect(app.text('Same price.')).toBeVisible();
     await product('A', '2.00', '500', 'g');
+    await product('B', '0.10', '1', 'each');
     await expect(app.text('Units differ.')).toBeVisible();
     await product('B', '3,50 €', '1', 'kg');
     await page.reload();

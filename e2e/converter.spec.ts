@@ -132,3 +132,33 @@ test('the Store applies a theme, has Restore at the top, and drops a bundle that
   await app.press('Use Amber', 'Back');
   await expect(app.button('Themes Amber')).toBeVisible();
 });
+
+test('a line converted from yen can be checked with no purchase and no request', async ({
+  app,
+  device,
+}) => {
+  await app.buy('Converter');
+  await app.tab('Replays');
+  await app.press('New Replay', /^Split by item/);
+  await app.setLabel(1, 'Ramen');
+  await app.setFormula(1, '1280');
+  await app.lineMenu(1, 'Convert from another currency');
+  await expect(app.text('This Replay has no currency.')).toBeVisible();
+  await app.press('Close', 'Done', 'Currency: none', 'USD');
+  await app.lineMenu(1, 'Convert from another currency');
+  await app.page.getByRole('searchbox').fill('yen');
+  await app.press(/^JPY/);
+  await expect(app.results().first()).toHaveText('7.88');
+  await expect(app.labels().first()).toHaveText(/^Ramen.*JPY, ECB \d+ \w+ 20/);
+
+  const friend = await device();
+  const requests = [];
+  friend.page.on('request', request => requests.push(request.url()));
+  await friend.start();
+  await friend.paste(await app.share());
+  await expect(friend.line(1)).toContainText(/1,280÷185\.\d+×1\.1415.*7\.88/);
+  expect(requests.filter(url => url.includes('rates'))).toEqual([]);
+  await friend.lineMenu(1);
+  await expect(friend.button('Move down')).toBeVisible();
+  await expect(friend.button('Convert from another currency')).toBeHidden();
+});

@@ -207,7 +207,10 @@ test('the message has the answer, each amount and a reply’s note before the li
   await app.press(/^Formula of L6:/, 'For Ben', 'For Cleo', 'Add a note');
   await app.field('Your name').fill('Cleo');
   await app.field('Reason').fill('That one was Ben’s');
-  await app.press('Done', 'SEND BACK', 'Share');
+  await app.press('Done');
+  await page.reload();
+  await app.tab('Replays');
+  await app.press(/^the picture/, 'SEND BACK', 'Share');
   const sent = await page.waitForFunction(() => window.sent);
   const lines = (await sent.jsonValue()).split('\n');
   expect(lines.slice(0, 7)).toEqual([

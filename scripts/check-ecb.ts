@@ -5,6 +5,7 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { currencyChoice } from '../src/core/convert/currencyNames';
 import { parseRates } from '../src/core/convert/rates';
 
 const folder = process.argv[2];
@@ -26,7 +27,11 @@ for (const name of names) {
   const listed: number = xml.split('currency=').length - 1;
   assert.equal(codes.length, listed + 1, `${name}: wrong number of rates`);
   for (const code of codes) {
-    assert.notEqual(currencyName(code), code, `${name}: ${code} has no name`);
+    assert.notEqual(
+      currencyChoice(code).name,
+      code,
+      `${name}: ${code} has no name`,
+    );
   }
   console.log(`${name}: ${listed} rates and EUR`);
 }

@@ -1,5 +1,6 @@
 import Fraction from 'fraction.js';
 import { convertCurrency, crossRate } from '../../src/core/convert/currency';
+import { currencyChoice } from '../../src/core/convert/currencyNames';
 import { parseRates } from '../../src/core/convert/rates';
 import { convertUnit, UNITS } from '../../src/core/convert/units';
 import { inUnit, UNIT_TABLE } from '../../src/core/convert/unitTable';
@@ -139,8 +140,8 @@ describe('currencies', () => {
 
   test('each has a name, and an unknown one its code', () => {
     expect(
-      Object.keys(rates).filter(code => currencyName(code) === code),
+      Object.keys(rates).filter(code => currencyChoice(code).name === code),
     ).toEqual([]);
-    expect(['CHF', 'XYZ'].map(currencyName)).toEqual(['Swiss franc', 'XYZ']);
+    expect(['CHF', 'XYZ'].map(code => currencyChoice(code).name)).toEqual(['Swiss franc', 'XYZ']);
   });
 });

@@ -7,6 +7,7 @@ import {
 } from '../core/library/library';
 import { replaySchema } from '../core/library/replay';
 import { lastingSteps } from '../core/library/undo';
+import { noteSchema } from '../core/link/link';
 import { appliedReplies1, draft1, replay1, snapshot1 } from './replaysVersion1';
 import { defineRepository, type Repository } from './repository';
 
@@ -19,6 +20,7 @@ export const draftRepository = defineRepository('draft', draftSchema, [
 export const snapshotRepository = defineRepository('snapshot', snapshotSchema, [
   v.parser(snapshot1),
 ]);
+export const noteRepository = defineRepository('note', noteSchema);
 
 /** Reads a Replay or a draft of version 1 for the replies inside it. */
 export const readAppliedReplies = defineRepository('', appliedReplies1).decode;

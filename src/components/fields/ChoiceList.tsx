@@ -10,7 +10,7 @@ import { SearchField } from './SearchField';
 import { useStyles } from './styles/Field.styles';
 
 export interface ChoiceListProps<Id extends string> {
-  value: Pick<Choice, 'id'>;
+  value?: Pick<Choice, 'id'>;
   choices: readonly Choice<Id>[];
   recent?: string[];
   recentTitle?: string;
@@ -58,7 +58,7 @@ export function ChoiceList<Id extends string>({
           <ListRow
             title={symbol}
             detail={name}
-            selected={id === value.id}
+            selected={id === value?.id}
             onPress={() => onChoose(id)}
           />
         </View>

@@ -12,6 +12,8 @@ export const versionSchema = v.object({
   content: contentSchema,
 });
 
+export const noteSchema = v.object({ name: v.string(), reason: v.string() });
+
 /** What a link says, whichever format it came in. */
 export const linkSchema = v.object({
   replayId: v.string(),
@@ -20,10 +22,11 @@ export const linkSchema = v.object({
   original: v.nullable(
     v.object({ id: v.string(), content: v.nullable(contentSchema) }),
   ),
-  note: v.nullable(v.object({ name: v.string(), reason: v.string() })),
+  note: v.nullable(noteSchema),
 });
 
 export type Version = v.InferOutput<typeof versionSchema>;
+export type Note = v.InferOutput<typeof noteSchema>;
 export type Link = v.InferOutput<typeof linkSchema>;
 
 export const lineageOf = ({

@@ -3,6 +3,7 @@ import { waitsForOperand } from '../../core/editing/lineEntry';
 import { withAdded } from '../../core/editing/newLines';
 import { complete } from '../../core/formula/structure';
 import { entryOf } from '../../core/keypad/entry';
+import { workingCopy } from '../../core/library/library';
 import { selectReplay, selectSaved } from '../replays/selectors';
 import type { State } from '../state';
 import type { EditedLine } from './slice';
@@ -44,6 +45,15 @@ export function selectWaitsForLine(state: State): boolean {
 
 export const selectNote = (state: State, id: string) =>
   state.editor.notes[id] ?? null;
+
+/** The notes of the Replays that are still here. The others are not stored. */
+export const selectLastingNotes = createSelector(
+  [(state: State) => state.editor.notes, (state: State) => state.replays],
+  (notes, library) =>
+    Object.fromEntries(
+      Object.entries(notes).filter(([id]) => workingCopy(library, id)),
+    ),
+);
 
 /** Every Replay on this device: drafts, then the saved ones from the latest. */
 export const selectAllReplays = createSelector(

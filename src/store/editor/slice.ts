@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { AddedLine } from '../../core/editing/newLines';
 import type { Entry } from '../../core/keypad/entry';
-import type { Link } from '../../core/link/link';
+import type { Note } from '../../core/link/link';
 
 /** The Replay line that is in the dock. */
 export interface EditedLine {
@@ -20,7 +20,7 @@ export interface EditedLine {
 interface EditorState {
   edited: EditedLine | null;
   /** What goes with a Replay's next SEND BACK, by its id. */
-  notes: Record<string, Link['note']>;
+  notes: Record<string, Note>;
 }
 
 const initialState: EditorState = { edited: null, notes: {} };
@@ -42,9 +42,13 @@ export const editorSlice = createSlice({
     },
     noteChanged(
       { notes },
-      { payload }: PayloadAction<{ id: string; note: Link['note'] }>,
+      { payload }: PayloadAction<{ id: string; note: Note | null }>,
     ) {
-      notes[payload.id] = payload.note;
+      if (payload.note) {
+        notes[payload.id] = payload.note;
+      } else {
+        delete notes[payload.id];
+      }
     },
   },
 });

@@ -10,11 +10,13 @@ import { rateRepository } from '../../repositories/rates';
 import {
   draftRepository,
   historyRepository,
+  noteRepository,
   replayRepository,
   snapshotRepository,
 } from '../../repositories/replays';
 import { ONLY, type Repository } from '../../repositories/repository';
 import { settingsRepository } from '../../repositories/settings';
+import { selectLastingNotes } from '../editor/selectors';
 import type { State } from '../state';
 
 /** Ties one kind of record to its place in the state. */
@@ -125,6 +127,7 @@ const all = [
   one(tipRepository, ...field('forms', 'tip')),
   one(compareRepository, ...field('forms', 'compare')),
   many(historyRepository, ...field('replays', 'history')),
+  many(noteRepository, selectLastingNotes, field('editor', 'notes')[1]),
 ];
 
 export function changedRecords(before: State, after: State): Batch {

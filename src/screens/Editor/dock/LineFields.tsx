@@ -14,6 +14,7 @@ import { numberStyle } from '../../../services/device/region';
 import { writeLabel } from '../../../store/editor/actions';
 import { inputChosen } from '../../../store/editor/slice';
 import type { LineProps } from '../props';
+import { ConvertLineSheet } from '../sheets/ConvertLineSheet';
 import { LineMenu } from '../sheets/LineMenu';
 import { useStyles } from '../styles/Dock.styles';
 
@@ -30,7 +31,8 @@ interface Props extends LineProps {
 export function LineFields({ field, naming, ...target }: Props) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const [inMenu, setInMenu] = useState(false);
+  const [open, setOpen] = useState<'menu' | 'convert' | null>(null);
+  const close = () => setOpen(null);
   const { name, entry, asText } = field;
   const toKeypad = () => dispatch(inputChosen('keypad'));
   const isLong = entry.formula.length > SHORT_FORMULA;
@@ -39,7 +41,7 @@ export function LineFields({ field, naming, ...target }: Props) {
       <Touchable
         aria-label={`More for ${name}`}
         style={styles.menu}
-        onPress={() => setInMenu(true)}
+        onPress={() => setOpen('menu')}
       >
         <Icon name="dots-vertical" tone="accent" size="sm" />
         <ThemedText variant="captionStrong" tone="accent">
@@ -80,7 +82,14 @@ export function LineFields({ field, naming, ...target }: Props) {
           <FormulaField {...field} />
         )}
       </View>
-      {inMenu && <LineMenu {...target} onClose={() => setInMenu(false)} />}
+      {open === 'menu' && (
+        <LineMenu
+          {...target}
+          onConvert={() => setOpen('convert')}
+          onClose={close}
+        />
+      )}
+      {open === 'convert' && <ConvertLineSheet {...target} onClose={close} />}
     </View>
   );
 }

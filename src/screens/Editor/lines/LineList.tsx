@@ -122,6 +122,8 @@ export function LineList({ replay }: { replay: Replay }) {
       ]}
     />
   );
+  // A recipient wants their amount first, and an owner the lines.
+  const shares = <WhoOwesWhat content={later.replay} />;
   const OpenSheet = open && SHEETS[open];
 
   return (
@@ -137,6 +139,7 @@ export function LineList({ replay }: { replay: Replay }) {
         {...drag.responder}
       >
         {received && <ReceivedNotice link={received} />}
+        {received && shares}
         <BillChips replay={replay} />
         <Panel>
           {items === 0 && addItems}
@@ -173,7 +176,7 @@ export function LineList({ replay }: { replay: Replay }) {
             />
           )}
         </Panel>
-        <WhoOwesWhat content={later.replay} />
+        {!received && shares}
         <ThemedText variant="caption" tone="muted" style={styles.centred}>
           Tap a line to edit it. Hold it to move it.
         </ThemedText>

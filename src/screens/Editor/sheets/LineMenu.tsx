@@ -7,10 +7,13 @@ import {
   nameLine,
   type Content,
 } from '../../../core/replay/model';
+import { presentLines } from '../../../core/replay/present';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { numberStyle } from '../../../services/device/region';
 import { addLine, editContent } from '../../../store/editor/actions';
 import { editingEnded } from '../../../store/editor/slice';
+import { selectHasConverter } from '../../../store/purchases/selectors';
 import { selectReplay } from '../../../store/replays/selectors';
 import type { LineProps } from '../props';
 
@@ -18,12 +21,20 @@ export function LineMenu({
   replay,
   line,
   index,
+  onConvert,
   onClose,
-}: LineProps & { onClose(): void }) {
+}: LineProps & { onConvert(): void; onClose(): void }) {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const { id, lines } = replay;
   const written = useAppSelector(state => selectReplay(state, id)) ?? replay;
+  const { isMoney, uses } = presentLines(replay, numberStyle)[index]!;
+  // What uses another line is in the Replay's currency already.
+  const canConvert =
+    useAppSelector(selectHasConverter) &&
+    !!line.formula &&
+    isMoney &&
+    uses.length === 0;
   const name = nameLine(line, index);
   const isLast = index === lines.length - 1;
   const change = (rule: (content: Content) => Content) => () =>
@@ -79,6 +90,11 @@ export function LineMenu({
               answer: isLast ? null : line.id,
             })),
           },
+        canConvert && {
+          icon: 'swap-horizontal',
+          title: 'Convert from another currency',
+          onPress: onConvert,
+        },
         lines.length > 1 && {
           icon: 'delete-outline',
           tone: 'error',
