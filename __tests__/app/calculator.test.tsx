@@ -114,6 +114,6 @@ test('the tape image goes to the share sheet from the cache folder', async () =>
   await settle();
   expect(phone.files).toEqual({ '/cache/tape-1.png': 'cGFwZXI=' });
   expect(phone.shared).toMatchObject([
-    { urls: ['file:///cache/tape-1.png'], type: 'image/png' },
+    { url: 'file:///cache/tape-1.png', type: 'image/png' },
   ]);
 });

@@ -99,3 +99,15 @@ test('App Links claim only Replay links, on the site of release.json', () => {
 test('a release is signed with the upload key or not at all', () => {
   expect(captures(gradle, /signingConfig\b[ =]+(\S+)/g)).toEqual(['upload']);
 });
+
+test('a right-to-left phone does not mirror the keypad', () => {
+  expect(attributes(manifest, 'application', 'android:supportsRtl')).toEqual([
+    'false',
+  ]);
+});
+
+test('every Android version draws edge to edge', () => {
+  expect(read('android/gradle.properties')).toMatch(
+    /^edgeToEdgeEnabled=true$/m,
+  );
+});

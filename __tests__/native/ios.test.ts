@@ -98,11 +98,49 @@ describe('Info.plist', () => {
     ]);
   });
 
-  test('asks only to save a picture', () => {
+  test('explains the photo library, which the share library links, and nothing else', () => {
     expect(
       Object.keys(info).filter(key => key.endsWith('UsageDescription')),
-    ).toEqual(['NSPhotoLibraryAddUsageDescription']);
+    ).toEqual([
+      'NSPhotoLibraryAddUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]);
   });
+
+  test('leaves the status bar to the stacks, so nothing may render StatusBar', () => {
+    expect(info.UIViewControllerBasedStatusBarAppearance).toBe(true);
+    expect(
+      filesUnder('src', /\.tsx?$/).filter(path =>
+        /import [^;]*\bStatusBar\b/.test(read(path)),
+      ),
+    ).toEqual([]);
+  });
+});
+
+test('every pod target, resource bundles too, is raised to the oldest iOS supported', () => {
+  expect(read('ios/Podfile')).toMatch(
+    /post_install do[^]*pods_project\.targets[^]*\['IPHONEOS_DEPLOYMENT_TARGET'\] = min_ios_version_supported/,
+  );
+});
+
+test('the data is excluded from backups before JavaScript can write any', () => {
+  const delegate = read(`${IOS_APP}/AppDelegate.swift`);
+  expect(delegate).toMatch(
+    / {4}excludeDataFromBackup\(\)[^]*factory\.startReactNative/,
+  );
+  expect(delegate).toMatch(
+    /applicationSupportDirectory[^]*isExcludedFromBackup = true/,
+  );
+});
+
+test('a held key stops repeating however its press ends', () => {
+  const window = read(`${IOS_APP}/KeyboardWindow.swift`);
+  expect(
+    captures(
+      window,
+      /func (presses\w+)[^]*?(?:startRepeating|repeater\?\.invalidate)\(/g,
+    ),
+  ).toEqual(['pressesBegan', 'pressesEnded', 'pressesCancelled']);
 });
 
 describe('the asset catalog', () => {

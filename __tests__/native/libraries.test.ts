@@ -96,3 +96,30 @@ test('the fragment factory is set before fragments are restored', () => {
     /fragmentFactory = RNScreensFragmentFactory\(\)[^]*super\.onCreate/,
   );
 });
+
+test('no library declares right-to-left support, which would fail the manifest merge', () => {
+  expect(
+    libraries
+      .flatMap(name =>
+        filesUnder(
+          `node_modules/${name}/android/src`,
+          /^AndroidManifest.*\.xml$/,
+        ),
+      )
+      .filter(path => read(path).includes('supportsRtl')),
+  ).toEqual([]);
+});
+
+test('Metro gives Paper the icons without a second copy of their font', () => {
+  const icons = '@react-native-vector-icons/material-design-icons';
+  const script = `require('./metro.config').resolver.resolveRequest(
+    { resolveRequest: (_, name) => console.log(name) }, '${icons}', 'ios')`;
+  const resolved = execFileSync(process.execPath, ['-e', script], {
+    cwd: ROOT,
+    encoding: 'utf8',
+  }).trim();
+  expect(resolved).toBe(`${icons}/static`);
+  expect(read(`node_modules/${icons}/lib/module/static.js`)).not.toContain(
+    '/fonts/',
+  );
+});

@@ -119,7 +119,7 @@ describe('quick actions', () => {
 });
 
 describe("the app's own modules", () => {
-  const KEYS = 'src/services/hardwareKeys.ts';
+  const KEYS = 'src/services/device/hardwareKeys.ts';
   const KOTLIN_KEYS = `${KOTLIN}/HardwareKeysModule.kt`;
   const modulesUsedBy = path => found(path, /NativeModules\.(\w+)/g);
 
@@ -157,9 +157,26 @@ describe("the app's own modules", () => {
   test('the intent module is the one that the service calls', () => {
     const service = 'src/services/launch.ts';
     const kotlin = `${KOTLIN}/ActivityIntentModule.kt`;
-    expect(modulesUsedBy(service)).toEqual(found(kotlin, /NAME = "(\w+)"/g));
+    expect(modulesUsedBy(service)).toEqual([
+      ...found(kotlin, /NAME = "(\w+)"/g),
+      ...found(`${IOS_APP}/LinkRelay.swift`, /@objc\((\w+)\)/g),
+    ]);
     expect(found(kotlin, /@ReactMethod\s+fun (\w+)/g)).toEqual(['clear']);
     expect(read(service)).toContain('activityIntent?.clear()');
+  });
+
+  test('iOS passes every link through the relay that the service starts', () => {
+    const exported = `${IOS_APP}/LinkRelayExport.m`;
+    expect(found(exported, /_MODULE \((\w+),/g)).toEqual(['LinkRelay']);
+    expect([
+      ...found(exported, /_METHOD\((\w+)\)/g),
+      ...found(`${IOS_APP}/LinkRelay.swift`, /@objc func (\w+)/g),
+      ...found('src/services/launch.ts', /linkRelay\?\.(\w+)/g),
+    ]).toEqual(Array(3).fill('start'));
+    expect(read(`${IOS_APP}/SceneDelegate.swift`)).not.toContain(
+      'RCTLinkingManager',
+    );
+    expect(read('App.tsx')).toContain("import './src/services/launch';");
   });
 
   test('Android registers every module', () => {

@@ -11,6 +11,8 @@ import { useTheme } from '../theme/theme';
 import { LaunchRouter } from './LaunchRouter';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
+import { useStackOptions } from './useStackOptions';
+
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function Navigator() {
@@ -23,7 +25,7 @@ export function Navigator() {
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={useStackOptions()}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Editor" component={EditorScreen} />
         <Stack.Screen name="Terms" component={TermsScreen} />

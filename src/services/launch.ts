@@ -9,6 +9,9 @@ type Shortcut = { type?: unknown } | null | undefined;
 const activityIntent: { clear(): void } | null | undefined =
   NativeModules.ActivityIntent;
 
+/** The app's own module, on iOS only. It holds links until it is started. */
+const linkRelay: { start(): void } | null | undefined = NativeModules.LinkRelay;
+
 const listeners = new Set<Listener>();
 /** The newest warm intent that came while nothing was listening. */
 let unheard: LaunchIntent | null = null;
@@ -66,6 +69,7 @@ Linking.addEventListener('url', ({ url }) => receive(linkIntent(url)));
 DeviceEventEmitter.addListener('quickActionShortcut', (shortcut: Shortcut) =>
   receive(shortcutIntent(shortcut)),
 );
+linkRelay?.start();
 
 /**
  * What this launch was for, once. Ask whenever the root component mounts: on

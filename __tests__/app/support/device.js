@@ -49,6 +49,12 @@ jest.mock('react-native-share', () => ({
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
   writeFile: async (path, content) => (global.phone.files[path] = content),
+  pickFile: async () => global.phone.picked,
+  stat: async path => ({ size: global.phone.files[path].length }),
+  readFile: async path => global.phone.files[path],
+}));
+jest.mock('react-native-localize', () => ({
+  getNumberFormatSettings: () => global.phone.separators,
 }));
 jest.mock('react-native-haptic-feedback', () => ({
   trigger: type => global.phone.haptics.push(type),
@@ -56,10 +62,11 @@ jest.mock('react-native-haptic-feedback', () => ({
 jest.mock('react-native-view-shot', () => ({
   captureRef: async () => 'cGFwZXI=',
 }));
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
+jest.mock('react-native-safe-area-context', () => ({
+  ...require('react-native-safe-area-context/jest/mock').default,
+  useSafeAreaFrame: () =>
+    global.phone.frame ?? require('react-native').Dimensions.get('window'),
+}));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = height => () => ({ x: 0, y: 0, width: 390, height });
   return {

@@ -33,8 +33,19 @@ function countingEmitter(event) {
 /** `phone.launch` is the launch options, which never change. */
 function iosSide(phone) {
   const links = countingEmitter('url');
+  const relay = { isOpen: false, held: null };
+  const forward = url =>
+    relay.isOpen ? links.send({ url }) : (relay.held = url);
   return {
     modules: {
+      LinkRelay: {
+        start() {
+          relay.isOpen = true;
+          if (relay.held) {
+            forward(relay.held);
+          }
+        },
+      },
       LinkingManager: {
         ...links,
         getInitialURL: async () => phone.launch.url ?? null,
@@ -50,7 +61,7 @@ function iosSide(phone) {
       ActivityIntent: undefined,
     },
     warm: ({ url, shortcut }) =>
-      url ? links.send({ url }) : emit('quickActionShortcut', shortcut),
+      url ? forward(url) : emit('quickActionShortcut', shortcut),
   };
 }
 
@@ -58,6 +69,7 @@ function iosSide(phone) {
 function androidSide(phone) {
   return {
     modules: {
+      LinkRelay: undefined,
       IntentAndroid: { getInitialURL: async () => phone.launch.url ?? null },
       ReactAppShortcuts: {
         popInitialAction: async () => phone.launch.shortcut ?? null,

@@ -12,6 +12,11 @@ function resetPhone(records = {}) {
     connection: { type: 'wifi', isConnected: true },
     shared: [],
     files: {},
+    /** The paths that the file picker answers with. */
+    picked: [],
+    separators: { decimalSeparator: '.', groupingSeparator: ',' },
+    /** The root view's size, where it is not the window's. */
+    frame: null,
     haptics: [],
   });
 }

@@ -1,5 +1,4 @@
 import { useMemo, type ReactNode } from 'react';
-import { StatusBar } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { ThemeId } from '../../core/products';
@@ -27,7 +26,6 @@ export function ThemeProvider({
   );
   return (
     <ThemeContext value={theme}>
-      <StatusBar barStyle={colors.dark ? 'light-content' : 'dark-content'} />
       <PaperProvider theme={paper}>{children}</PaperProvider>
     </ThemeContext>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { Appbar } from 'react-native-paper';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme/theme';
@@ -8,6 +8,7 @@ import { Touchable } from '../buttons/Touchable';
 import { StorageNotice } from '../messages/StorageNotice';
 import { Toast } from '../messages/Toast';
 import { ThemedText } from '../text/ThemedText';
+import { KeyboardRoom } from './KeyboardRoom';
 import { useStyles } from './styles/ScreenFrame.styles';
 
 /** A longer title is set smaller, so that the bar leaves room for the screen. */
@@ -61,10 +62,7 @@ export function ScreenFrame({
   );
   return (
     <SafeAreaView edges={pane ? [] : edges} style={styles.frame}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.fill, !bare && styles.column]}
-      >
+      <KeyboardRoom style={[styles.fill, !bare && styles.column]}>
         {title && (
           <Appbar style={styles.bar}>
             {onBack && (
@@ -93,7 +91,7 @@ export function ScreenFrame({
           {dock}
         </View>
         {!!footer && <View style={styles.footer}>{footer}</View>}
-      </KeyboardAvoidingView>
+      </KeyboardRoom>
     </SafeAreaView>
   );
 }

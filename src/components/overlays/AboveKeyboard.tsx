@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
+import { KeyboardRoom } from '../layout/KeyboardRoom';
 import { useStyles } from './styles/Overlay.styles';
 
 /** The room of a dialog or sheet: the whole screen, less the keyboard. */
@@ -12,14 +13,13 @@ export function AboveKeyboard({
 }) {
   const styles = useStyles();
   return (
-    <KeyboardAvoidingView
+    <KeyboardRoom
       role="dialog"
       aria-modal
       aria-label={title}
-      behavior="padding"
       style={styles.cover}
     >
       <View style={styles.fill}>{children}</View>
-    </KeyboardAvoidingView>
+    </KeyboardRoom>
   );
 }

@@ -1,6 +1,6 @@
-import { deviceNumberStyle } from '../../core/amount/style';
+import { systemNumberStyle } from './numberFormat';
 
-export const numberStyle = deviceNumberStyle();
+export const numberStyle = systemNumberStyle();
 
 const clock = new Intl.DateTimeFormat(undefined, {
   hour: 'numeric',

@@ -18,5 +18,10 @@ export async function shareFiles(files: SharedFile[]): Promise<void> {
       return encodeURI(`file://${path}`);
     }),
   );
-  await Share.open({ urls, type: files[0]?.type, failOnCancel: false });
+  await Share.open({
+    // On Android, `urls` hides the apps that take one file.
+    ...(urls.length === 1 ? { url: urls[0] } : { urls }),
+    type: files[0]?.type,
+    failOnCancel: false,
+  });
 }

@@ -1,0 +1,1 @@
+export { deviceNumberStyle as systemNumberStyle } from '../../core/amount/style';
