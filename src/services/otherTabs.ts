@@ -1,10 +1,4 @@
-import type { Batch } from '../repositories/database';
-
-interface OtherTabs {
-  tell(batch: Batch): void;
-}
-
 /** A phone runs one copy of the app, so there is nobody to hear or tell. */
-export const joinOtherTabs: (
-  onBatch: (batch: Batch) => void,
-) => OtherTabs | null = () => null;
+export const joinOtherTabs: <News>(
+  onNews: (news: News) => void,
+) => { tell(news: News): void } | null = () => null;

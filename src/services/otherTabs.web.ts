@@ -1,10 +1,8 @@
-import type { Batch } from '../repositories/database';
-
 /** Tabs share one storage, so each tells the others what it wrote. */
-export function joinOtherTabs(onBatch: (batch: Batch) => void) {
+export function joinOtherTabs<News>(onNews: (news: News) => void) {
   const channel = new BroadcastChannel('billcalc');
-  channel.onmessage = (event: MessageEvent<Batch>) => onBatch(event.data);
+  channel.onmessage = (event: MessageEvent<News>) => onNews(event.data);
   return {
-    tell: (batch: Batch) => channel.postMessage(batch),
+    tell: (news: News) => channel.postMessage(news),
   };
 }

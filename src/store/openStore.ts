@@ -1,25 +1,22 @@
 import {
   configureStore,
-  createAction,
   createListenerMiddleware,
   type Middleware,
   type Reducer,
 } from '@reduxjs/toolkit';
 import { returningSettings } from '../core/settings';
-import { readAll, type Batch } from '../repositories/database';
+import { readAll } from '../repositories/database';
 import { ONLY } from '../repositories/repository';
 import { settingsRepository } from '../repositories/settings';
 import { createWriteQueue } from '../repositories/writeQueue';
 import type { Billing } from '../services/billing';
-import { joinOtherTabs } from '../services/otherTabs';
 import { readOwned } from './purchases/actions';
 import { slices, type State } from './state';
+import { otherTabWrote, syncTabs } from './storage/otherTabs';
 import { changedRecords, loadSharedRecords } from './storage/records';
 import { loadStorage } from './storage/recovery';
 import { upgradeRecords } from './storage/upgrade';
 import { setAsideChanged, toastShown, writesFailed } from './ui/slice';
-
-const otherTabWrote = createAction<Batch>('storage/otherTabWrote');
 
 const reducer: Reducer<State> = (state, action) =>
   state && otherTabWrote.match(action)
@@ -38,9 +35,9 @@ export async function openStore(billing: Billing) {
     stored,
   );
 
-  const tabs = joinOtherTabs(batch => store.dispatch(otherTabWrote(batch)));
+  const tabs = syncTabs((thunk): void => store.dispatch(thunk));
   const queue = createWriteQueue(keyToWrite, {
-    onWritten: batch => tabs?.tell(batch),
+    onWritten: () => tabs?.tell(),
     onUnwritten: (keys): void => {
       store.dispatch(writesFailed(keys));
       if (keys.length === 0) {
@@ -53,7 +50,9 @@ export async function openStore(billing: Billing) {
     const before = api.getState();
     const result = next(action);
     if (!otherTabWrote.match(action)) {
-      queue.add(changedRecords(before, api.getState()));
+      const batch = changedRecords(before, api.getState());
+      tabs?.note(batch, before.replays, api.getState().replays);
+      queue.add(batch);
     }
     return result;
   };
@@ -77,7 +76,9 @@ export async function openStore(billing: Billing) {
         .concat(persist),
   });
 
-  queue.add({ ...upgraded, ...writes });
+  const repairs = { ...upgraded, ...writes };
+  tabs?.note(repairs, state.replays, state.replays);
+  queue.add(repairs);
   store.dispatch(setAsideChanged(setAside));
   store.dispatch(readOwned());
 

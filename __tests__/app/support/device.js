@@ -51,7 +51,8 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   writeFile: async (path, content) => (global.phone.files[path] = content),
   pickFile: async () => global.phone.picked,
   stat: async path => ({ size: global.phone.files[path].length }),
-  readFile: async path => global.phone.files[path],
+  readFile: async path =>
+    global.phone.files[path] ?? Promise.reject(new Error('ENOENT')),
 }));
 jest.mock('react-native-localize', () => ({
   getNumberFormatSettings: () => global.phone.separators,

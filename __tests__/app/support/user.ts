@@ -28,6 +28,7 @@ export async function newUser(records) {
   const dispatch = action => store.dispatch(action);
   const user = {
     id: null,
+    dispatch,
     state: () => store.getState(),
     bill: () => selectReplay(store.getState(), user.id),
     async create(content) {

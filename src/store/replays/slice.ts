@@ -41,6 +41,8 @@ export const replaysSlice = createSlice({
     replayRenamed: reducerOf(rename),
     replayDeleted: reducerOf(deleteReplay),
     replayShared: reducerOf(share),
+    /** For a rule that also has something to report, and so runs in a thunk. */
+    libraryChanged: reducerOf((_, library: Library) => library),
   },
 });
 
@@ -56,4 +58,5 @@ export const {
   replayRenamed,
   replayDeleted,
   replayShared,
+  libraryChanged,
 } = replaysSlice.actions;
