@@ -56,6 +56,16 @@ describe.each(['ios', 'android'])('on %s', platform => {
       ]);
     });
 
+    test('gives way to a link that comes before JavaScript has started', async () => {
+      phone.coldLink('billcalc://r/#first');
+      phone.warmLink(LINK);
+      const { initialIntent } = loadService();
+      expect([await initialIntent(), await initialIntent()]).toEqual([
+        link,
+        null,
+      ]);
+    });
+
     test('from an unknown shortcut has no intent', async () => {
       phone.coldAction('retired');
       expect(await loadService().initialIntent()).toBeNull();

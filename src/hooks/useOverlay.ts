@@ -8,6 +8,7 @@ import {
   useLayoutEffect,
   type ReactNode,
 } from 'react';
+import { addBackSteps } from '../services/device/back';
 import { launched } from '../store/ui/slice';
 import { useAppDispatch } from './useStore';
 
@@ -24,8 +25,8 @@ export const CoveredContext = createContext(false);
 
 /**
  * Draws an overlay for as long as the caller is mounted, and closes it when a
- * link or quick action arrives. What it draws is outside navigation and a render
- * late, so a text field's state belongs in there.
+ * link or quick action arrives, or on Back. What it draws is outside navigation
+ * and a render late, so a text field's state belongs in there.
  */
 export function useOverlay(draw: DrawOverlay, onClose: () => void): void {
   const id = useId();
@@ -34,6 +35,7 @@ export function useOverlay(draw: DrawOverlay, onClose: () => void): void {
   const close = useEffectEvent(onClose);
   useLayoutEffect(() => overlays?.show(id, draw));
   useLayoutEffect(() => () => overlays?.hide(id), [overlays, id]);
+  useEffect(() => addBackSteps('overlay', 1, () => close()), []);
   useEffect(
     () =>
       dispatch(addListener({ actionCreator: launched, effect: () => close() })),

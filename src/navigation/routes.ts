@@ -15,6 +15,8 @@ export type StackRoutes = {
   Terms: undefined;
   LinkProblem: { message: string };
   Themes: undefined;
+  Export: undefined;
+  Import: undefined;
   /** Buying `product` goes back, and saves the Replay `thenSave` on the way. */
   Store: { product: ProductId; thenSave?: string } | undefined;
 };

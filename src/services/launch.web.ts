@@ -8,7 +8,7 @@ function takeIntent(): LaunchIntent | null {
     : actionIntent(address.searchParams.get('action'));
   address.hash = '';
   address.searchParams.delete('action');
-  history.replaceState(null, '', address);
+  history.replaceState(history.state, '', address);
   return intent;
 }
 

@@ -8,7 +8,7 @@ import {
 } from './library';
 import { linkTo, sharedIdOf, type Replay } from './replay';
 
-const KEPT_VERSIONS = 300;
+export const KEPT_VERSIONS = 300;
 
 const newestFirst = ([, a]: [string, Snapshot], [, b]: [string, Snapshot]) =>
   b.position - a.position;

@@ -13,7 +13,7 @@ import { exportSetAside } from '../../store/storage/actions';
 
 const PRIVACY = [
   'Your tape, memories, Replays and settings stay on this device. There is no account, no advertising and no tracking, and so no backup either.',
-  'A Replay leaves only inside a link that you share. The page that opens it calculates on the reader’s own device.',
+  'A Replay leaves only inside a link that you share or export. The page that opens it calculates on the reader’s own device.',
   'The app makes one kind of request: for the ECB’s exchange rates, and only once the converter is unlocked.',
 ];
 
@@ -54,6 +54,20 @@ export function SettingsScreen() {
               onPress={() => dispatch(exportSetAside())}
             />
           )}
+        </Panel>
+        <Panel title="A new phone">
+          <ListRow
+            icon="tray-arrow-up"
+            title="Export Replays"
+            detail="As one file of links"
+            onPress={() => navigation.navigate('Export')}
+          />
+          <ListRow
+            icon="tray-arrow-down"
+            title="Import Replays"
+            detail="From that file, or its text"
+            onPress={() => navigation.navigate('Import')}
+          />
         </Panel>
         <Panel padded title="What stays on this device">
           {PRIVACY.map(paragraph => (

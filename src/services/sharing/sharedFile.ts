@@ -4,3 +4,9 @@ export interface SharedFile {
   content: string;
   encoding: 'utf8' | 'base64';
 }
+
+export interface PickedText {
+  /** In bytes, or 0 if that is not known. */
+  size: number;
+  read(): Promise<string>;
+}
