@@ -10,7 +10,7 @@ const MAX_MEGABYTES = 32;
 /** Apart from names an export is ASCII, so this serves for its characters too. */
 const MAX_EXPORT_BYTES = MAX_MEGABYTES * 1024 * 1024;
 
-export const TOO_LARGE = `One export holds up to 20,000 Replays, drafts and shared versions, in ${MAX_MEGABYTES} MB. This is more.`;
+export const TOO_LARGE = `Too large: one export holds up to 20,000 Replays, drafts and shared versions, and ${MAX_MEGABYTES} MB.`;
 
 export const isTooLarge = (lines: number, characters = 0): boolean =>
   lines > MAX_LINES || characters > MAX_EXPORT_BYTES;

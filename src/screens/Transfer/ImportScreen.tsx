@@ -79,11 +79,13 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
                 Choose the file that Export Replays made on your old phone.
                 Nothing newer on this one is overwritten.
               </ThemedText>
-              <TextButton
-                look={outcome ? 'outlined' : 'filled'}
-                label="Choose a file"
-                onPress={chooseFile}
-              />
+              <ButtonRow>
+                <TextButton
+                  look={outcome ? 'outlined' : 'filled'}
+                  label="Choose a file"
+                  onPress={chooseFile}
+                />
+              </ButtonRow>
             </Panel>
             <Panel padded>
               <Field

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { TextButton } from '../../../components/buttons/TextButton';
 import { FREE_REPLAYS } from '../../../core/library/saving';
 import { titleOf } from '../../../core/replay/model';
@@ -22,12 +23,14 @@ export function ImportReport({ outcome }: { outcome: Imported }) {
               left.map(titleOf),
             )}.`}
           />
-          <TextButton
-            label="Open the Store"
-            onPress={() =>
-              navigation.navigate('Store', { product: 'replay_pro' })
-            }
-          />
+          <ButtonRow>
+            <TextButton
+              label="Open the Store"
+              onPress={() =>
+                navigation.navigate('Store', { product: 'replay_pro' })
+              }
+            />
+          </ButtonRow>
         </>
       )}
       {faults.length > 0 && (
