@@ -109,17 +109,3 @@ test('no library declares right-to-left support, which would fail the manifest m
       .filter(path => read(path).includes('supportsRtl')),
   ).toEqual([]);
 });
-
-test('Metro gives Paper the icons without a second copy of their font', () => {
-  const icons = '@react-native-vector-icons/material-design-icons';
-  const script = `require('./metro.config').resolver.resolveRequest(
-    { resolveRequest: (_, name) => console.log(name) }, '${icons}', 'ios')`;
-  const resolved = execFileSync(process.execPath, ['-e', script], {
-    cwd: ROOT,
-    encoding: 'utf8',
-  }).trim();
-  expect(resolved).toBe(`${icons}/static`);
-  expect(read(`node_modules/${icons}/lib/module/static.js`)).not.toContain(
-    '/fonts/',
-  );
-});

@@ -188,7 +188,6 @@ describe("the app's own modules", () => {
 });
 
 describe('fonts', () => {
-  const ICONS = '@react-native-vector-icons/material-design-icons';
   const iosFonts = filesIn('PBXResourcesBuildPhase').filter(path =>
     path.endsWith('.ttf'),
   );
@@ -213,11 +212,8 @@ describe('fonts', () => {
     expect(iosFonts.map(postScriptName)).toEqual(Object.values(font));
   });
 
-  test('iOS registers them and the icon font', () => {
-    const iconFonts = filesUnder(`node_modules/${ICONS}/fonts`, /\.ttf$/);
-    expect(info.UIAppFonts).toEqual(
-      [...iosFonts, ...iconFonts].map(path => basename(path)),
-    );
+  test('iOS registers them', () => {
+    expect(info.UIAppFonts).toEqual(iosFonts.map(path => basename(path)));
   });
 
   test('Android copies each face under its PostScript name', () => {

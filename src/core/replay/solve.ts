@@ -19,9 +19,13 @@ export interface SolvedLine {
   /** Empty for a line that is blank or does not parse. */
   tokens: Token[];
   outcome: Outcome;
+  /** All that the outcome was calculated from, unless it failed before that. */
+  inputs: unknown[] | undefined;
 }
 
 interface Line {
+  formula: string;
+  inputs?: unknown[];
   tokens: Token[];
   /** An amount's decimals. Any other line has none. */
   decimals: number | undefined;
@@ -33,7 +37,12 @@ interface Line {
 
 type Decimals = readonly (number | undefined)[];
 
-const unlinked = (parsed: Parsed, decimals: number | undefined): Line => ({
+const unlinked = (
+  formula: string,
+  parsed: Parsed,
+  decimals: number | undefined,
+): Line => ({
+  formula,
   decimals,
   tokens: parsed.ok ? parsed.tokens : [],
   links: [],
@@ -47,7 +56,7 @@ const isMissing = (line: Line) =>
 function linkedLines(formulas: readonly string[], decimals: Decimals): Line[] {
   const allowance = fullAllowance('Replay');
   const lines = formulas.map((formula, index) =>
-    unlinked(parse(formula, allowance), decimals[index]),
+    unlinked(formula, parse(formula, allowance), decimals[index]),
   );
   for (const line of lines) {
     for (const token of line.tokens) {
@@ -136,14 +145,29 @@ function failCycles(stuck: Line[]): void {
 const isReady = ({ links }: Line) =>
   links.every(({ target }) => !target || target.outcome);
 
+/** Solves a line that is ready, or takes the outcome that the same inputs gave earlier. */
+function solveOrRecall(line: Line, earlier: readonly SolvedLine[]): Outcome {
+  const { formula, decimals, links } = line;
+  const inputs = [
+    formula,
+    decimals,
+    ...links.map(link => link.target?.outcome),
+  ];
+  line.inputs = inputs;
+  const same = earlier.find(old =>
+    old.inputs?.every((input, index) => input === inputs[index]),
+  );
+  return same?.outcome ?? solveLine(line);
+}
+
 /** Solves each line once, in dependency order. Returns those left over. */
-function solveReady(lines: Line[]): Line[] {
+function solveReady(lines: Line[], earlier: readonly SolvedLine[]): Line[] {
   let unsolved = lines;
   for (let before = Infinity; unsolved.length < before; ) {
     before = unsolved.length;
     unsolved = unsolved.filter(line => {
       if (!line.outcome && isReady(line)) {
-        line.outcome = solveLine(line);
+        line.outcome = solveOrRecall(line, earlier);
       }
       return !line.outcome;
     });
@@ -151,16 +175,21 @@ function solveReady(lines: Line[]): Line[] {
   return unsolved;
 }
 
-/** The value or the failure of each line. Lines with `decimals` are amounts, rounded to them. */
+/**
+ * The value or the failure of each line. Lines with `decimals` are amounts,
+ * rounded to them. Only what differs from an `earlier` result is calculated.
+ */
 export function solve(
   formulas: readonly string[],
   decimals: Decimals = [],
+  earlier: readonly SolvedLine[] = [],
 ): SolvedLine[] {
   const lines = linkedLines(formulas, decimals);
-  failCycles(solveReady(lines));
+  failCycles(solveReady(lines, earlier));
   // What is still unsolved depends on a cycle, so it fails without evaluation.
   return lines.map(line => ({
     tokens: line.tokens,
+    inputs: line.inputs,
     outcome: line.outcome ?? solveLine(line),
   }));
 }

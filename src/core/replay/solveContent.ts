@@ -4,20 +4,26 @@ import { solve, type SolvedLine } from './solve';
 
 const known = new WeakMap<Line[], { decimals: number; solved: SolvedLine[] }>();
 
-/** Results, marks and shares all start here, so a Replay's lines are calculated once. */
+let latest: SolvedLine[] = [];
+
+/**
+ * Results, marks and shares all start here, so a Replay's lines are calculated
+ * once. After an edit, only those that depend on it are calculated again.
+ */
 export function solveContent(content: Content): SolvedLine[] {
   const { lines } = content;
   const decimals = decimalsOf(content);
   const earlier = known.get(lines);
-  const solved =
-    earlier?.decimals === decimals
-      ? earlier.solved
-      : solve(
-          lines.map(line => line.formula),
-          lines.map(line => (line.type === 'amount' ? decimals : undefined)),
-        );
-  known.set(lines, { decimals, solved });
-  return solved;
+  if (earlier?.decimals === decimals) {
+    return earlier.solved;
+  }
+  latest = solve(
+    lines.map(line => line.formula),
+    lines.map(line => (line.type === 'amount' ? decimals : undefined)),
+    latest,
+  );
+  known.set(lines, { decimals, solved: latest });
+  return latest;
 }
 
 export const valueOf = (line: SolvedLine | undefined): Value | null =>
