@@ -7,8 +7,9 @@ import {
 } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
 
-const BETWEEN_TAPS_MS = 300;
-const HOLD_MS = 400;
+const SINGLE_TAP = { numberOfTaps: 1 };
+const DOUBLE_TAP = { numberOfTaps: 2, maxDelay: 300 };
+const HOLD = { minDuration: 400 };
 const SLIP = 12;
 const DRAG_STEP = 14;
 
@@ -22,33 +23,28 @@ const onJsThread = <Config>(config: Config) => ({
   disableReanimated: true,
 });
 
+/** A config that lasts between renders, for each new one goes to the native handler. */
+function useActivation<Settings, Event>(
+  settings: Settings,
+  run: (event: Event) => void,
+) {
+  const onActivate = useLatestCallback(run);
+  return useMemo(
+    () => onJsThread({ ...settings, maxDistance: SLIP, onActivate }),
+    [settings, onActivate],
+  );
+}
+
 /** A single tap fires only once the double tap has failed. */
 export function useTaps(onTap: () => void, onDoubleTap: () => void) {
-  const double = useTapGesture(
-    onJsThread({
-      numberOfTaps: 2,
-      maxDelay: BETWEEN_TAPS_MS,
-      maxDistance: SLIP,
-      onActivate: onDoubleTap,
-    }),
-  );
-  const single = useTapGesture(
-    onJsThread({ maxDistance: SLIP, onActivate: onTap }),
-  );
+  const double = useTapGesture(useActivation(DOUBLE_TAP, onDoubleTap));
+  const single = useTapGesture(useActivation(SINGLE_TAP, onTap));
   return useExclusiveGestures(double, single);
 }
 
-// The formula renders at every key. A new config would go to the native handler each time.
-
 /** Reports where in its view a finger has come to rest. */
-export function useHold(onHold: (point: { x: number; y: number }) => void) {
-  const onActivate = useLatestCallback(onHold);
-  const config = useMemo(
-    () => onJsThread({ minDuration: HOLD_MS, maxDistance: SLIP, onActivate }),
-    [onActivate],
-  );
-  return useLongPressGesture(config);
-}
+export const useHold = (onHold: (point: { x: number; y: number }) => void) =>
+  useLongPressGesture(useActivation(HOLD, onHold));
 
 function dragConfig(horizontal: boolean, onStep: (step: number) => void) {
   const slack: [number, number] = [-DRAG_STEP, DRAG_STEP];

@@ -1,33 +1,19 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Appbar } from 'react-native-paper';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme/theme';
-import { IconButton } from '../buttons/IconButton';
-import { Touchable } from '../buttons/Touchable';
 import { StorageNotice } from '../messages/StorageNotice';
 import { Toast } from '../messages/Toast';
-import { ThemedText } from '../text/ThemedText';
+import { AppBar, type AppBarProps } from './AppBar';
 import { KeyboardRoom } from './KeyboardRoom';
 import { useStyles } from './styles/ScreenFrame.styles';
 
-/** A longer title is set smaller, so that the bar leaves room for the screen. */
-const SHORT_TITLE = 20;
-
-interface Props {
-  title?: string;
-  /** Only a screen that covers the tabs has a way back. */
-  onBack?(): void;
-  /** A tap on the title. */
-  onRename?(): void;
-  actions?: ReactNode;
+interface Props extends Partial<AppBarProps> {
   footer?: ReactNode;
   /** A keypad that stays put: below the body, or beside it in landscape. */
   dock?: ReactNode;
   /** The body takes a tablet's whole width, and places messages itself. */
   bare?: boolean;
-  /** It stands inside another screen, which has the safe areas and messages. */
-  pane?: boolean;
   children: ReactNode;
 }
 
@@ -50,41 +36,18 @@ export function ScreenFrame({
   const edges: Edge[] | undefined = onBack
     ? undefined
     : ['top', 'right', besideTabs];
-  const heading = title && (
-    <ThemedText
-      role="heading"
-      aria-level={pane ? 2 : 1}
-      variant={
-        title.length > SHORT_TITLE || (dock && compact && textScale > 1)
-          ? 'longTitle'
-          : 'title'
-      }
-      style={[styles.title, !onBack && styles.inset]}
-    >
-      {title}
-    </ThemedText>
-  );
   return (
     <SafeAreaView edges={pane ? [] : edges} style={styles.frame}>
       <KeyboardRoom style={[styles.fill, !bare && styles.column]}>
         {title && (
-          <Appbar style={styles.bar}>
-            {onBack && (
-              <IconButton icon="arrow-left" label="Back" onPress={onBack} />
-            )}
-            {onRename ? (
-              <Touchable
-                aria-label={`${title}, rename`}
-                style={styles.fill}
-                onPress={onRename}
-              >
-                {heading}
-              </Touchable>
-            ) : (
-              <View style={styles.fill}>{heading}</View>
-            )}
-            {actions}
-          </Appbar>
+          <AppBar
+            title={title}
+            onBack={onBack}
+            onRename={onRename}
+            actions={actions}
+            pane={pane}
+            crowded={!!dock && compact && textScale > 1}
+          />
         )}
         <View style={styles.docked}>
           <View style={styles.body}>

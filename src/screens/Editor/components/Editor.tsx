@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { ScreenFrame } from '../../../components/layout/ScreenFrame';
 import { TextPrompt } from '../../../components/overlays/TextPrompt';
 import type { Replay } from '../../../core/library/replay';
@@ -45,6 +46,18 @@ export function Editor({ replay, onBack }: { replay: Replay; onBack(): void }) {
     ),
   );
   const title = titleOf(replay);
+  const showQrCode = useLatestCallback(sharing.showQrCode);
+  const actions = useMemo(
+    () => (
+      <EditorActions
+        id={id}
+        onRename={rename}
+        onQrCode={showQrCode}
+        onGone={onBack}
+      />
+    ),
+    [id, rename, showQrCode, onBack],
+  );
   const sideways = landscape && !tablet;
   const answer = <DockBar replay={replay} />;
   const options = <LineOptions key={`options ${editedId}`} replay={shown} />;
@@ -53,14 +66,7 @@ export function Editor({ replay, onBack }: { replay: Replay; onBack(): void }) {
       title={editing && compact ? shortened(title, SHORT_TITLE) : title}
       onBack={onBack}
       onRename={rename}
-      actions={
-        <EditorActions
-          replay={replay}
-          onRename={rename}
-          onQrCode={sharing.showQrCode}
-          onGone={onBack}
-        />
-      }
+      actions={actions}
       dock={
         editing && (
           <LineDock

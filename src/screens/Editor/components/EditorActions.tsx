@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { AppBarMenu } from '../../../components/overlays/AppBarMenu';
-import type { Replay } from '../../../core/library/replay';
 import { titleOf } from '../../../core/replay/model';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useOpenReplay } from '../../../hooks/useOpenReplay';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { selectIsPro } from '../../../store/purchases/selectors';
 import { exportCsv } from '../../../store/replays/actions';
+import { selectReplay } from '../../../store/replays/selectors';
 import {
   draftDiscarded,
   redone,
@@ -17,20 +17,21 @@ import {
 } from '../../../store/replays/slice';
 
 interface Props {
-  replay: Replay;
+  id: string;
   onRename(): void;
   onQrCode(): void;
   onGone(): void;
 }
 
 /** The app bar's buttons and its menu. */
-export function EditorActions({ replay, onRename, onQrCode, onGone }: Props) {
-  const { id } = replay;
+export function EditorActions({ id, onRename, onQrCode, onGone }: Props) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { duplicate } = useOpenReplay();
   const [open, setOpen] = useState(false);
+  // Only the open menu follows the Replay, which changes at every key.
+  const replay = useAppSelector(state => open && selectReplay(state, id));
   const isPro = useAppSelector(selectIsPro);
   const isSaved = useAppSelector(state => id in state.replays.saved);
   const hasDraft = useAppSelector(state => id in state.replays.drafts);
@@ -62,12 +63,12 @@ export function EditorActions({ replay, onRename, onQrCode, onGone }: Props) {
     }
   }
 
-  async function remove() {
+  async function remove(title: string) {
     const message =
       'Links that you shared still open, but their replies can no longer be applied.';
     if (
       await confirm({
-        title: `Delete “${titleOf(replay)}”?`,
+        title: `Delete “${title}”?`,
         message,
         yes: 'Delete',
         destructive: true,
@@ -97,7 +98,7 @@ export function EditorActions({ replay, onRename, onQrCode, onGone }: Props) {
         label="More"
         onPress={() => setOpen(true)}
       />
-      {open && (
+      {replay && (
         <AppBarMenu
           title={titleOf(replay)}
           onClose={() => setOpen(false)}
@@ -128,7 +129,7 @@ export function EditorActions({ replay, onRename, onQrCode, onGone }: Props) {
               icon: 'delete-outline',
               tone: 'error',
               title: 'Delete',
-              onPress: remove,
+              onPress: () => remove(titleOf(replay)),
             },
           ]}
         />

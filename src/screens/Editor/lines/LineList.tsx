@@ -3,6 +3,7 @@ import {
   useCallback,
   useDeferredValue,
   useMemo,
+  useRef,
   useState,
 } from 'react';
 import { View } from 'react-native';
@@ -35,6 +36,7 @@ import { SumSheet } from '../sheets/SumSheet';
 import { useStyles } from '../styles/Editor.styles';
 import { ActionRow } from './ActionRow';
 import { LineRow, type LineRole } from './LineRow';
+import { usePause } from './usePause';
 import { useReveal } from './useReveal';
 import { useRowDrag } from './useRowDrag';
 
@@ -53,31 +55,27 @@ export function LineList({ replay }: { replay: Replay }) {
   const editedIndex = lines.findIndex(line => line.id === editedId);
   const [open, setOpen] = useState<keyof typeof SHEETS | null>(null);
   const [rows] = useState(() => new Map<string, View>());
-  const reveal = useReveal(rows, editedId, editedIndex);
+  const [changing, catchUp] = usePause(replay);
+  const reveal = useReveal(rows, editedId, editedIndex, catchUp);
+  const sharesView = useRef<View>(null);
   const drag = useRowDrag(
     () => lines.map(line => rows.get(line.id)),
     reveal,
     (from, to) => dispatch(editContent(id, all => moveLine(all, from, to))),
   );
 
-  // What is out of sight is mounted, and follows a key press, once its frame is painted.
+  // What is out of sight is mounted after the first frame. While a line is
+  // typed, it follows once the typing pauses or the list moves.
   const mounted = useDeferredValue(MAX_LINES, FIRST_SCREEN);
-  const now = useMemo(
-    () => ({
-      replay,
-      shown: presentLines(replay, numberStyle),
-      changes:
-        received &&
-        compareContents(received.version.content, replay, numberStyle).lines,
-    }),
+  const canWait = (view: View | null | undefined) =>
+    changing && editedId !== undefined && reveal.isOutOfSight(view);
+  const shown = presentLines(replay, numberStyle);
+  const changes = useMemo(
+    () =>
+      received &&
+      compareContents(received.version.content, replay, numberStyle).lines,
     [replay, received],
   );
-  const later = useDeferredValue(now);
-  const figuresOf = (index: number) =>
-    reveal.isNear(index / lines.length) ||
-    later.replay.lines[index]?.id !== lines[index]?.id
-      ? now
-      : later;
 
   function roleOf(index: number): LineRole {
     if (index === editedIndex) {
@@ -86,7 +84,7 @@ export function LineList({ replay }: { replay: Replay }) {
     if (waits) {
       return 'usable';
     }
-    return now.shown[editedIndex]?.uses.includes(index + 1) ? 'used' : 'idle';
+    return shown[editedIndex]?.uses.includes(index + 1) ? 'used' : 'idle';
   }
 
   const onView = useCallback(
@@ -123,7 +121,11 @@ export function LineList({ replay }: { replay: Replay }) {
     />
   );
   // A recipient wants their amount first, and an owner the lines.
-  const shares = <WhoOwesWhat content={later.replay} />;
+  const shares = replay.people.length > 0 && (
+    <View ref={sharesView} collapsable={false}>
+      <WhoOwesWhat content={replay} canWait={canWait(sharesView.current)} />
+    </View>
+  );
   const OpenSheet = open && SHEETS[open];
 
   return (
@@ -148,10 +150,11 @@ export function LineList({ replay }: { replay: Replay }) {
               <LineRow
                 line={line}
                 index={index}
-                shown={figuresOf(index).shown[index]!}
-                change={figuresOf(index).changes?.[index]}
+                shown={shown[index]!}
+                change={changes?.[index]}
                 payer={nameOf(replay, line.paidBy)}
                 isAnswer={line.id === replay.answer && index < lines.length - 1}
+                canWait={canWait(rows.get(line.id))}
                 role={roleOf(index)}
                 shift={drag.shiftOf(index)}
                 lifted={index === drag.lifted}

@@ -19,6 +19,8 @@ export type LineRole = 'idle' | 'edited' | 'used' | 'usable';
 interface Props extends LineWordsProps {
   index: number;
   role: LineRole;
+  /** It is out of sight, and need not follow this change yet. */
+  canWait: boolean;
   /** How far a drag has moved it, and whether it is the line being dragged. */
   shift: number;
   lifted: boolean;
@@ -117,4 +119,8 @@ function resultVariant({ failed, isSum }: ShownLine) {
 }
 
 /** Results are new objects after every edit, so they are compared by content. */
-export const LineRow = memo(Row, isEqual);
+export const LineRow = memo(Row, (old, next) =>
+  next.canWait && old.index === next.index && old.role === next.role
+    ? true
+    : isEqual({ ...old, canWait: next.canWait }, next),
+);

@@ -7,14 +7,15 @@ import type {
   View,
 } from 'react-native';
 
-/** Rows differ in height, so their places are estimates. */
-const MARGIN = 100;
+/** An edit can shorten the rows above one, and so bring it into view. */
+const MARGIN = 60;
 
 /** Keeps one row in view, also when the keypad takes half of the list's height. */
 export function useReveal(
   rows: Map<string, View>,
   id: string | undefined,
   index: number,
+  onMoved: () => void,
 ) {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
@@ -37,17 +38,24 @@ export function useReveal(
     content,
     scroll,
     window,
-    /** Whether the row at this share of the list is on screen, or nearly so. */
-    isNear(share: number): boolean {
-      const { top, height, whole } = window.current;
-      const y = share * whole;
-      return y > top - MARGIN && y < top + height + MARGIN;
+    /** Whether a view is well outside the list's window. */
+    isOutOfSight(view: View | null | undefined): boolean {
+      const frame = scroll.current
+        ?.getNativeScrollRef()
+        ?.getBoundingClientRect();
+      const box = view?.getBoundingClientRect();
+      return (
+        !!frame &&
+        !!box &&
+        (box.bottom < frame.top - MARGIN || box.top > frame.bottom + MARGIN)
+      );
     },
     scrollProps: {
       ref: scroll,
       scrollEventThrottle: 32,
       onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
         window.current.top = nativeEvent.contentOffset.y;
+        onMoved();
       },
       onContentSizeChange: (_: number, whole: number) => {
         window.current.whole = whole;
@@ -55,6 +63,7 @@ export function useReveal(
       },
       onLayout: ({ nativeEvent }: LayoutChangeEvent) => {
         window.current.height = nativeEvent.layout.height;
+        onMoved();
         reveal();
       },
     },
