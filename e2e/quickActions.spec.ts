@@ -42,7 +42,7 @@ test('New calculation puts an unfinished formula on the tape, once', async ({
   await page.goto('/?action=new');
   await app.shows('0');
   await app.tab('Tape');
-  await expect(app.id('tape-row')).toHaveText([/= 6/, /12\+30 = 42/]);
+  await expect(app.id('tape-row')).toHaveText([/ = 6/, /12\+30 = 42/]);
 });
 
 for (const action of ['new', 'split', 'converter', 'tape']) {

@@ -171,8 +171,10 @@ test('a copy whose original was overwritten is loaded again, and purchases come 
     'receipt/converter': record('converter'),
   });
   await startApp();
-  await press(/^MR/, 'Convert');
-  expect([shownResult(), !!button('Swap')]).toEqual(['7', true]);
+  await press(/^MR/);
+  expect(shownResult()).toBe('7');
+  await press('Convert');
+  expect(button('Swap')).toBeTruthy();
 });
 
 describe('a kill at each write', () => {

@@ -344,5 +344,10 @@ test.each([
   ['12+×=⌫⌫⌫', '0'],
   ['1234567890', '123456789'],
 ])('the keys %s give the bill %s', (keys, bill) => {
-  expect(inputsOf(keys).reduce(editBill, '0')).toBe(bill);
+  expect(
+    inputsOf(keys).reduce(
+      (typed, key) => editBill(typed, key, false) ?? typed,
+      '0',
+    ),
+  ).toBe(bill);
 });

@@ -49,7 +49,6 @@ import lock from '@iconify-icons/mdi/lock';
 import magnify from '@iconify-icons/mdi/magnify';
 import minusCircleOutline from '@iconify-icons/mdi/minus-circle-outline';
 import noteEditOutline from '@iconify-icons/mdi/note-edit-outline';
-import numeric from '@iconify-icons/mdi/numeric';
 import paletteOutline from '@iconify-icons/mdi/palette-outline';
 import pencilOutline from '@iconify-icons/mdi/pencil-outline';
 import plus from '@iconify-icons/mdi/plus';
@@ -62,7 +61,6 @@ import refresh from '@iconify-icons/mdi/refresh';
 import restore from '@iconify-icons/mdi/restore';
 import scaleBalance from '@iconify-icons/mdi/scale-balance';
 import selectAll from '@iconify-icons/mdi/select-all';
-import send from '@iconify-icons/mdi/send';
 import shareVariantOutline from '@iconify-icons/mdi/share-variant-outline';
 import shoppingOutline from '@iconify-icons/mdi/shopping-outline';
 import silverwareForkKnife from '@iconify-icons/mdi/silverware-fork-knife';
@@ -130,7 +128,6 @@ export const ICONS = {
   magnify,
   'minus-circle-outline': minusCircleOutline,
   'note-edit-outline': noteEditOutline,
-  numeric,
   'palette-outline': paletteOutline,
   'pencil-outline': pencilOutline,
   plus,
@@ -143,7 +140,6 @@ export const ICONS = {
   restore,
   'scale-balance': scaleBalance,
   'select-all': selectAll,
-  send,
   'share-variant-outline': shareVariantOutline,
   'shopping-outline': shoppingOutline,
   'silverware-fork-knife': silverwareForkKnife,

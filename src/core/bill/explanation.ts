@@ -6,7 +6,7 @@ import type { PersonShare } from './settlement';
 import { chargesOf, sharesOf, total, weightsOf } from './shares';
 
 /** One row of why a person's share is what it is, in the reader's numbers. */
-export interface ShareRow {
+interface ShareRow {
   /** "Wine, 38.00 ÷ 3". */
   label: string;
   /** With a dot and no grouping. */

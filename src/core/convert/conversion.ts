@@ -10,7 +10,7 @@ export const conversionSchema = v.object({
   rateDate: v.nullable(v.pipe(v.string(), v.isoDate())),
 });
 
-export type Conversion = v.InferOutput<typeof conversionSchema>;
+type Conversion = v.InferOutput<typeof conversionSchema>;
 
 /** "JPY → USD, ECB 5 Jan 2027", or "km → mi". */
 export const describeConversion = ({

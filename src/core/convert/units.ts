@@ -1,9 +1,7 @@
 import { calculateWith, type Calculation } from '../formula/calculate';
 import { failure } from '../formula/failure';
 import { formatValue } from '../number/format';
-import { findUnit, inUnit, UNIT_TABLE, type UnitId } from './unitTable';
-
-export type { UnitId };
+import { findUnit, inUnit, UNIT_TABLE } from './unitTable';
 
 export const UNITS = UNIT_TABLE.map(
   ({ id, category, symbol, name, keywords }) => ({

@@ -8,14 +8,14 @@ import type { Link } from './link';
 import { MAX_ANCESTORS, type Payload1 } from './payload';
 
 /** A Replay as links and records of version 1 hold it. */
-export interface Content1 {
+interface Content1 {
   name: string;
   kind: Content['kind'];
   /** A received line's id is `#` and its position in the owner's revision. */
   lines: Pick<Line, 'id' | 'label' | 'formula'>[];
 }
 
-export interface Link1 {
+interface Link1 {
   /** 0 if the link names none. */
   revision: number;
   isReply: boolean;

@@ -6,7 +6,7 @@ import { audienceOf, presentLines } from '../replay/present';
 import { counted, plainText } from '../text';
 import { movedIds } from './order';
 
-export interface DescribedLine extends BoundLine {
+interface DescribedLine extends BoundLine {
   /** Its label, or "L2". */
   title: string;
   /** The formula with labels for references, which reads in any numbering. */
@@ -55,7 +55,7 @@ export interface LineChange {
   oldAudience: string | null;
 }
 
-export interface Changes {
+interface Changes {
   /** One for each line of the later content. */
   lines: LineChange[];
   /** Each edit as a sentence, such as "Tiramisu: Cleo → Ben". Empty if there is none. */

@@ -13,7 +13,7 @@ const countOf = (formula: BoundFormula | undefined, id: string) =>
     0,
   );
 
-export interface FormulaRules {
+interface FormulaRules {
   lines: Roster;
   chooser: Chooser;
   /** The ids of the merged lines, in order. */

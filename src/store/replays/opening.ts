@@ -36,7 +36,7 @@ export const makeRoomFor =
 /** Answers with the id to show in the editor, or null if the user kept their draft. */
 export const openReplay =
   (draft: Draft, ask: Ask): Thunk<Promise<string | null>> =>
-  async (dispatch, getState) => {
+  async dispatch => {
     if (!(await dispatch(makeRoomFor(draft.replay, ask)))) {
       return null;
     }
