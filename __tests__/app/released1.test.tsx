@@ -5,6 +5,7 @@ import {
   button,
   goTo,
   lineResults,
+  pasteLink,
   press,
   settingsRecord,
   settle,
@@ -17,12 +18,6 @@ import { phone, record, resetPhone, stored } from './support/phone';
 // version has to open them.
 
 jest.useFakeTimers();
-
-async function paste(link) {
-  phone.clipboard = link;
-  await goTo('Replays');
-  await press('Paste a link', 'From clipboard');
-}
 
 test('stored data of version 1 opens whole', async () => {
   resetPhone(records);
@@ -108,7 +103,7 @@ test('a failed formula, its undo steps and a negative memory of version 1 carry 
 test('a reply of version 1 applies to the stored original', async () => {
   resetPhone(records);
   await startApp();
-  await paste(links.corrected);
+  await pasteLink(links.corrected);
   await press('APPLY');
   expect(lineResults()).toEqual([
     '86.35',
@@ -128,7 +123,7 @@ test.each([
   async (name, results) => {
     resetPhone(settingsRecord());
     await startApp();
-    await paste(links[name]);
+    await pasteLink(links[name]);
     expect(lineResults()).toEqual(results);
   },
 );

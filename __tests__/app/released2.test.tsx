@@ -6,23 +6,18 @@ import {
   button,
   goTo,
   lineResults,
+  pasteLink,
   press,
   settingsRecord,
   shownResult,
   startApp,
 } from './support/app';
-import { phone, resetPhone } from './support/phone';
+import { resetPhone } from './support/phone';
 
 // Version 2 of the formats wrote these fixtures. They never change: every later
 // version has to open them.
 
 jest.useFakeTimers();
-
-async function paste(link) {
-  phone.clipboard = link;
-  await goTo('Replays');
-  await press('Paste a link', 'From clipboard');
-}
 
 /** Ben had the pizza, Zoë the risotto, and all three the wine. */
 function expectBill(pizza, wine, total, shares) {
@@ -66,7 +61,7 @@ test('stored data of version 2 opens whole', async () => {
 test('a reply of version 2 merges with the one that was applied', async () => {
   resetPhone(records);
   await startApp();
-  await paste(links.reply);
+  await pasteLink(links.reply);
   await press('APPLY');
   expectBill('14.50', '36.00', '67.50', { Ben: '€26.50', Zoë: '€29.00' });
 });
@@ -80,7 +75,7 @@ test.each([
   async (name, pizza, wine, total, share) => {
     resetPhone(settingsRecord());
     await startApp();
-    await paste(links[name]);
+    await pasteLink(links[name]);
     expectBill(pizza, wine, total, { Ben: share });
   },
 );

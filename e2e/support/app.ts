@@ -22,7 +22,9 @@ export const KEY_NAMES = {
 /** The app as a person uses it: by the names of its controls. */
 export function drive(page) {
   const role = (kind, name) => page.getByRole(kind, { name, exact: true });
-  const seen = locator => locator.filter({ visible: true });
+  // A sheet or dialog that is on its way out no longer counts.
+  const staying = page.locator(':not([data-testid=leaving] *)');
+  const seen = locator => locator.and(staying).filter({ visible: true });
   const app = {
     page,
     button: name => role('button', name),

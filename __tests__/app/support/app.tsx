@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions, View } from 'react-native';
 import { App } from '../../../App';
 import { returningSettings } from '../../../src/core/settings';
-import { record } from './phone';
+import { phone, record } from './phone';
 
 const size = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: size, screen: size });
@@ -51,3 +51,9 @@ export const lineResults = () =>
 export const settingsRecord = (change = {}) => ({
   'settings/current': record({ ...returningSettings, ...change }),
 });
+
+export async function pasteLink(link) {
+  phone.clipboard = link;
+  await goTo('Replays');
+  await press('Paste a link', 'From clipboard');
+}

@@ -56,6 +56,7 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
       {layers.map(layer => (
         <InertView
           key={layer.id}
+          testID={layer.open ? undefined : 'leaving'}
           inert={layer !== top}
           style={[styles.cover, !layer.open && styles.leaving]}
         >
