@@ -134,7 +134,7 @@ test('an entry is corrected in place, with its note, and the correction undone',
   await app.press(/^More for 1$/, 'Correct', '7', 'Done');
   await page.reload();
   await app.tab('Tape');
-  await expect(rows).toHaveText([/^.3\d/u, /12\+43 = 55.*Taxi/, /^.7\d/u]);
+  await expect(rows).toHaveText([/^3\d/, /12\+43 = 55.*Taxi/, /^7\d/]);
 });
 
 test('a search opens at its newest match, and hides no new entry', async ({
@@ -169,5 +169,5 @@ test('Delete and Clear spare what the search hides', async ({ app, page }) => {
     'keeps the 1 that the search hides',
   );
   await app.press('Clear', 'Clear search');
-  await expect(app.id('tape-row')).toHaveText([/^.11\d/u]);
+  await expect(app.id('tape-row')).toHaveText([/^11\d/]);
 });
