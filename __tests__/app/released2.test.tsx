@@ -45,7 +45,7 @@ test('stored data of version 2 opens whole', async () => {
   expect(shownResult()).toBe('10');
   await goTo('Tape');
   expect(screen.getAllByTestId('tape-row')[0]).toHaveTextContent(
-    /= 22\.83.*EUR.*USD.*ECB/,
+    / = 22\.83.*EUR.*USD.*ECB/,
   );
 
   await goTo('Replays');
