@@ -142,6 +142,9 @@ describe('currencies', () => {
     expect(
       Object.keys(rates).filter(code => currencyChoice(code).name === code),
     ).toEqual([]);
-    expect(['CHF', 'XYZ'].map(code => currencyChoice(code).name)).toEqual(['Swiss franc', 'XYZ']);
+    expect(['CHF', 'XYZ'].map(code => currencyChoice(code).name)).toEqual([
+      'Swiss franc',
+      'XYZ',
+    ]);
   });
 });

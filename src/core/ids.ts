@@ -14,7 +14,8 @@ const SHORT_IDS = 36 ** 6;
 let lastShortId = Math.floor(Math.random() * SHORT_IDS);
 
 /** For a line or a person. They count up from a random start, and so compress well in a link. */
-export const newShortId = (): string => (++lastShortId % SHORT_IDS).toString(36);
+export const newShortId = (): string =>
+  (++lastShortId % SHORT_IDS).toString(36);
 
 /** An id that every device derives alike, for a link that names none. */
 export const hashId = (text: string): string =>
