@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import Fraction from 'fraction.js';
 import { workOut } from '../../src/core';
-import { explainShare } from '../../src/core/bill/explanation';
+import { explainShare, settlingRows } from '../../src/core/bill/explanation';
 import {
   addPerson,
   linesOnlyFor,
@@ -15,7 +15,7 @@ import { splitBill } from '../../src/core/money/split';
 import { changeLine } from '../../src/core/replay/lines';
 import { presentLines } from '../../src/core/replay/present';
 import { tipTemplate } from '../../src/core/replay/templates';
-import { contentFrom, ENGLISH } from './support/replays';
+import { add, change, contentFrom, ENGLISH } from './support/replays';
 
 const ZERO = new Fraction(0);
 const sum = list => list.reduce((total, each) => total.add(each), ZERO);
@@ -245,3 +245,141 @@ test('SEND’s bill has the results of the Tip screen', () =>
     ),
     { seed: 3, numRuns: 500 },
   ));
+
+const forTwo = (...rows) =>
+  contentFrom(
+    [['Fish: 30', { for: { a: 1 } }], ['Soup: 10', { for: { b: 1 } }], ...rows],
+    {
+      people: [
+        { id: 'a', name: 'Ana' },
+        { id: 'b', name: 'Ben' },
+      ],
+    },
+  );
+const sharesIn = content => settle(content).people.map(({ share }) => share);
+
+describe('a percentage among a sum’s terms', () => {
+  test.each([
+    ['12.5%', 'Comes to 5.00', ['33.75', '11.25']],
+    ['−10%', 'Comes to −4.00', ['27.00', '9.00']],
+    ['(−10)%', 'Comes to −4.00', ['27.00', '9.00']],
+  ])('typed as %s is shared in proportion', (formula, note, shares) => {
+    const bill = add('Service', formula)(forTwo('Total: L1+L2'));
+    expect(presentLines(bill, ENGLISH)[2]).toMatchObject({
+      note,
+      audience: 'in proportion',
+    });
+    expect(sharesIn(bill)).toEqual(shares);
+  });
+
+  test('covers an item that is added later', () => {
+    const bill = add('Service', '10%')(forTwo('Total: L1+L2'));
+    expect(sharesIn(add('Bread', '20')(bill))).toEqual(['44.00', '22.00']);
+  });
+
+  test('is named when it is for nobody', () =>
+    expect(
+      checksOf(forTwo('Tip: 10%', 'Total: L1+L2+L3'), ENGLISH).problems,
+    ).toEqual([
+      'The shares come to 4.00 less than Total.',
+      'For nobody: Tip.',
+    ]));
+
+  test('comes to within a cent of exact, and the shares come to the total', () =>
+    fc.assert(
+      fc.property(
+        fc.array(
+          fc.tuple(
+            fc.integer({ min: -999, max: 9999 }),
+            fc.boolean(),
+            fc.constantFrom(1, -1),
+          ),
+          { maxLength: 8 },
+        ),
+        terms => {
+          const bill = forTwo(
+            ...terms.map(([size, isRate]) => [
+              `${size / 100}${isRate ? '%' : ''}`,
+              { for: 'proportion' },
+            ]),
+            `L1+L2${terms
+              .map(([, , sign], at) => `${sign > 0 ? '+' : '−'}L${at + 3}`)
+              .join('')}`,
+          );
+          const shown = presentLines(bill, { decimal: '.', group: '' });
+          const amountIn = text =>
+            text.replace('Comes to ', '').replace('−', '-');
+          let running = new Fraction(40);
+          terms.forEach(([size, isRate, sign], at) => {
+            const step = new Fraction(size * sign, 100).mul(
+              isRate ? running.div(100) : 1,
+            );
+            running = running.add(step);
+            expect(
+              !isRate ||
+                step
+                  .sub(amountIn(shown[at + 2].note))
+                  .abs()
+                  .lte('0.01'),
+            ).toBe(true);
+          });
+          expect(
+            running
+              .sub(sum(sharesIn(bill)))
+              .abs()
+              .lte('0.005'),
+          ).toBe(true);
+          expect(
+            sum(sharesIn(bill)).equals(amountIn(shown.at(-1).result)),
+          ).toBe(true);
+        },
+      ),
+      { seed: 15, numRuns: 300 },
+    ));
+});
+
+test('a coupon that the total takes away comes off the shares, but spending from a budget does not', () => {
+  expect(
+    sharesIn(forTwo(['Coupon: 8', { for: 'proportion' }], 'Total: L1+L2−L3')),
+  ).toEqual(['24.00', '8.00']);
+  expect(
+    sharesIn(forTwo('Spent: L1+L2', 'Budget: 100', 'Left: L4−L3')),
+  ).toEqual(['30.00', '10.00']);
+});
+
+test('a typed amount after the subtotal is in proportion, also when the people come last', () => {
+  const bill = addPerson(
+    contentFrom(['30', '10', 'L1+L2', 'Tax: 3.55', 'L3+L4']),
+    'Ana',
+  );
+  expect(bill.lines.map(line => line.for)).toEqual([
+    'everyone',
+    'everyone',
+    null,
+    'proportion',
+    null,
+  ]);
+});
+
+test('the checks name a sum that is shared on top of its lines, and a forgotten payer', () => {
+  expect(
+    checksOf(forTwo(['Food: L1+L2', { for: 'everyone' }], 'Total: L3'), ENGLISH)
+      .problems,
+  ).toEqual([
+    'The shares come to 40.00 more than Total.',
+    'Shared as well as the lines in it: Food.',
+  ]);
+  expect(
+    checksOf(change('Fish', { paidBy: 'b' })(forTwo('L1+L2')), ENGLISH)
+      .problems,
+  ).toEqual(['Not paid by anyone yet: Soup.']);
+});
+
+test('whoever paid sees what they get back', () => {
+  const [ana] = settle({ ...forTwo('L1+L2'), paidBy: 'a' }).people;
+  expect(settlingRows(ana)).toEqual([
+    { label: 'Share', amount: '30.00' },
+    { label: 'Paid already', amount: '40.00' },
+    { label: 'Gets back', amount: '10.00' },
+  ]);
+});

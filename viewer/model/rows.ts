@@ -111,7 +111,7 @@ export function rowsOf(
     // An added amount can turn 18 into 18.00, which is no change.
     const isSame = isSameNumber(oldValues.get(line.id) ?? '', figure.shown);
     const isAnswer = index === answerIndex(content);
-    const isItem = first.isMoney && (!first.isSum || !!first.audience);
+    const isItem = first.canBeShared && (!first.isSum || !!first.audience);
     return {
       line,
       number: index + 1,

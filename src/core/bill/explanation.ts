@@ -2,8 +2,9 @@ import { localize, type NumberStyle } from '../amount/style';
 import { formatUnits } from '../number/format';
 import { roundToDecimals } from '../number/ratio';
 import { decimalsOf, labelOf, type Content } from '../replay/model';
+import { chargesOf } from './charges';
 import type { PersonShare } from './settlement';
-import { chargesOf, sharesOf, total, weightsOf } from './shares';
+import { sharesOf, total, weightsOf } from './shares';
 
 /** One row of why a person's share is what it is, in the reader's numbers. */
 interface ShareRow {
@@ -47,7 +48,12 @@ export function explainShare(
 }
 
 /** What follows the reasons for someone who has paid, or who pays several people. */
-export function settlingRows({ share, paid, pays }: PersonShare): ShareRow[] {
+export function settlingRows({
+  share,
+  paid,
+  pays,
+  getsBack,
+}: PersonShare): ShareRow[] {
   const payments = pays.map(({ to, amount }) => ({
     label: to ? `To ${to.name}` : 'Not paid by anyone yet',
     amount,
@@ -60,5 +66,6 @@ export function settlingRows({ share, paid, pays }: PersonShare): ShareRow[] {
         ]
       : []),
     ...(paid || payments.length > 1 ? payments : []),
+    ...(getsBack ? [{ label: 'Gets back', amount: getsBack }] : []),
   ];
 }

@@ -10,9 +10,10 @@ import {
   type Currency,
   type Line,
 } from '../replay/model';
+import { percentageAmounts } from '../replay/percentages';
 import { quotientOf, referencesIn, sumTerms } from '../replay/shapes';
-import { isMoney, solveContent } from '../replay/solveContent';
-import { proposeSum } from '../replay/sums';
+import { solveContent } from '../replay/solveContent';
+import { followsSubtotal, proposeSum } from '../replay/sums';
 import { clip, oneLine } from '../text';
 
 /** Makes a general Replay a bill. Lines that are only factors or divisors stay numbers. */
@@ -53,7 +54,11 @@ export function withDefaultAudiences(content: Content): Content {
   const used = new Set(solved.flatMap(({ tokens }) => referencesIn(tokens)));
   const isItem = (number: number) =>
     summed.has(number) || (summed.size === 0 && !used.has(number));
+  const percentages = percentageAmounts(content);
+  const bound = bind(content.lines);
   const followsItems = (index: number) =>
+    percentages.has(index) ||
+    followsSubtotal(bound, index) ||
     referencesIn(solved[index]!.tokens).some(
       number =>
         summed.has(number) || sumTerms(solved[number - 1]?.tokens ?? []),
@@ -62,7 +67,7 @@ export function withDefaultAudiences(content: Content): Content {
     (line, index): Line =>
       line.for ||
       !isItem(index + 1) ||
-      !isMoney(line, solved[index]!) ||
+      line.type === 'number' ||
       sumTerms(solved[index]!.tokens)
         ? line
         : { ...line, for: followsItems(index) ? 'proportion' : 'everyone' },

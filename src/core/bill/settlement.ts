@@ -1,4 +1,5 @@
 import { formatUnits } from '../number/format';
+import { createCounter } from '../replay/counts';
 import {
   answerIndex,
   decimalsOf,
@@ -7,8 +8,14 @@ import {
   type Person,
 } from '../replay/model';
 import { sumTerms } from '../replay/shapes';
-import { isMoney, solveContent, valueOf } from '../replay/solveContent';
-import { chargesOf, sharesOf, total, unitsOf } from './shares';
+import {
+  isMoney,
+  solveContent,
+  unitsOf,
+  valueOf,
+} from '../replay/solveContent';
+import { chargesOf, type Charge } from './charges';
+import { sharesOf, total } from './shares';
 import { transfersOf } from './transfers';
 
 /** Amounts here have a dot and no grouping. */
@@ -21,12 +28,15 @@ export interface PersonShare extends Person {
   paid: string | null;
   /** `to` is null for the part of a bill that nobody has paid yet. */
   pays: { to: Person | null; amount: string }[];
+  /** What the others pay them, or null if nothing. */
+  getsBack: string | null;
 }
 
 export type Settlement =
   | {
       ok: false;
-      /** The index of a line that is for someone and has no result. */ failedLine: number;
+      /** The index of a line that is for someone and has no result. */
+      failedLine: number;
     }
   | {
       ok: true;
@@ -36,6 +46,10 @@ export type Settlement =
       addsUp: boolean;
       /** The indexes of the lines that the answer counts and nobody is charged for. */
       forNobody: number[];
+      /** Of the sums that are for someone, although a line in them is too. */
+      sharedTwice: number[];
+      /** Of the lines that have no payer, where others have one. */
+      unpaid: number[];
     };
 
 /** The amounts that the answer adds up, short of those that are for someone. */
@@ -54,6 +68,14 @@ function uncharged(content: Content): number[] {
     }
   });
   return found.sort((a, b) => a - b);
+}
+
+function chargedTwice(content: Content, charges: Charge[]): number[] {
+  const countsIn = createCounter(solveContent(content));
+  const indexes = charges.map(({ index }) => index);
+  return indexes.filter(sum =>
+    indexes.some(index => index !== sum && countsIn(sum)[index]),
+  );
 }
 
 /** Who owes what. Null for a Replay without people. */
@@ -78,9 +100,8 @@ export function settle(content: Content): Settlement | null {
     ),
   );
   const balances = paid.map((units, person) => units - (shares[person] ?? 0n));
-  const transfers = charges.some(({ line }) => payerOf(line))
-    ? transfersOf(balances)
-    : [];
+  const hasPayers = charges.some(({ line }) => payerOf(line));
+  const transfers = hasPayers ? transfersOf(balances) : [];
 
   const at = answerIndex(content);
   const answer = isMoney(content.lines[at]!, solved[at]!)
@@ -100,10 +121,16 @@ export function settle(content: Content): Settlement | null {
         pays: transfers.flatMap(({ from, to, units }) =>
           from === index ? { to: people[to] ?? null, amount: text(units) } : [],
         ),
+        getsBack:
+          hasPayers && balances[index]! > 0n ? text(balances[index]!) : null,
       };
     }),
     difference: difference === null ? null : text(difference),
     addsUp: difference === 0n,
     forNobody: difference ? uncharged(content) : [],
+    sharedTwice: difference ? chargedTwice(content, charges) : [],
+    unpaid: charges.flatMap(({ index, line, units }) =>
+      hasPayers && units && !payerOf(line) ? index : [],
+    ),
   };
 }

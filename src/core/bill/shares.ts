@@ -1,35 +1,8 @@
-import { roundToDecimals } from '../number/ratio';
-import { trusted, type Value } from '../number/value';
-import {
-  decimalsOf,
-  partsOf,
-  type Content,
-  type Line,
-  type Person,
-} from '../replay/model';
-import { isMoney, solveContent, valueOf } from '../replay/solveContent';
-
-/** A line that is for someone, in the currency's smallest unit. */
-interface Charge {
-  index: number;
-  line: Line;
-  units: bigint;
-}
+import { partsOf, type Line, type Person } from '../replay/model';
+import type { Charge } from './charges';
 
 export const total = (numbers: bigint[]): bigint =>
   numbers.reduce((sum, number) => sum + number, 0n);
-
-export const unitsOf = (value: Value | null, content: Content): bigint =>
-  value ? roundToDecimals(trusted(value), decimalsOf(content)).num : 0n;
-
-export function chargesOf(content: Content): Charge[] {
-  const solved = solveContent(content);
-  return content.lines.flatMap((line, index) =>
-    line.for && isMoney(line, solved[index]!)
-      ? { index, line, units: unitsOf(valueOf(solved[index]), content) }
-      : [],
-  );
-}
 
 /** Each person's parts of a line that is for some people or for everyone. */
 function partsFor(line: Line, people: Person[]): bigint[] {

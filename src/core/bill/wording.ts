@@ -82,31 +82,35 @@ export function checksOf(
   const settlement = settle(content);
   const names = (indexes: number[]) =>
     indexes.map(index => labelOf(content.lines[index]!, index)).join(', ');
+  const listed = (words: string, indexes: number[]) =>
+    indexes.length > 0 ? [`${words}: ${names(indexes)}.`] : [];
   const marks = marksOf(content);
-  const problems = Object.entries(MARKS).flatMap(([mark, words]) => {
-    const marked = [...marks.keys()].filter(index => marks[index] === mark);
-    return marked.length > 0 ? `${words}: ${names(marked)}.` : [];
-  });
+  const problems = Object.entries(MARKS).flatMap(([mark, words]) =>
+    listed(
+      words,
+      [...marks.keys()].filter(index => marks[index] === mark),
+    ),
+  );
   const answer = names([answerIndex(content)]);
-  if (settlement && !settlement.ok) {
-    problems.unshift(
-      `There are no shares until ${names([
-        settlement.failedLine,
-      ])} has a result.`,
-    );
-  } else if (settlement?.difference && !settlement.addsUp) {
-    const { difference, forNobody } = settlement;
-    const gap = withCurrency(
-      localize(difference.replace('-', ''), style),
-      content.currency,
-      style,
-    );
-    problems.unshift(
-      `The shares come to ${gap} ${
-        difference.startsWith('-') ? 'more' : 'less'
-      } than ${answer}.`,
-      ...(forNobody.length > 0 ? [`For nobody: ${names(forNobody)}.`] : []),
-    );
+  if (settlement?.ok) {
+    const { difference, addsUp, forNobody, sharedTwice, unpaid } = settlement;
+    problems.push(...listed('Not paid by anyone yet', unpaid));
+    if (difference && !addsUp) {
+      const gap = withCurrency(
+        localize(difference.replace('-', ''), style),
+        content.currency,
+        style,
+      );
+      const direction = difference.startsWith('-') ? 'more' : 'less';
+      problems.unshift(
+        `The shares come to ${gap} ${direction} than ${answer}.`,
+        ...listed('For nobody', forNobody),
+        ...listed('Shared as well as the lines in it', sharedTwice),
+      );
+    }
+  } else if (settlement) {
+    const failed = names([settlement.failedLine]);
+    problems.unshift(`There are no shares until ${failed} has a result.`);
   }
   return {
     passed:

@@ -1,10 +1,10 @@
 import { isEqual } from '../equal';
 import { tokenize } from '../formula/tokens';
-import { bind, byId } from '../replay/binding';
+import { bind } from '../replay/binding';
 import { insertLine, newItem, removeLine } from '../replay/lines';
 import { MAX_LINES, type Content, type Line } from '../replay/model';
 import { sumTerms } from '../replay/shapes';
-import { itemIndex } from '../replay/sums';
+import { followsSubtotal, itemIndex, sumHolding } from '../replay/sums';
 
 /** A new line. It is shown at once, and enters the Replay only with its first change. */
 export interface AddedLine {
@@ -21,15 +21,12 @@ export function addedLine(content: Content, index: number): AddedLine {
   if (!line.for || index <= itemIndex(content)) {
     return { line, index };
   }
-  const lines = byId(bind(insertLine(content, line, index).lines));
-  const sum = [...lines.values()].find(({ formula }) =>
-    formula.uses.includes(line.id),
-  );
-  const followsSubtotal = sum?.formula.uses.some(
-    id => lines.get(id)?.formula.terms,
-  );
-  const audience = followsSubtotal ? 'proportion' : line.for;
-  return { line: { ...line, for: sum ? audience : null }, index };
+  const lines = bind(insertLine(content, line, index).lines);
+  const audience = followsSubtotal(lines, index) ? 'proportion' : line.for;
+  return {
+    line: { ...line, for: sumHolding(lines, line.id) ? audience : null },
+    index,
+  };
 }
 
 export function withAdded<T extends Content>(

@@ -21,10 +21,18 @@ export interface Operand {
   isPercentage: boolean;
 }
 
+/** A sum, on each side of a percentage that it adds or takes away. */
+type PercentageStep = [before: Value, after: Value];
+
 /** The value is null for an empty formula. */
-type Evaluation =
-  | { ok: true; value: Value | null; isPercentage: boolean }
-  | Failure;
+export interface Evaluated {
+  ok: true;
+  value: Value | null;
+  isPercentage: boolean;
+  percentageSteps: PercentageStep[];
+}
+
+type Evaluation = Evaluated | Failure;
 
 /** Gives the value of a reference, or throws `NoAnswer`. */
 type Resolve = (reference: Token) => Operand;
@@ -38,6 +46,7 @@ interface Machine {
   bracketStarts: number[];
   /** Whether the top value is an unbracketed percentage, signed or not. */
   isPercentage: boolean;
+  percentageSteps: PercentageStep[];
   /** Where the running step stands in the formula. */
   position: number;
 }
@@ -49,9 +58,16 @@ function run(machine: Machine, operation: Operation, start: number): void {
   machine.isPercentage = step === PERCENT || (step === SIGN && isPercentage);
   // The syntax check guarantees the operands.
   const right = values.pop()!;
-  values.push(
-    step.arity === 1 ? step.apply(right) : step.apply(values.pop()!, right),
-  );
+  if (step.arity === 1) {
+    values.push(step.apply(right));
+    return;
+  }
+  const left = values.pop()!;
+  const result = step.apply(left, right);
+  values.push(result);
+  if (step !== operation) {
+    machine.percentageSteps.push([left, result]);
+  }
 }
 
 /** Runs what waits in the present bracket and binds at least this tightly. */
@@ -170,6 +186,7 @@ export function evaluate(tokens: Token[], resolve: Resolve): Evaluation {
     waiting: [],
     bracketStarts: [],
     isPercentage: false,
+    percentageSteps: [],
     position: 0,
   };
   try {
@@ -181,5 +198,6 @@ export function evaluate(tokens: Token[], resolve: Resolve): Evaluation {
     ok: true,
     value: machine.values[0] ?? null,
     isPercentage: machine.isPercentage,
+    percentageSteps: machine.percentageSteps,
   };
 }

@@ -7,7 +7,7 @@ import {
   type Content,
   type Line,
 } from './model';
-import { referencesIn, sumTerms } from './shapes';
+import { isTypedRate, referencesIn, sumTerms } from './shapes';
 import { dependsOn, itemIndex, joinSum, leaveSums, proposeSum } from './sums';
 
 const withLines = (content: Content, lines: BoundLine[]): Content => ({
@@ -107,8 +107,17 @@ export function setFormula(
   formula: string,
 ): Content {
   const old = content.lines.find(line => line.id === id);
-  const changed = changeLine(content, id, { formula });
   const tokens = tokenize(formula);
+  // A rate follows what each person had, as a tip does.
+  const becameRate =
+    old?.for === 'everyone' &&
+    isTypedRate(tokens) &&
+    !isTypedRate(tokenize(old.formula));
+  const changed = changeLine(
+    content,
+    id,
+    becameRate ? { formula, for: 'proportion' } : { formula },
+  );
   const joins = old?.type !== 'amount' && !old?.formula && !!formula;
   if (!old || (!joins && referencesIn(tokens).length === 0)) {
     return changed;

@@ -1,7 +1,8 @@
+import { createCounter } from './counts';
 import { answerIndex, type Content } from './model';
 import { referencesIn, sumTerms } from './shapes';
 import type { SolvedLine } from './solve';
-import { solveContent } from './solveContent';
+import { isPercentage, solveContent } from './solveContent';
 import { isSummable } from './sums';
 
 export const MARKS = {
@@ -13,34 +14,15 @@ export type Mark = keyof typeof MARKS;
 
 /** How often each line is added in the sums that the answer hangs on: the most in any one. */
 function timesCounted(solved: SolvedLine[], answer: number): number[] {
-  const terms = solved.map(({ tokens, outcome }) =>
-    outcome.ok ? sumTerms(tokens) : null,
-  );
-  const known = new Map<number, number[]>();
-  // A line that has a result is on no cycle, so this ends.
-  function countsIn(index: number): number[] {
-    let counts = known.get(index);
-    if (!counts) {
-      counts = solved.map((_, other) => Number(other === index));
-      for (const { line, sign } of terms[index] ?? []) {
-        const inner = terms[line - 1] ? countsIn(line - 1) : null;
-        if (inner) {
-          counts = counts.map((times, other) => times + sign * inner[other]!);
-        } else {
-          counts[line - 1]! += sign;
-        }
-      }
-      known.set(index, counts);
-    }
-    return counts;
-  }
   const reached = new Set([answer]);
   reached.forEach(index =>
     referencesIn(solved[index]?.tokens ?? []).forEach(line =>
       reached.add(line - 1),
     ),
   );
-  const sums = [...reached].filter(index => terms[index]).map(countsIn);
+  const sums = [...reached]
+    .filter(index => sumTerms(solved[index]?.tokens ?? []))
+    .map(createCounter(solved));
   return solved.map((_, index) =>
     sums.reduce((most, counts) => Math.max(most, Math.abs(counts[index]!)), 0),
   );
@@ -56,12 +38,12 @@ export function marksOf(content: Content): (Mark | null)[] {
   );
   const times = hasSum ? timesCounted(solved, answerIndex(content)) : [];
   return content.lines.map((line, index) => {
-    const { tokens, outcome } = solved[index]!;
+    const { tokens } = solved[index]!;
     if (
       !hasSum ||
       !isSummable(line, content) ||
       tokens.length === 0 ||
-      (outcome.ok && outcome.isPercentage)
+      isPercentage(solved[index])
     ) {
       return null;
     }

@@ -1,6 +1,6 @@
 import { localize, localizeFormula, type NumberStyle } from '../amount/style';
 import { MAX_PEOPLE, remainderNote } from '../money/split';
-import { fitsFixed } from '../number/format';
+import { fitsFixed, formatUnits } from '../number/format';
 import { trusted, wholeOf } from '../number/value';
 import { plainText } from '../text';
 import { figuresOf } from './figures';
@@ -12,9 +12,10 @@ import {
   type Line,
   type Person,
 } from './model';
+import { percentageAmounts } from './percentages';
 import { quotientOf, referencesIn, sumTerms, typedNumber } from './shapes';
 import type { SolvedLine } from './solve';
-import { isMoney, solveContent, valueOf } from './solveContent';
+import { isMoney, isPercentage, solveContent, valueOf } from './solveContent';
 import { isSummable } from './sums';
 import { LONGEST_ROW, sumText, workingOf } from './working';
 
@@ -23,6 +24,8 @@ export interface ShownLine {
   /** Or the error word, or '' if the line is empty. */
   result: string;
   isMoney: boolean;
+  /** It can be for someone: money, or a percentage that a sum adds. */
+  canBeShared: boolean;
   failed: boolean;
   /** It has no result only because another line has none. */
   waiting: boolean;
@@ -31,7 +34,7 @@ export interface ShownLine {
   formula: string | null;
   /** "Net 2,027.63 × 19% = 385.2497 → 385.25". */
   working: string | null;
-  /** The remainder note of a share. */
+  /** The remainder note of a share, or what a percentage adds to its sum. */
   note: string | null;
   /** "Ana, Ben ×2", "everyone" or "in proportion". Null without people, or for nobody. */
   audience: string | null;
@@ -66,10 +69,7 @@ function inOrderOfLines<Term extends { line: number }>(
   terms: Term[],
   lines: SolvedLine[],
 ): Term[] {
-  const hasPercentage = terms.some(({ line }) => {
-    const outcome = lines[line - 1]?.outcome;
-    return outcome?.ok && outcome.isPercentage;
-  });
+  const hasPercentage = terms.some(({ line }) => isPercentage(lines[line - 1]));
   return hasPercentage ? terms : [...terms].sort((a, b) => a.line - b.line);
 }
 
@@ -95,6 +95,8 @@ function present(content: Content, style: NumberStyle): ShownLine[] {
   const solved = solveContent(content);
   const figures = figuresOf(content);
   const marks = marksOf(content);
+  const percentages = percentageAmounts(content);
+  const decimals = decimalsOf(content);
   const operands = content.lines.map(({ label }, index) => ({
     label: label.trim(),
     number: figures[index]!.passed || (solved[index]!.outcome.ok ? '0' : ''),
@@ -117,15 +119,20 @@ function present(content: Content, style: NumberStyle): ShownLine[] {
       .filter(Boolean)
       .join(' = ');
     const money = isMoney(line, solved[index]!);
+    const added = percentages.get(index);
+    const canBeShared =
+      money || (added !== undefined && line.type !== 'number');
     const note = money
-      ? shareNote(solved[index]!, solved, decimalsOf(content))
-      : null;
+      ? shareNote(solved[index]!, solved, decimals)
+      : added !== undefined &&
+        `Comes to ${formatUnits(added, decimals).replace('-', '−')}`;
     const formula = terms
       ? sumText(isLong ? inOrderOfLines(terms, solved) : terms)
       : plainText(localizeFormula(line.formula.trim(), style));
     return {
       result,
       isMoney: money,
+      canBeShared,
       failed: !outcome.ok,
       waiting: !outcome.ok && outcome.error === '—',
       cause: outcome.ok ? null : plainText(outcome.cause),
@@ -134,8 +141,8 @@ function present(content: Content, style: NumberStyle): ShownLine[] {
           ? null
           : formula,
       working: (unrounded ? `${exact} → ${result}` : exact) || null,
-      note: note && localizeFormula(note, style),
-      audience: money ? audienceOf(line, content.people) : null,
+      note: note ? localizeFormula(note, style) : null,
+      audience: canBeShared ? audienceOf(line, content.people) : null,
       isSum: !!terms && isSummable(line, content),
       mark: marks[index] ?? null,
       uses,

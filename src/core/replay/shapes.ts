@@ -33,6 +33,9 @@ export function typedNumber(tokens: Token[]): Token | null {
   return isAlone ? tokens[last] ?? null : null;
 }
 
+export const isTypedRate = (tokens: Token[]): boolean =>
+  tokens[tokens.length - 1]?.text === '%' && !!typedNumber(tokens.slice(0, -1));
+
 /** The two lines of a formula of the form `La÷Lb`. */
 export function quotientOf(
   tokens: Token[],

@@ -1,4 +1,4 @@
-import { evaluate, type Operand } from '../formula/evaluate';
+import { evaluate, type Evaluated, type Operand } from '../formula/evaluate';
 import type { Failure } from '../formula/failure';
 import { fullAllowance, parse, type Parsed } from '../formula/parse';
 import { referenceOf, type Token } from '../formula/tokens';
@@ -11,9 +11,7 @@ export interface LineFailure extends Omit<Failure, 'error'> {
 }
 
 /** `unrounded` is what an amount came to before it was rounded. */
-type Outcome =
-  | { ok: true; value: Value | null; isPercentage: boolean; unrounded?: Value }
-  | LineFailure;
+type Outcome = (Evaluated & { unrounded?: Value }) | LineFailure;
 
 export interface SolvedLine {
   /** Empty for a line that is blank or does not parse. */

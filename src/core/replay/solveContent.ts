@@ -1,4 +1,5 @@
-import type { Value } from '../number/value';
+import { roundToDecimals } from '../number/ratio';
+import { trusted, type Value } from '../number/value';
 import { decimalsOf, type Content, type Line } from './model';
 import { solve, type SolvedLine } from './solve';
 
@@ -29,6 +30,13 @@ export function solveContent(content: Content): SolvedLine[] {
 export const valueOf = (line: SolvedLine | undefined): Value | null =>
   line?.outcome.ok ? line.outcome.value : null;
 
+export const isPercentage = (line: SolvedLine | undefined): boolean =>
+  !!line?.outcome.ok && line.outcome.isPercentage;
+
+/** A value in the currency's smallest unit. */
+export const unitsOf = (value: Value | null, content: Content): bigint =>
+  value ? roundToDecimals(trusted(value), decimalsOf(content)).num : 0n;
+
 /** Whether a line is money: of a type that is, and no percentage. */
-export const isMoney = (line: Line, { outcome }: SolvedLine): boolean =>
-  line.type !== 'number' && !(outcome.ok && outcome.isPercentage);
+export const isMoney = (line: Line, solved: SolvedLine): boolean =>
+  line.type !== 'number' && !isPercentage(solved);

@@ -1,8 +1,8 @@
-import type { Token } from '../formula/tokens';
+import { tokenize, type Token } from '../formula/tokens';
 import { bind, boundSum, byId, withTerm, type BoundLine } from './binding';
 import type { Content, Line } from './model';
-import { quotientOf, referencesIn } from './shapes';
-import { solveContent } from './solveContent';
+import { isTypedRate, quotientOf, referencesIn, sumTerms } from './shapes';
+import { isPercentage, solveContent } from './solveContent';
 
 type Typed = Pick<Line, 'type'>;
 
@@ -97,18 +97,37 @@ export const leaveSums = (
       : line,
   );
 
-/** Where "Add line" puts an item: above the totals, or last if there are none. */
+export const sumHolding = (
+  lines: BoundLine[],
+  id: string,
+): BoundLine | undefined =>
+  lines.find(({ formula }) => formula.terms && formula.uses.includes(id));
+
+/** Whether a line is added to a subtotal above it, as tax and tip are. */
+export function followsSubtotal(lines: BoundLine[], index: number): boolean {
+  const terms = sumHolding(lines, lines[index]!.id)?.formula.uses;
+  return lines
+    .slice(0, index)
+    .some(({ id, formula }) => formula.terms && terms?.includes(id));
+}
+
+/** Where "Add line" puts an item: above the totals and any rates that end their sum, or else last. */
 export function itemIndex(content: Content): number {
-  const lines = bind(content.lines);
-  const at = lines.findIndex(
+  const { lines } = content;
+  const tokensAt = (index: number) => tokenize(lines[index]!.formula);
+  let at = lines.findIndex(
     (line, index) =>
       isSummable(line, content) &&
-      !!line.formula.terms?.every(
-        ({ id }) =>
-          id === '' || lines.slice(0, index).some(above => above.id === id),
-      ),
+      sumTerms(tokensAt(index))?.every(term => term.line <= index),
   );
-  return at < 0 ? lines.length : at;
+  if (at < 0) {
+    return lines.length;
+  }
+  const laterTerms = referencesIn(tokensAt(at)).slice(1);
+  while (laterTerms.includes(at) && at > 0 && isTypedRate(tokensAt(at - 1))) {
+    at--;
+  }
+  return at;
 }
 
 /** The lines that a formula holds whole, uses as mere factors, or divides among people. */
@@ -142,18 +161,14 @@ function rolesIn(tokens: Token[], isFactor: (line: number) => boolean) {
 /** The ids of the lines that belong together in a new sum below them all. */
 export function proposeSum(content: Content): string[] {
   const solved = solveContent(content);
-  const isPercentage = (line: number) => {
-    const outcome = solved[line - 1]?.outcome;
-    return !!outcome?.ok && outcome.isPercentage;
-  };
   const roles = solved.map(({ tokens }) =>
-    rolesIn(tokens, line => !isPercentage(line)),
+    rolesIn(tokens, line => !isPercentage(solved[line - 1])),
   );
   const spent = new Set(roles.flatMap(role => role.spent));
   return content.lines.flatMap((line, index) =>
     line.formula.trim() &&
     isSummable(line, content) &&
-    !isPercentage(index + 1) &&
+    !isPercentage(solved[index]) &&
     !spent.has(index + 1) &&
     !roles[index]?.isShare
       ? line.id

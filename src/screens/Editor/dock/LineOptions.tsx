@@ -20,8 +20,8 @@ export function LineOptions({ replay }: { replay: Replay }) {
     return null;
   }
   const target = { replay, line, index };
-  const { isMoney, isSum } = presentLines(replay, numberStyle)[index]!;
-  const isShared = isMoney && replay.people.length > 0;
+  const { canBeShared, isSum } = presentLines(replay, numberStyle)[index]!;
+  const isShared = canBeShared && replay.people.length > 0;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

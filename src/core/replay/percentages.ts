@@ -1,0 +1,25 @@
+import type { Content } from './model';
+import { sumTerms } from './shapes';
+import { isPercentage, solveContent, unitsOf } from './solveContent';
+
+/**
+ * What each percentage line adds to the plain sums of amounts that hold it, by
+ * its index, in the currency's smallest unit. It is the step in the rounded
+ * sum, so that the column adds up.
+ */
+export function percentageAmounts(content: Content): Map<number, bigint> {
+  const solved = solveContent(content);
+  const amounts = new Map<number, bigint>();
+  solved.forEach(({ tokens, outcome }, index) => {
+    if (outcome.ok && content.lines[index]!.type !== 'number') {
+      sumTerms(tokens)
+        ?.filter(({ line }, at) => at > 0 && isPercentage(solved[line - 1]))
+        .forEach(({ line }, step) => {
+          const [before, after] = outcome.percentageSteps[step]!;
+          const added = unitsOf(after, content) - unitsOf(before, content);
+          amounts.set(line - 1, (amounts.get(line - 1) ?? 0n) + added);
+        });
+    }
+  });
+  return amounts;
+}
