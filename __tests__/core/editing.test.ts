@@ -1,3 +1,4 @@
+import { readLines } from '../../src/core';
 import { settle } from '../../src/core/bill/settlement';
 import { plainResults } from '../../src/core/bill/plainBill';
 import { editLineEntry, lineEntry } from '../../src/core/editing/lineEntry';
@@ -7,7 +8,11 @@ import {
   withAdded,
   withoutUntouched,
 } from '../../src/core/editing/newLines';
-import { addPasted, roomForPasted } from '../../src/core/editing/pastedLines';
+import {
+  addPasted,
+  addReceipt,
+  roomForPasted,
+} from '../../src/core/editing/pastedLines';
 import { newReplay } from '../../src/core/library/replay';
 import { marksOf } from '../../src/core/replay/marks';
 import { noFilter, searchReplays } from '../../src/core/replay/search';
@@ -53,6 +58,44 @@ describe('a pasted list', () => {
     expect(marksOf(bill).filter(Boolean)).toEqual([]);
     expect(settle(bill)).toMatchObject({ addsUp: true });
   });
+
+  test.each([
+    [
+      'below its subtotal',
+      'Fish 30.00\nSoup 10.00\nSubtotal 40.00\nCoperto 4.00\nTotal 44.00',
+    ],
+    ['by name', 'Fish 30.00\nSoup 10.00\nService charge 10% 4.00'],
+  ])('has its surcharges, known %s, shared in proportion', (_, text) => {
+    const paste = bill => addReceipt(bill, readLines(text, '.'));
+    const seat = bill => addNames(bill, 'Ana, Ben').content;
+    for (const bill of [
+      paste(seat(itemsTemplate(20))),
+      seat(paste(itemsTemplate(20))),
+    ]) {
+      expect(bill.lines.map(line => `${line.formula} ${line.for}`)).toEqual([
+        '30 everyone',
+        '10 everyone',
+        'L1+L2 null',
+        '4 proportion',
+        'L3×20% proportion',
+        'L3+L4+L5 null',
+      ]);
+    }
+    expect(formulasOf(paste(tripTemplate()))).toEqual([
+      '30',
+      '10',
+      '4',
+      'L1+L2+L3',
+    ]);
+  });
+
+  test.each([
+    'Tyres 300.00\nCar service 120.00',
+    'Service 120.00\nTax 24.00',
+    'Subtotal 40.00\nFish 30.00\nSoup 10.00',
+  ])('finds no surcharge in %j', text =>
+    expect(readLines(text, '.').surcharges).toBe(0),
+  );
 
   test('cannot reach a line outside itself', () => {
     expect(plainResults(addPasted(quoteTemplate(), list('L5')))[0]).toBe(

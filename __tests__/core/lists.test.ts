@@ -84,6 +84,7 @@ describe('a total', () => {
         { label: 'Tea', formula: '2.5' },
         { label: 'Cake', formula: '4' },
       ],
+      surcharges: 0,
       skipped: ['Shop', 'TOTAL 7.00'],
       total: { stated: '7', sum: '6.5', matches: false },
       problem: null,

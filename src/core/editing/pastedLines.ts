@@ -8,8 +8,8 @@ import {
   type Content,
   type Line,
 } from '../replay/model';
-import { proposeSum } from '../replay/sums';
-import { blankItem } from './newLines';
+import { itemIndex, proposeSum, sumHolding } from '../replay/sums';
+import { addedLine, blankItem } from './newLines';
 
 type Pasted = Pick<Line, 'label' | 'formula'>[];
 
@@ -78,4 +78,23 @@ export function addPasted(content: Content, pasted: Pasted): Content {
     answer: content.answer === place ? null : content.answer,
     lines: unbind(all),
   };
+}
+
+/** Tax and tip go below the Replay's subtotal, if it has one, and so are shared in proportion. */
+export function addReceipt(
+  content: Content,
+  { lines, surcharges }: { lines: Pasted; surcharges: number },
+): Content {
+  const itemCount = lines.length - surcharges;
+  const withItems = addPasted(content, lines.slice(0, itemCount));
+  const bound = bind(withItems.lines);
+  const at = itemIndex(withItems);
+  const subtotal = bound[at];
+  if (!subtotal?.formula.terms || !sumHolding(bound, subtotal.id)) {
+    return addPasted(content, lines);
+  }
+  return lines.slice(itemCount).reduce((bill, fields, count) => {
+    const { line, index } = addedLine(bill, at + 1 + count);
+    return insertLine(bill, { ...line, ...fields }, index);
+  }, withItems);
 }

@@ -6,13 +6,15 @@ import { readOwnCsv } from './ownCsv';
 import type { Row } from './row';
 import { readTable } from './tableRows';
 import { pairColumns, readTextRows } from './textRow';
-import { checkTotal, type TotalCheck } from './total';
+import { checkTotal, countSurcharges, type TotalCheck } from './total';
 
 /** Room for the CSV of a Replay at every limit. */
 const MAX_LIST_LENGTH = 20_000;
 
 interface PastedList {
   lines: { label: string; formula: string }[];
+  /** How many of the last lines are tax, tip and the like. */
+  surcharges: number;
   /** Every other row that is not empty, totals among them. */
   skipped: string[];
   total: TotalCheck | null;
@@ -41,6 +43,7 @@ function listOf(
       label: clip(oneLine(label).trim(), MAX_LABEL).trimEnd(),
       formula: formula ?? '',
     })),
+    surcharges: 0,
     skipped: rows
       .filter(row => !taken.has(row))
       .map(row => oneLine(row.text).trim()),
@@ -71,5 +74,8 @@ export function readLines(pasted: string, decimalMark: string): PastedList {
   }
   const rows = readRows(text, tables, decimalMark);
   const { items, total } = checkTotal(rows);
-  return listOf(rows, items, total);
+  return {
+    ...listOf(rows, items, total),
+    surcharges: countSurcharges(rows, items),
+  };
 }

@@ -9,7 +9,7 @@ import {
 } from '../number/ratio';
 import { trusted, TRUSTED_DIGITS } from '../number/value';
 import type { Row } from './row';
-import { namesPayment, namesTax, totalKind } from './words';
+import { namesPayment, namesSurcharge, namesTax, totalKind } from './words';
 
 export interface TotalCheck {
   stated: string;
@@ -108,4 +108,16 @@ export function checkTotal(rows: Row[]): {
   const { items, total } = readings.find(reading => reading.total.matches) ??
     readings[0] ?? { items: entries, total: null };
   return { items: items.map(({ row }) => row), total };
+}
+
+/** How many of the last items are tax, tip and the like: below the last subtotal, or named so. */
+export function countSurcharges(rows: Row[], items: Row[]): number {
+  const subtotalAt = rows
+    .map(row => totalKind(row.label))
+    .lastIndexOf('subtotal');
+  const below = new Set(subtotalAt < 0 ? [] : rows.slice(subtotalAt));
+  const lastItem = items
+    .map(row => below.has(row) || namesSurcharge(row.label))
+    .lastIndexOf(false);
+  return lastItem < 0 ? 0 : items.length - 1 - lastItem;
 }

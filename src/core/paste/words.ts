@@ -19,6 +19,13 @@ const TAX =
   vocabulary(`tax vat gst hst mwst ust tva iva btw moms alv ptu dph áfa
   kdv ндс 消費税 内税 税`);
 
+const TIP = vocabulary(`tip gratuity service trinkgeld bedienung pourboire
+  propina servicio mancia servizio fooi gorjeta napiwek dricks чаевые サービス料 服务费`);
+
+const AROUND_SURCHARGE = vocabulary(
+  'sales state city local charge discretionary optional',
+);
+
 /** What a total's name may also hold. "Total savings" is something else. */
 const AROUND_TOTAL =
   vocabulary(`grand amount balance to pay bill order the is zu
@@ -80,6 +87,11 @@ export function totalKind(label: string): 'total' | 'subtotal' | null {
 }
 
 export const namesTax = (label: string): boolean => hasAny(label, TAX);
+/** "Sales tax" and "Service 12.5%" do, and "Car service" does not. */
+export const namesSurcharge = (label: string): boolean =>
+  hasOnly(label, TAX, TIP, AROUND_SURCHARGE) &&
+  !hasOnly(label, AROUND_SURCHARGE);
+
 export const followsPrice = (word: string): boolean =>
   hasOnly(word, AFTER_PRICE);
 export const precedesTime = (word: string): boolean =>

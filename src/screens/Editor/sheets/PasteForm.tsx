@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { TextButton } from '../../../components/buttons/TextButton';
 import { Field } from '../../../components/fields/Field';
-import { addPasted, roomForPasted } from '../../../core/editing/pastedLines';
+import { addReceipt, roomForPasted } from '../../../core/editing/pastedLines';
 import { readLines } from '../../../core/paste/readLines';
 import { MAX_LINES } from '../../../core/replay/model';
 import { counted } from '../../../core/text';
@@ -69,7 +69,7 @@ export function PasteForm({ replay, onClose }: ReplaySheetProps) {
           disabled={length === 0 || excess > 0}
           onPress={() => {
             onClose();
-            dispatch(editContent(replay.id, all => addPasted(all, list.lines)));
+            dispatch(editContent(replay.id, all => addReceipt(all, list)));
           }}
         />
       </ButtonRow>
