@@ -17,7 +17,12 @@ export default defineConfig({
     emptyOutDir: true,
     modulePreload: false,
     rolldownOptions: {
-      output: { minify: { mangleProps: { include: PAKO_FIELDS } } },
+      // The page's size is counted in bytes: these spare a helper and some keywords.
+      transform: { assumptions: { setPublicClassFields: true } },
+      output: {
+        topLevelVar: false,
+        minify: { mangleProps: { include: PAKO_FIELDS } },
+      },
     },
     // Recipients do not choose this page, so it reaches back to old phones.
     target: ['chrome91', 'firefox85', 'safari14.1', 'ios14.5'],

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { recallOutcome } from '../../src/core/replay/outcomeCache';
 import { solve } from '../../src/core/replay/solve';
 import { solveContent } from '../../src/core/replay/solveContent';
 
@@ -27,11 +28,11 @@ const formula = fc.oneof(
 const line = fc.tuple(formula, fc.constantFrom(undefined, 0, 2));
 const splice = fc.tuple(fc.nat(4), fc.nat(1), fc.array(line, { maxLength: 1 }));
 
-const solveLines = (lines, earlier) =>
+const solveLines = (lines, recall) =>
   solve(
     lines.map(([text]) => text),
     lines.map(([, decimals]) => decimals),
-    earlier,
+    recall,
   );
 const outcomes = solved => solved.map(({ outcome }) => outcome);
 
@@ -42,10 +43,10 @@ test('after any edits, the results are those of a fresh calculation', () => {
       fc.array(splice),
       (first, edits) => {
         const lines = [...first];
-        let solved = solveLines(lines);
+        solveLines(lines, recallOutcome);
         for (const [at, removed, added] of edits) {
           lines.splice(at, removed, ...added);
-          solved = solveLines(lines, solved);
+          const solved = solveLines(lines, recallOutcome);
           expect(outcomes(solved)).toEqual(outcomes(solveLines(lines)));
         }
       },
@@ -77,4 +78,6 @@ test('a label calculates nothing again, and a number only what uses it', () => {
     false,
     true,
   ]);
+  // A page that compares two versions asks for them in turns.
+  expect(kept(results('Tea', '2', '√7', 'L1×3', 'L2÷3'))).not.toContain(false);
 });

@@ -35,8 +35,7 @@ function outlineOf({ link, edits }: Copy): Content {
 export const isAdded = ({ edits }: Copy, lineId: string): boolean =>
   edits.added.some(({ id }) => id === lineId);
 
-/** The bill as the recipient has it now. */
-export function applyEdits(copy: Copy): Edited {
+function editedOf(copy: Copy): Edited {
   const outline = outlineOf(copy);
   const figures = figuresOf(outline);
   const formulas = outline.lines.map((line, index) =>
@@ -53,4 +52,13 @@ export function applyEdits(copy: Copy): Edited {
     for: audiences.has(line.id) ? audiences.get(line.id)! : line.for,
   }));
   return { outline, content: { ...outline, lines }, formulas };
+}
+
+const known = new WeakMap<Copy, Edited>();
+
+/** The bill as the recipient has it now. The page and its link share one calculation. */
+export function applyEdits(copy: Copy): Edited {
+  const edited = known.get(copy) ?? editedOf(copy);
+  known.set(copy, edited);
+  return edited;
 }

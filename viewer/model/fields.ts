@@ -37,7 +37,7 @@ const amountIn = (formula: string) =>
   typedNumber(tokenize(formula)) &&
   parseAmount(formula.replace(/[()]/g, ''), '.');
 
-export const isSameNumber = (a: string, b: string): boolean =>
+const isSameNumber = (a: string, b: string): boolean =>
   a === b || (!!amountIn(a) && amountIn(a) === amountIn(b));
 
 function problemOf(formula: string, style: NumberStyle): string {

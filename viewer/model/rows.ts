@@ -19,7 +19,7 @@ import { presentLines } from '../../src/core/replay/present';
 import { plainText } from '../../src/core/text';
 import type { Copy } from './copy';
 import { isAdded, type Edited } from './edited';
-import { isSameNumber, type Field } from './fields';
+import type { Field } from './fields';
 import { nameReferences } from './names';
 
 /** Everything that one line shows. Absent text is empty. */
@@ -55,6 +55,9 @@ export interface Row {
 
 /** The most characters that a field shows at once on the smallest screen. */
 const FIELD_CAPACITY = 12;
+
+const withoutIdleZeros = (shown: string) =>
+  shown.replace(/\.0*$|(\.\d*?)0+$/, '$1');
 
 /** What a formula with fields came to before it was rounded. */
 function roundingOf({ unrounded, passed, shown }: Figure, style: NumberStyle) {
@@ -109,7 +112,9 @@ export function rowsOf(
       nameReferences(plainText(localizeFormula(formula, style)), content);
     const typed = fields[0]?.text.trim() ?? '';
     // An added amount can turn 18 into 18.00, which is no change.
-    const isSame = isSameNumber(oldValues.get(line.id) ?? '', figure.shown);
+    const isSame =
+      withoutIdleZeros(oldValues.get(line.id) ?? '') ===
+      withoutIdleZeros(figure.shown);
     const isAnswer = index === answerIndex(content);
     const isItem = first.canBeShared && (!first.isSum || !!first.audience);
     return {

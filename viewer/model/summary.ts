@@ -1,6 +1,6 @@
 import { localize, type NumberStyle } from '../../src/core/amount/style';
 import { explainShare, settlingRows } from '../../src/core/bill/explanation';
-import { settle, type PersonShare } from '../../src/core/bill/settlement';
+import { peopleWithShares, settle } from '../../src/core/bill/settlement';
 import {
   answerOf,
   checksOf,
@@ -9,6 +9,7 @@ import {
   withCurrency,
 } from '../../src/core/bill/wording';
 import { nameOf } from '../../src/core/merge/changes';
+import { byId } from '../../src/core/replay/binding';
 import type { Content } from '../../src/core/replay/model';
 import type { Row } from './rows';
 
@@ -37,11 +38,7 @@ export interface Summary {
   hasGap: boolean;
 }
 
-function sharesById(content: Content): Map<string, PersonShare> {
-  const settlement = settle(content);
-  const shares = settlement?.ok ? settlement.people : [];
-  return new Map(shares.map(share => [share.id, share]));
-}
+const sharesById = (content: Content) => byId(peopleWithShares(content));
 
 /** Those who owe come first, in an order that no edit changes. */
 function peopleOf(content: Content, before: Content, style: NumberStyle) {

@@ -1,6 +1,5 @@
-import { useMemo } from 'react';
 import { View } from 'react-native';
-import { settle, type Settlement } from '../../core/bill/settlement';
+import { debtorsFirst } from '../../core/bill/settlement';
 import { checksOf } from '../../core/bill/wording';
 import { byId } from '../../core/replay/binding';
 import type { Content } from '../../core/replay/model';
@@ -9,9 +8,6 @@ import { Icon } from '../text/Icon';
 import { ThemedText } from '../text/ThemedText';
 import { PersonRow } from './PersonRow';
 import { useStyles } from './styles/Bill.styles';
-
-const peopleOf = (settlement: Settlement | null | undefined) =>
-  settlement?.ok ? settlement.people : [];
 
 /** Rows for a card: who owes what, debtors first, and what was checked. `before` is struck through. */
 export function Shares({
@@ -22,19 +18,9 @@ export function Shares({
   before?: Content;
 }) {
   const styles = useStyles();
-  const people = useMemo(
-    () =>
-      peopleOf(settle(content)).sort((a, b) => Number(b.owes) - Number(a.owes)),
-    [content],
-  );
-  const earlier = useMemo(
-    () => byId(peopleOf(before && settle(before))),
-    [before],
-  );
-  const { passed, problems } = useMemo(
-    () => checksOf(content, numberStyle),
-    [content],
-  );
+  const people = debtorsFirst(content);
+  const earlier = byId(before ? debtorsFirst(before) : []);
+  const { passed, problems } = checksOf(content, numberStyle);
   const checks = problems.length > 0 ? problems : passed ? [passed] : [];
   const tone = problems.length > 0 ? 'changed' : 'success';
   return (

@@ -42,16 +42,21 @@ export const ungrouped = (numberText: string, style: NumberStyle): string =>
   numberText.replace('.', style.decimal).replace(/−/g, '-');
 
 /** For reading: grouped, with the local mark and a true minus. */
-export const localize = (numberText: string, style: NumberStyle): string =>
-  ungrouped(numberText, style)
-    .replace(/^(-?)(\d+)/, (_, sign, whole) => sign + grouped(whole, style))
-    .replace(/-/g, '−');
+export function localize(numberText: string, style: NumberStyle): string {
+  const parts = /^([-−]?)(\d*)([^]*)/.exec(numberText)!;
+  const rest = parts[3]!.replace('.', style.decimal).replace('-', '−');
+  return (parts[1] && '−') + grouped(parts[2]!, style) + rest;
+}
 
 /** Localizes each number of a text, and leaves the rest as written. */
-export function localizeFormula(formula: string, style: NumberStyle): string {
+export function localizeFormula(
+  formula: string,
+  style: NumberStyle,
+  tokens = tokenize(formula),
+): string {
   let shown = '';
   let copied = 0;
-  for (const { kind, text, start, end } of tokenize(formula)) {
+  for (const { kind, text, start, end } of tokens) {
     if (kind === 'number') {
       shown += formula.slice(copied, start) + localize(text, style);
       copied = end;

@@ -1,7 +1,7 @@
 import { localize, type NumberStyle } from '../amount/style';
 import { noteText, type Link } from '../link/link';
 import { titleOf, type Content } from '../replay/model';
-import { settle } from './settlement';
+import { debtorsFirst } from './settlement';
 import { answerOf, checksOf, personCaption, withCurrency } from './wording';
 
 /** What a chat shows before the link: the answer, each person's amount, and anything amiss. */
@@ -11,22 +11,18 @@ export function messageOf(
   note: Link['note'] = null,
 ): string {
   const { label, result } = answerOf(content, style);
-  const settlement = settle(content);
-  const people = settlement?.ok ? settlement.people : [];
   return [
     titleOf(content),
     noteText(note),
     result && `${label}: ${result}`,
-    ...people
-      .sort((a, b) => Number(b.owes) - Number(a.owes))
-      .map(
-        person =>
-          `${personCaption(person)}: ${withCurrency(
-            localize(person.headline, style),
-            content.currency,
-            style,
-          )}`,
-      ),
+    ...debtorsFirst(content).map(
+      person =>
+        `${personCaption(person)}: ${withCurrency(
+          localize(person.headline, style),
+          content.currency,
+          style,
+        )}`,
+    ),
     ...checksOf(content, style).problems,
     'Check every line, or change a number.',
   ]

@@ -6,7 +6,7 @@ import { figuresOf } from '../replay/figures';
 import { contentSchema, type Content, type Line } from '../replay/model';
 import { solveContent } from '../replay/solveContent';
 import { currencyOf } from './currencies';
-import { settle } from './settlement';
+import { peopleWithShares, settle } from './settlement';
 
 /** A bill as plain data, with people by name. */
 export interface PlainBill {
@@ -73,7 +73,7 @@ export function plainResults(content: Content): string[] {
 export function workOut(bill: PlainBill) {
   const content = contentOfBill(bill);
   const settlement = settle(content);
-  const people = settlement?.ok ? settlement.people : [];
+  const people = peopleWithShares(content);
   return {
     results: plainResults(content),
     shares: settlement?.ok

@@ -1,5 +1,6 @@
 import { formatUnits } from '../number/format';
 import { createCounter } from '../replay/counts';
+import { memoize } from '../replay/memoize';
 import {
   answerIndex,
   decimalsOf,
@@ -40,7 +41,7 @@ export type Settlement =
     }
   | {
       ok: true;
-      people: PersonShare[];
+      people: readonly PersonShare[];
       /** The answer less the shares. Null if the answer is no amount. */
       difference: string | null;
       addsUp: boolean;
@@ -79,7 +80,7 @@ function chargedTwice(content: Content, charges: Charge[]): number[] {
 }
 
 /** Who owes what. Null for a Replay without people. */
-export function settle(content: Content): Settlement | null {
+export const settle = memoize((content): Settlement | null => {
   const { people } = content;
   if (people.length === 0) {
     return null;
@@ -93,12 +94,13 @@ export function settle(content: Content): Settlement | null {
   const text = (units: bigint) => formatUnits(units, decimalsOf(content));
   const shares = sharesOf(charges, people);
   const payerOf = (line: Line) => line.paidBy ?? content.paidBy;
+  const sums = new Map<string | null, bigint>();
+  const paidBy = (id: string | null) => sums.get(id) ?? 0n;
+  for (const { line, units } of charges) {
+    sums.set(payerOf(line), paidBy(payerOf(line)) + units);
+  }
   // The last place stands for nobody yet.
-  const paid = [...people.map(({ id }) => id), null].map(id =>
-    total(
-      charges.flatMap(({ line, units }) => (payerOf(line) === id ? units : [])),
-    ),
-  );
+  const paid = [...people.map(({ id }) => id), null].map(paidBy);
   const balances = paid.map((units, person) => units - (shares[person] ?? 0n));
   const hasPayers = charges.some(({ line }) => payerOf(line));
   const transfers = hasPayers ? transfersOf(balances) : [];
@@ -133,4 +135,15 @@ export function settle(content: Content): Settlement | null {
       hasPayers && units && !payerOf(line) ? index : [],
     ),
   };
+});
+
+/** Nobody, while there are no shares. */
+export function peopleWithShares(content: Content): readonly PersonShare[] {
+  const settlement = settle(content);
+  return settlement?.ok ? settlement.people : [];
 }
+
+export const debtorsFirst = (content: Content): PersonShare[] =>
+  [...peopleWithShares(content)].sort(
+    (a, b) => Number(b.owes) - Number(a.owes),
+  );

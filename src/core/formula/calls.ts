@@ -37,14 +37,8 @@ export function bracketsOf(tokens: Token[]) {
 export const takesMore = ({ name, separators }: Bracket): boolean =>
   separators.length + 1 < (argumentsOf(name?.text)?.most ?? 1);
 
-const isAboutArguments = ({ kind, text }: Token) =>
-  kind === 'separator' || (kind === 'function' && !!argumentsOf(text));
-
 /** The first `;` that is out of place, or function with a wrong count of arguments. */
 export function callFailure(tokens: Token[]): Failure | null {
-  if (!tokens.some(isAboutArguments)) {
-    return null;
-  }
   const counts = new Map<Token, number>();
   const placed = new Set<number>();
   for (const { name, separators } of bracketsOf(tokens).all) {

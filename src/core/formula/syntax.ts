@@ -27,6 +27,7 @@ const operandMissing = ({ text, start }: Token) =>
 export function syntaxFailure(tokens: Token[], length: number): Failure | null {
   let depth = 0;
   let afterOperand = false;
+  let hasCalls = false;
   for (let index = 0; index < tokens.length; index++) {
     const token = tokens[index]!;
     switch (token.kind) {
@@ -63,6 +64,11 @@ export function syntaxFailure(tokens: Token[], length: number): Failure | null {
           return operandMissing(token);
         }
         afterOperand = false;
+        hasCalls = true;
+        break;
+      case 'function':
+        afterOperand = false;
+        hasCalls = true;
         break;
       case 'invalid':
         return failure(
@@ -72,10 +78,11 @@ export function syntaxFailure(tokens: Token[], length: number): Failure | null {
           token.start,
         );
       default:
-        afterOperand = token.kind !== 'function';
+        afterOperand = true;
     }
   }
-  return afterOperand || tokens.length === 0
-    ? callFailure(tokens)
-    : failure('A number is missing at the end', length);
+  if (!afterOperand && tokens.length > 0) {
+    return failure('A number is missing at the end', length);
+  }
+  return hasCalls ? callFailure(tokens) : null;
 }

@@ -91,7 +91,10 @@ function wordAt(formula: string, start: number): Token | null {
 /** The token that starts at an index, or null at a space. */
 function tokenAt(formula: string, start: number): Token | null {
   const first = formula.charAt(start);
-  // Words go first, because `e` and `x` are symbols too. None starts below A.
+  if (first >= '0' && first <= '9') {
+    return match('number', NUMBER, formula, start);
+  }
+  // Words go before symbols, for `e` and `x` are both. None starts below A.
   const word = first >= 'A' && wordAt(formula, start);
   if (word) {
     return word;

@@ -1,6 +1,7 @@
 import { localizeFormula, type NumberStyle } from '../amount/style';
 import { isEqual } from '../equal';
 import { bind, byId, type BoundLine } from '../replay/binding';
+import { memoize } from '../replay/memoize';
 import { answerIndex, labelOf, type Content, type Line } from '../replay/model';
 import { audienceOf, presentLines } from '../replay/present';
 import { counted, plainText } from '../text';
@@ -21,31 +22,30 @@ export const nameOf = (
   id: string | null,
 ): string | undefined => people.find(person => person.id === id)?.name;
 
-export function describeLines(
-  content: Content,
-  style: NumberStyle,
-): DescribedLine[] {
-  const shown = presentLines(content, style);
-  const titles = new Map(
-    content.lines.map((line, index) => [line.id, labelOf(line, index)]),
-  );
-  return bind(content.lines).map((line, index) => {
-    const { result = '', formula } = shown[index] ?? {};
-    const words = line.formula.parts.map(part =>
-      typeof part === 'string'
-        ? plainText(localizeFormula(part, style))
-        : ` ${titles.get(part.id) ?? 'L0'} `,
+export const describeLines = memoize(
+  (content, style: NumberStyle): DescribedLine[] => {
+    const shown = presentLines(content, style);
+    const titles = new Map(
+      content.lines.map((line, index) => [line.id, labelOf(line, index)]),
     );
-    return {
-      ...line,
-      title: labelOf(line, index),
-      result,
-      wording: (formula ? words.join('').trim() : result) || 'empty',
-      audience: audienceOf(line, content.people) ?? 'nobody',
-      payer: nameOf(content, line.paidBy ?? content.paidBy) ?? 'nobody yet',
-    };
-  });
-}
+    return bind(content.lines).map((line, index) => {
+      const { result = '', formula } = shown[index] ?? {};
+      const words = line.formula.parts.map(part =>
+        typeof part === 'string'
+          ? plainText(localizeFormula(part, style))
+          : ` ${titles.get(part.id) ?? 'L0'} `,
+      );
+      return {
+        ...line,
+        title: labelOf(line, index),
+        result,
+        wording: (formula ? words.join('').trim() : result) || 'empty',
+        audience: audienceOf(line, content.people) ?? 'nobody',
+        payer: nameOf(content, line.paidBy ?? content.paidBy) ?? 'nobody yet',
+      };
+    });
+  },
+);
 
 export interface LineChange {
   tags: ('Added' | 'Changed' | 'Moved')[];

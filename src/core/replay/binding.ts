@@ -110,5 +110,6 @@ export function withTerm(
     : [...terms.slice(0, at), term, ...terms.slice(at)];
 }
 
-export const byId = <T extends { id: string }>(items: T[]): Map<string, T> =>
-  new Map(items.map(item => [item.id, item]));
+export const byId = <T extends { id: string }>(
+  items: readonly T[],
+): Map<string, T> => new Map(items.map(item => [item.id, item]));

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { plainResults } from '../bill/plainBill';
-import { settle } from '../bill/settlement';
+import { peopleWithShares } from '../bill/settlement';
 import { plainText } from '../text';
 import type { Content } from './model';
 
@@ -13,8 +13,7 @@ const asText = (cell: string) =>
 /** The lines as the screen shows them, then a row for each share and each transfer. */
 export function toCsv(content: Content): string {
   const results = plainResults(content);
-  const settlement = settle(content);
-  const people = settlement?.ok ? settlement.people : [];
+  const people = peopleWithShares(content);
   const data = [
     ...content.lines.map(({ label, formula }, index) => [
       `L${index + 1}`,

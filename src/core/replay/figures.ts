@@ -7,7 +7,8 @@ import {
 import { magnitude } from '../number/gcd';
 import { minus, powerOfTen, roundToDecimals } from '../number/ratio';
 import { trusted, wholeOf, type Value } from '../number/value';
-import { decimalsOf, type Content } from './model';
+import { memoize } from './memoize';
+import { decimalsOf } from './model';
 import { typedNumber } from './shapes';
 import { solveContent } from './solveContent';
 
@@ -44,7 +45,7 @@ const same = (shown: string, unrounded: string | null = null): Figure => ({
   unrounded,
 });
 
-export function figuresOf(content: Content): Figure[] {
+export const figuresOf = memoize((content): Figure[] => {
   const decimals = decimalsOf(content);
   const hasAmounts = content.lines.some(line => line.type === 'amount');
   return solveContent(content).map(({ tokens, outcome }, index) => {
@@ -79,4 +80,4 @@ export function figuresOf(content: Content): Figure[] {
       formatValue(roundToDecimals(trusted(value), decimals)) !== full;
     return { shown, passed: hidesDigits ? full : shown, unrounded: null };
   });
-}
+});

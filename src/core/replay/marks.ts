@@ -1,5 +1,6 @@
 import { createCounter } from './counts';
-import { answerIndex, type Content } from './model';
+import { memoize } from './memoize';
+import { answerIndex } from './model';
 import { referencesIn, sumTerms } from './shapes';
 import type { SolvedLine } from './solve';
 import { isPercentage, solveContent } from './solveContent';
@@ -29,7 +30,7 @@ function timesCounted(solved: SolvedLine[], answer: number): number[] {
 }
 
 /** For each line, whether a sum leaves it out or adds it twice. */
-export function marksOf(content: Content): (Mark | null)[] {
+export const marksOf = memoize((content): (Mark | null)[] => {
   const solved = solveContent(content);
   const used = new Set(solved.flatMap(({ tokens }) => referencesIn(tokens)));
   const hasSum = content.lines.some(
@@ -52,4 +53,4 @@ export function marksOf(content: Content): (Mark | null)[] {
     }
     return times[index]! > 1 ? 'countedTwice' : null;
   });
-}
+});

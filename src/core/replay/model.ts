@@ -74,7 +74,7 @@ export const contentOf = (source: Content): Content =>
   ) as Content;
 
 export const sameContent = (a: Content, b: Content): boolean =>
-  CONTENT_FIELDS.every(field => isEqual(a[field], b[field]));
+  a === b || CONTENT_FIELDS.every(field => isEqual(a[field], b[field]));
 
 export const newLine = (fields: Partial<Line> = {}): Line => ({
   id: newShortId(),

@@ -1,4 +1,4 @@
-import type { Content } from './model';
+import { memoize } from './memoize';
 import { sumTerms } from './shapes';
 import { isPercentage, solveContent, unitsOf } from './solveContent';
 
@@ -7,11 +7,15 @@ import { isPercentage, solveContent, unitsOf } from './solveContent';
  * its index, in the currency's smallest unit. It is the step in the rounded
  * sum, so that the column adds up.
  */
-export function percentageAmounts(content: Content): Map<number, bigint> {
+export const percentageAmounts = memoize(content => {
   const solved = solveContent(content);
   const amounts = new Map<number, bigint>();
   solved.forEach(({ tokens, outcome }, index) => {
-    if (outcome.ok && content.lines[index]!.type !== 'number') {
+    if (
+      outcome.ok &&
+      outcome.percentageSteps.length > 0 &&
+      content.lines[index]!.type !== 'number'
+    ) {
       sumTerms(tokens)
         ?.filter(({ line }, at) => at > 0 && isPercentage(solved[line - 1]))
         .forEach(({ line }, step) => {
@@ -22,4 +26,4 @@ export function percentageAmounts(content: Content): Map<number, bigint> {
     }
   });
   return amounts;
-}
+});

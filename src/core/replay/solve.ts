@@ -11,19 +11,16 @@ export interface LineFailure extends Omit<Failure, 'error'> {
 }
 
 /** `unrounded` is what an amount came to before it was rounded. */
-type Outcome = (Evaluated & { unrounded?: Value }) | LineFailure;
+export type Outcome = (Evaluated & { unrounded?: Value }) | LineFailure;
 
 export interface SolvedLine {
   /** Empty for a line that is blank or does not parse. */
   tokens: Token[];
   outcome: Outcome;
-  /** All that the outcome was calculated from, unless it failed before that. */
-  inputs: unknown[] | undefined;
 }
 
 interface Line {
   formula: string;
-  inputs?: unknown[];
   tokens: Token[];
   /** An amount's decimals. Any other line has none. */
   decimals: number | undefined;
@@ -32,6 +29,13 @@ interface Line {
   /** Undefined until the line is solved. */
   outcome: Outcome | undefined;
 }
+
+/** May spare a calculation. `inputs` are all that it depends on, besides the formula. */
+export type Recall = (
+  formula: string,
+  inputs: unknown[],
+  calculate: () => Outcome,
+) => Outcome;
 
 type Decimals = readonly (number | undefined)[];
 
@@ -143,29 +147,21 @@ function failCycles(stuck: Line[]): void {
 const isReady = ({ links }: Line) =>
   links.every(({ target }) => !target || target.outcome);
 
-/** Solves a line that is ready, or takes the outcome that the same inputs gave earlier. */
-function solveOrRecall(line: Line, earlier: readonly SolvedLine[]): Outcome {
-  const { formula, decimals, links } = line;
-  const inputs = [
-    formula,
-    decimals,
-    ...links.map(link => link.target?.outcome),
-  ];
-  line.inputs = inputs;
-  const same = earlier.find(old =>
-    old.inputs?.every((input, index) => input === inputs[index]),
-  );
-  return same?.outcome ?? solveLine(line);
-}
+const inputsOf = ({ decimals, links }: Line) => [
+  decimals,
+  ...links.map(({ target }) => target?.outcome),
+];
 
 /** Solves each line once, in dependency order. Returns those left over. */
-function solveReady(lines: Line[], earlier: readonly SolvedLine[]): Line[] {
+function solveReady(lines: Line[], recall?: Recall): Line[] {
   let unsolved = lines;
   for (let before = Infinity; unsolved.length < before; ) {
     before = unsolved.length;
     unsolved = unsolved.filter(line => {
       if (!line.outcome && isReady(line)) {
-        line.outcome = solveOrRecall(line, earlier);
+        line.outcome = recall
+          ? recall(line.formula, inputsOf(line), () => solveLine(line))
+          : solveLine(line);
       }
       return !line.outcome;
     });
@@ -175,19 +171,18 @@ function solveReady(lines: Line[], earlier: readonly SolvedLine[]): Line[] {
 
 /**
  * The value or the failure of each line. Lines with `decimals` are amounts,
- * rounded to them. Only what differs from an `earlier` result is calculated.
+ * rounded to them.
  */
 export function solve(
   formulas: readonly string[],
   decimals: Decimals = [],
-  earlier: readonly SolvedLine[] = [],
+  recall?: Recall,
 ): SolvedLine[] {
   const lines = linkedLines(formulas, decimals);
-  failCycles(solveReady(lines, earlier));
+  failCycles(solveReady(lines, recall));
   // What is still unsolved depends on a cycle, so it fails without evaluation.
   return lines.map(line => ({
     tokens: line.tokens,
-    inputs: line.inputs,
     outcome: line.outcome ?? solveLine(line),
   }));
 }
