@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
+import { entryOf } from '../../core/keypad/entry';
 import { IconButton } from '../buttons/IconButton';
 import { FormulaField, type FormulaFieldProps } from './FormulaField';
 import { FormulaKeys } from './FormulaKeys';
@@ -15,7 +16,7 @@ export function FormulaPad({
   ...field
 }: FormulaFieldProps & { onCancel(): void }) {
   const styles = useStyles();
-  const { asText, onInput } = field;
+  const { entry, asText, onInput, onRewrite } = field;
   const done = useMemo(
     () => (
       <KeyCap
@@ -36,7 +37,10 @@ export function FormulaPad({
       <View style={styles.head}>
         <IconButton icon="close" label="Cancel" onPress={onCancel} />
         <FormulaField {...field} />
-        <TextToggle {...field} />
+        <TextToggle
+          asText={asText}
+          onPress={() => onRewrite(entryOf(entry.formula), !asText)}
+        />
       </View>
       {!asText && <FormulaKeys mainKey={done} onInput={onInput} />}
     </PadFrame>

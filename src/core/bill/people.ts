@@ -132,7 +132,10 @@ export function forParts(
 }
 
 /** Who a line is for after a tap on a name. While it is for everyone, that person takes it alone. */
-export const toggledFor = (line: Line, personId: string): Line['for'] =>
+export const toggledFor = (
+  line: Pick<Line, 'for'>,
+  personId: string,
+): Line['for'] =>
   forParts({ ...partsOf(line), [personId]: partsOf(line)[personId] ? 0 : 1 });
 
 /** The labels of the lines that are this person's alone, which removing them leaves for nobody. */

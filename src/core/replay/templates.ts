@@ -30,7 +30,7 @@ const NAMES = {
 };
 
 /** Whether a Replay is still called what it was when it was started. */
-export const isUnnamed = (content: Content): boolean =>
+export const isUnnamed = (content: Pick<Content, 'name'>): boolean =>
   Object.values(NAMES).includes(titleOf(content));
 
 export const blankTemplate = (): Content =>

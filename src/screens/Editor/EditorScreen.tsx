@@ -8,22 +8,16 @@ import { ReviewPane } from '../Review/ReviewPane';
 import { Editor } from './components/Editor';
 
 export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>) {
-  const replay = useAppSelector(state => selectReplay(state, route.params.id));
-  const input = useAppSelector(state =>
-    selectMergeInput(state, route.params.id),
-  );
+  const { id } = route.params;
+  const isHere = useAppSelector(state => !!selectReplay(state, id));
+  const input = useAppSelector(state => selectMergeInput(state, id));
   if (input) {
     return (
-      <ReviewPane
-        key={route.params.id}
-        id={route.params.id}
-        input={input}
-        onBack={navigation.goBack}
-      />
+      <ReviewPane key={id} id={id} input={input} onBack={navigation.goBack} />
     );
   }
-  return replay ? (
-    <Editor key={replay.id} replay={replay} onBack={navigation.goBack} />
+  return isHere ? (
+    <Editor key={id} id={id} onBack={navigation.goBack} />
   ) : (
     <ScreenFrame title="Replay" onBack={navigation.goBack}>
       <ScrollPage>

@@ -7,6 +7,13 @@ export interface LineProps {
   index: number;
 }
 
+/** The part of those that typing a formula leaves alone. */
+export interface LineOptionProps {
+  replay: Pick<Replay, 'id' | 'people' | 'paidBy'>;
+  line: Omit<Line, 'formula'>;
+  index: number;
+}
+
 export interface ReplaySheetProps {
   replay: Replay;
   onClose(): void;

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
+import { useStore } from 'react-redux';
 import { messageOf } from '../../core/bill/message';
-import type { Replay } from '../../core/library/replay';
 import { linkAudience } from '../../core/link/address';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -11,7 +11,9 @@ import { hasShareSheet, shareText } from '../../services/sharing/share';
 import { selectNote } from '../../store/editor/selectors';
 import { editingEnded } from '../../store/editor/slice';
 import { createLink } from '../../store/replays/actions';
+import { selectReplay } from '../../store/replays/selectors';
 import { settingsChanged } from '../../store/settings/slice';
+import type { State } from '../../store/state';
 import { guideMoved, toastShown } from '../../store/ui/slice';
 import { LinkSheet, type ShownLink } from './sheets/LinkSheet';
 
@@ -19,20 +21,23 @@ const ANYONE_CAN_READ =
   'The whole Replay is inside the link, so anyone who holds the link can read it.';
 
 /** The share sheet where there is one; otherwise the link is copied and shown. */
-export function useSharing(replay: Replay) {
+export function useSharing(id: string) {
+  const store = useStore<State>();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const told = useAppSelector(state => state.settings.linkNoticeSeen);
-  const note = useAppSelector(state => selectNote(state, replay.id));
+  const note = useAppSelector(state => selectNote(state, id));
   const [shown, setShown] = useState<ShownLink | null>(null);
   const busy = useRef(false);
   const audience = linkAudience(linkBase);
 
   /** The link stands last, on a line of its own, so that no app takes other text for part of it. */
-  const messageWith = (link: string) =>
-    [messageOf(replay, numberStyle, note), audience, link]
+  function messageWith(link: string) {
+    const replay = selectReplay(store.getState(), id);
+    return [replay && messageOf(replay, numberStyle, note), audience, link]
       .filter(Boolean)
       .join('\n');
+  }
 
   const withLink = (use: (link: string) => Promise<void>) => async () => {
     if (busy.current) {
@@ -41,7 +46,7 @@ export function useSharing(replay: Replay) {
     busy.current = true;
     dispatch(editingEnded());
     dispatch(guideMoved(null));
-    const link = await dispatch(createLink(replay.id, note));
+    const link = await dispatch(createLink(id, note));
     busy.current = false;
     if (link) {
       await use(link);

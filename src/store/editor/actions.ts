@@ -14,7 +14,7 @@ import {
 } from '../../core/editing/newLines';
 import { complete } from '../../core/formula/structure';
 import { newRecordId } from '../../core/ids';
-import type { Entry } from '../../core/keypad/entry';
+import { entryOf, type Entry } from '../../core/keypad/entry';
 import type { Input } from '../../core/keypad/keys';
 import { FORMULA_FULL } from '../../core/keypad/preview';
 import { byId } from '../../core/replay/binding';
@@ -35,6 +35,7 @@ import type { Thunk } from '../state';
 import { toastShown } from '../ui/slice';
 import {
   selectAddedLine,
+  selectDockLine,
   selectEditedLine,
   selectShownReplay,
   selectWaitsForLine,
@@ -114,6 +115,15 @@ export const writeFormula =
     }
   };
 
+export const toggleTextInput = (): Thunk => (dispatch, getState) => {
+  const edited = selectEditedLine(getState());
+  if (edited) {
+    dispatch(
+      writeFormula(entryOf(edited.entry.formula), edited.input !== 'text'),
+    );
+  }
+};
+
 export const startEditing =
   (replayId: string, { id }: Line, added: AddedLine | null = null): Thunk =>
   (dispatch, getState) => {
@@ -192,21 +202,23 @@ export const addLine =
 
 /** NEXT. Someone who has labelled this line starts a blank one at its label. */
 export const editNextLine = (): Thunk => (dispatch, getState) => {
-  const edited = selectEditedLine(getState());
-  const shown = edited && selectShownReplay(getState(), edited.replayId);
-  if (!edited || !shown) {
+  const inDock = selectDockLine(getState());
+  if (!inDock) {
     return;
   }
-  const index = shown.lines.findIndex(({ id }) => id === edited.lineId);
-  const line = shown.lines[index];
+  const { replay: shown, line, index } = inDock;
   const next = lineAfter(shown, index);
-  const adds = nextAddsLine(shown, index, !!edited.added);
+  const adds = nextAddsLine(
+    shown,
+    index,
+    !!selectAddedLine(getState(), shown.id),
+  );
   if (adds) {
     dispatch(addLine(shown.id, index + 1));
   } else {
     dispatch(next ? startEditing(shown.id, next) : editingEnded());
   }
-  if (line?.label && (adds || (next && isBlank(next)))) {
+  if (line.label && (adds || (next && isBlank(next)))) {
     dispatch(inputChosen('label'));
   }
 };

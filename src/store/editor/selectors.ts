@@ -17,11 +17,23 @@ export const selectShownReplay = createSelector(
   (replay, added) => replay && withAdded(replay, added),
 );
 
-const editedFormula = (state: State) => {
-  const { edited } = state.editor;
-  const lines = edited && selectShownReplay(state, edited.replayId)?.lines;
-  return lines?.find(line => line.id === edited?.lineId)?.formula;
-};
+/** The line in the dock, with its place and its Replay. */
+export const selectDockLine = createSelector(
+  [
+    (state: State) =>
+      state.editor.edited &&
+      selectShownReplay(state, state.editor.edited.replayId),
+    (state: State) => state.editor.edited?.lineId,
+  ],
+  (replay, lineId) => {
+    const line = replay?.lines.find(({ id }) => id === lineId);
+    return replay && line
+      ? { replay, line, index: replay.lines.indexOf(line) }
+      : null;
+  },
+);
+
+const editedFormula = (state: State) => selectDockLine(state)?.line.formula;
 
 export const selectEditedLine = createSelector(
   [(state: State) => state.editor.edited, editedFormula],

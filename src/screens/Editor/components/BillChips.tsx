@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import { Chip } from '../../../components/buttons/Chip';
 import { ChipRow } from '../../../components/buttons/ChipRow';
 import type { Replay } from '../../../core/library/replay';
@@ -6,6 +7,7 @@ import { nameOf } from '../../../core/merge/changes';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { selectNote } from '../../../store/editor/selectors';
 import { editingEnded } from '../../../store/editor/slice';
+import { selectReplay } from '../../../store/replays/selectors';
 import { PayerSheet } from '../people/PayerSheet';
 import { PeopleSheet } from '../people/PeopleSheet';
 import { CurrencySheet } from '../sheets/CurrencySheet';
@@ -18,36 +20,45 @@ const SHEETS = {
   note: NoteSheet,
 };
 
+const factsOf = (replay?: Replay) => ({
+  currency: replay?.currency?.code,
+  people: replay?.people.length ?? 0,
+  payer: replay && nameOf(replay, replay.paidBy),
+  hasLinePayers: replay?.lines.some(line => line.paidBy),
+  received: !!replay?.received,
+});
+
 /** What holds for the whole Replay: its currency, people and payer, and a reply's note. */
-export function BillChips({ replay }: { replay: Replay }) {
+export function BillChips({ id }: { id: string }) {
   const dispatch = useAppDispatch();
-  const note = useAppSelector(state => selectNote(state, replay.id));
+  const note = useAppSelector(state => selectNote(state, id));
   const [open, setOpen] = useState<keyof typeof SHEETS | null>(null);
   const show = (sheet: keyof typeof SHEETS) => () => {
     dispatch(editingEnded());
     setOpen(sheet);
   };
-  const { currency, people, paidBy, received } = replay;
-  const payer = nameOf(replay, paidBy);
-  const noPayer = replay.lines.some(line => line.paidBy)
-    ? 'Paid line by line'
-    : 'Who paid?';
-  const count = `${people.length} ${people.length === 1 ? 'person' : 'people'}`;
+  const replay = useAppSelector(state => open && selectReplay(state, id));
+  const { currency, people, payer, hasLinePayers, received } = useAppSelector(
+    state => factsOf(selectReplay(state, id)),
+    shallowEqual,
+  );
+  const noPayer = hasLinePayers ? 'Paid line by line' : 'Who paid?';
+  const count = `${people} ${people === 1 ? 'person' : 'people'}`;
   const OpenSheet = open && SHEETS[open];
   return (
     <ChipRow>
       <Chip
         opens
-        label={currency?.code ?? 'Currency'}
-        name={`Currency: ${currency?.code ?? 'none'}`}
+        label={currency ?? 'Currency'}
+        name={`Currency: ${currency ?? 'none'}`}
         onPress={show('currency')}
       />
       <Chip
         opens
-        label={people.length > 0 ? count : 'Add people'}
+        label={people > 0 ? count : 'Add people'}
         onPress={show('people')}
       />
-      {people.length > 0 && (
+      {people > 0 && (
         <Chip
           opens
           label={payer ? `Paid by ${payer}` : noPayer}
@@ -62,7 +73,9 @@ export function BillChips({ replay }: { replay: Replay }) {
           onPress={show('note')}
         />
       )}
-      {OpenSheet && <OpenSheet replay={replay} onClose={() => setOpen(null)} />}
+      {OpenSheet && replay && (
+        <OpenSheet replay={replay} onClose={() => setOpen(null)} />
+      )}
     </ChipRow>
   );
 }

@@ -1,18 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
-import useLatestCallback from 'use-latest-callback';
+import { useCallback, useState } from 'react';
 import { ScreenFrame } from '../../../components/layout/ScreenFrame';
 import { TextPrompt } from '../../../components/overlays/TextPrompt';
-import type { Replay } from '../../../core/library/replay';
 import { MAX_NAME, titleOf } from '../../../core/replay/model';
 import { isUnnamed } from '../../../core/replay/templates';
 import { shortened } from '../../../core/text';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import {
-  selectEditedLine,
-  selectShownReplay,
-} from '../../../store/editor/selectors';
+import { selectEditedLine } from '../../../store/editor/selectors';
 import { editingEnded } from '../../../store/editor/slice';
+import { selectReplay } from '../../../store/replays/selectors';
 import { replayRenamed } from '../../../store/replays/slice';
 import { useTheme } from '../../../theme/theme';
 import { DockBar } from '../dock/DockBar';
@@ -27,16 +23,16 @@ import { EditorFooter } from './EditorFooter';
 /** With the dock open, a small screen has no room for more of the title. */
 const SHORT_TITLE = 22;
 
-export function Editor({ replay, onBack }: { replay: Replay; onBack(): void }) {
-  const { id } = replay;
+/** Each part follows only what it shows, so a key renders the formula, the answer and the rows that change. */
+export function Editor({ id, onBack }: { id: string; onBack(): void }) {
   const { landscape, tablet, compact } = useTheme();
   const dispatch = useAppDispatch();
-  const shown = useAppSelector(state => selectShownReplay(state, id)) ?? replay;
+  const name = useAppSelector(state => selectReplay(state, id)?.name ?? '');
   const editedId = useAppSelector(state => selectEditedLine(state)?.lineId);
   const editing = editedId !== undefined;
   const [renaming, setRenaming] = useState(false);
-  const rename = useCallback(() => setRenaming(true), []);
-  const sharing = useSharing(replay);
+  const rename = () => setRenaming(true);
+  const sharing = useSharing(id);
   useFocusEffect(
     useCallback(
       () => () => {
@@ -45,32 +41,26 @@ export function Editor({ replay, onBack }: { replay: Replay; onBack(): void }) {
       [dispatch],
     ),
   );
-  const title = titleOf(replay);
-  const showQrCode = useLatestCallback(sharing.showQrCode);
-  const actions = useMemo(
-    () => (
-      <EditorActions
-        id={id}
-        onRename={rename}
-        onQrCode={showQrCode}
-        onGone={onBack}
-      />
-    ),
-    [id, rename, showQrCode, onBack],
-  );
+  const title = titleOf({ name });
   const sideways = landscape && !tablet;
-  const answer = <DockBar replay={replay} />;
-  const options = <LineOptions key={`options ${editedId}`} replay={shown} />;
+  const answer = <DockBar id={id} />;
+  const options = <LineOptions key={`options ${editedId}`} />;
   return (
     <ScreenFrame
       title={editing && compact ? shortened(title, SHORT_TITLE) : title}
       onBack={onBack}
       onRename={rename}
-      actions={actions}
+      actions={
+        <EditorActions
+          id={id}
+          onRename={rename}
+          onQrCode={sharing.showQrCode}
+          onGone={onBack}
+        />
+      }
       dock={
         editing && (
           <LineDock
-            replay={shown}
             above={!sideways && answer}
             options={!sideways && options}
           />
@@ -79,14 +69,15 @@ export function Editor({ replay, onBack }: { replay: Replay; onBack(): void }) {
       footer={
         !editing && (
           <EditorFooter
-            replay={replay}
+            id={id}
+            name={name}
             onRename={rename}
             onShare={sharing.share}
           />
         )
       }
     >
-      <LineList replay={shown} />
+      <LineList id={id} />
       {editing && sideways && (
         <DockSide>
           {answer}
@@ -98,9 +89,9 @@ export function Editor({ replay, onBack }: { replay: Replay; onBack(): void }) {
         <TextPrompt
           title="Rename"
           label="Name"
-          initial={isUnnamed(replay) ? '' : replay.name}
+          initial={isUnnamed({ name }) ? '' : name}
           limit={MAX_NAME}
-          onSave={name => dispatch(replayRenamed({ id, name: name.trim() }))}
+          onSave={text => dispatch(replayRenamed({ id, name: text.trim() }))}
           onClose={() => setRenaming(false)}
         />
       )}

@@ -6,31 +6,35 @@ import { TextButton } from '../../../components/buttons/TextButton';
 import { Notice } from '../../../components/messages/Notice';
 import { TextScaleLimit } from '../../../components/text/TextScaleLimit';
 import { isEqual } from '../../../core/equal';
-import type { Replay } from '../../../core/library/replay';
 import { titleOf } from '../../../core/replay/model';
 import { isUnnamed } from '../../../core/replay/templates';
 import { useSave } from '../../../hooks/useSave';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { selectReplay } from '../../../store/replays/selectors';
 import { guideMoved } from '../../../store/ui/slice';
 import { DOCK_TEXT_SCALE, useStyles } from '../styles/Editor.styles';
-import { AnswerBar } from './AnswerBar';
+import { ReplayAnswer } from './ReplayAnswer';
 
 interface Props {
-  replay: Replay;
+  id: string;
+  name: string;
   onRename(): void;
   onShare(): void;
 }
 
-export function EditorFooter({ replay, onRename, onShare }: Props) {
+export function EditorFooter({ id, name, onRename, onShare }: Props) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const save = useSave(replay.id);
+  const save = useSave(id);
   const guided = useAppSelector(({ ui }) =>
-    isEqual(ui.guideStep, { share: replay.id }),
+    isEqual(ui.guideStep, { share: id }),
   );
-  const isSaved = useAppSelector(state => replay.id in state.replays.saved);
+  const isSaved = useAppSelector(state => id in state.replays.saved);
+  const isReceived = useAppSelector(
+    state => !!selectReplay(state, id)?.received,
+  );
   const [wasSaved] = useState(isSaved);
-  const offersName = isSaved && !wasSaved && isUnnamed(replay);
+  const offersName = isSaved && !wasSaved && isUnnamed({ name });
   return (
     <TextScaleLimit max={DOCK_TEXT_SCALE}>
       {guided && (
@@ -50,7 +54,7 @@ export function EditorFooter({ replay, onRename, onShare }: Props) {
       {offersName && !guided && (
         <Notice
           icon="pencil-outline"
-          message={`It is called “${titleOf(replay)}”.`}
+          message={`It is called “${titleOf({ name })}”.`}
           action={
             <View>
               <TextButton look="bare" label="Name it" onPress={onRename} />
@@ -59,12 +63,12 @@ export function EditorFooter({ replay, onRename, onShare }: Props) {
         />
       )}
       <View style={styles.footer}>
-        <AnswerBar content={replay} />
+        <ReplayAnswer id={id} />
         <View style={styles.footerButtons}>
           <ButtonRow>
             <TextButton look="outlined" label="SAVE" onPress={save} />
             <TextButton
-              label={replay.received ? 'SEND BACK' : 'SHARE REPLAY'}
+              label={isReceived ? 'SEND BACK' : 'SHARE REPLAY'}
               highlighted={guided}
               onPress={onShare}
             />

@@ -1,19 +1,18 @@
 import { View } from 'react-native';
 import { Touchable } from '../../../components/buttons/Touchable';
 import { ThemedText } from '../../../components/text/ThemedText';
-import type { Replay } from '../../../core/library/replay';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { editingEnded } from '../../../store/editor/slice';
-import { AnswerBar } from '../components/AnswerBar';
+import { ReplayAnswer } from '../components/ReplayAnswer';
 import { useStyles } from '../styles/Dock.styles';
 
 /** The answer, and the way out of the dock. */
-export function DockBar({ replay }: { replay: Replay }) {
+export function DockBar({ id }: { id: string }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   return (
     <View style={styles.bar}>
-      <AnswerBar content={replay} />
+      <ReplayAnswer id={id} />
       <Touchable
         aria-label="Done"
         style={styles.done}

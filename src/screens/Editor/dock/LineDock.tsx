@@ -1,32 +1,30 @@
-import { useMemo, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { FormulaKeys } from '../../../components/keypad/FormulaKeys';
 import { KeyCap } from '../../../components/keypad/KeyCap';
 import { PadFrame } from '../../../components/keypad/PadFrame';
-import { useFormulaKeyboard } from '../../../components/keypad/useFormulaKeyboard';
 import { TextScaleLimit } from '../../../components/text/TextScaleLimit';
-import type { Replay } from '../../../core/library/replay';
-import { presentLines } from '../../../core/replay/present';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import type { Input } from '../../../core/keypad/keys';
 import { useKeyboardShown } from '../../../hooks/useKeyboardShown';
-import { useAppDispatch } from '../../../hooks/useStore';
-import { numberStyle } from '../../../services/device/region';
-import { editNextLine } from '../../../store/editor/actions';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { editNextLine, pressFormulaKey } from '../../../store/editor/actions';
 import { DOCK_TEXT_SCALE } from '../styles/Editor.styles';
 import { LineFields } from './LineFields';
-import { useEditedLine } from './useEditedLine';
-
-interface Props {
-  replay: Replay;
-  above: ReactNode;
-  options: ReactNode;
-}
 
 /** Edits one line. It stays put while the lines scroll. */
-export function LineDock({ replay, above, options }: Props) {
+export function LineDock({
+  above,
+  options,
+}: {
+  above: ReactNode;
+  options: ReactNode;
+}) {
   const dispatch = useAppDispatch();
-  const { line, index, field, input } = useEditedLine(replay);
+  const input = useAppSelector(state => state.editor.edited?.input);
   const keyboardShown = useKeyboardShown();
-  const shown = presentLines(replay, numberStyle)[index];
+  const onInput = useCallback(
+    (key: Input) => dispatch(pressFormulaKey(key)),
+    [dispatch],
+  );
   const next = useMemo(
     () => (
       <KeyCap
@@ -40,31 +38,16 @@ export function LineDock({ replay, above, options }: Props) {
     ),
     [dispatch],
   );
-  useFormulaKeyboard(field, input !== 'keypad');
-  useAnnouncement(
-    shown?.result
-      ? `${field.name} is ${shown.result}. ${shown.cause ?? ''}`
-      : null,
-  );
   return (
-    line && (
-      <PadFrame>
-        <TextScaleLimit max={DOCK_TEXT_SCALE}>
-          {above}
-          <LineFields
-            key={line.id}
-            replay={replay}
-            line={line}
-            index={index}
-            field={field}
-            naming={input === 'label'}
-          />
-          {options}
-        </TextScaleLimit>
-        {!field.asText && !keyboardShown && (
-          <FormulaKeys mainKey={next} onInput={field.onInput} />
-        )}
-      </PadFrame>
-    )
+    <PadFrame>
+      <TextScaleLimit max={DOCK_TEXT_SCALE}>
+        {above}
+        <LineFields naming={input === 'label'} />
+        {options}
+      </TextScaleLimit>
+      {input !== 'text' && !keyboardShown && (
+        <FormulaKeys mainKey={next} onInput={onInput} />
+      )}
+    </PadFrame>
   );
 }

@@ -2,40 +2,28 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Touchable } from '../../../components/buttons/Touchable';
 import { PlainInput } from '../../../components/fields/PlainInput';
-import {
-  FormulaField,
-  type FormulaFieldProps,
-} from '../../../components/keypad/FormulaField';
 import { Icon } from '../../../components/text/Icon';
 import { ThemedText } from '../../../components/text/ThemedText';
-import { localizeFormula } from '../../../core/amount/style';
-import { useAppDispatch } from '../../../hooks/useStore';
-import { numberStyle } from '../../../services/device/region';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { writeLabel } from '../../../store/editor/actions';
+import { selectDockLine } from '../../../store/editor/selectors';
 import { inputChosen } from '../../../store/editor/slice';
-import type { LineProps } from '../props';
 import { ConvertLineSheet } from '../sheets/ConvertLineSheet';
 import { LineMenu } from '../sheets/LineMenu';
 import { useStyles } from '../styles/Dock.styles';
+import { DockFormula } from './DockFormula';
 
-/** A longer formula takes most of the label's room. */
-const SHORT_FORMULA = 7;
-
-interface Props extends LineProps {
-  field: FormulaFieldProps;
-  /** Whether the label takes the typing. */
-  naming: boolean;
-}
-
-/** A line's menu, label and formula. */
-export function LineFields({ field, naming, ...target }: Props) {
+/** A line's menu, label and formula. While `naming`, the label takes the typing. */
+export function LineFields({ naming }: { naming: boolean }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const [open, setOpen] = useState<'menu' | 'convert' | null>(null);
   const close = () => setOpen(null);
-  const { name, entry, asText } = field;
-  const toKeypad = () => dispatch(inputChosen('keypad'));
-  const isLong = entry.formula.length > SHORT_FORMULA;
+  const lineId = useAppSelector(state => selectDockLine(state)?.line.id);
+  const label = useAppSelector(state => selectDockLine(state)?.line.label);
+  const index = useAppSelector(state => selectDockLine(state)?.index ?? 0);
+  const target = useAppSelector(state => open && selectDockLine(state));
+  const name = `L${index + 1}`;
   return (
     <View style={styles.fields}>
       <Touchable
@@ -49,47 +37,28 @@ export function LineFields({ field, naming, ...target }: Props) {
         </ThemedText>
       </Touchable>
       <PlainInput
+        key={lineId}
         autoFocus={naming}
         returnKeyType="next"
         aria-label={`Label of ${name}`}
         placeholder="Label"
-        value={target.line.label}
+        value={label}
         style={[styles.label, naming && styles.active]}
         onFocus={() => dispatch(inputChosen('label'))}
         onChangeText={text => dispatch(writeLabel(text))}
-        onSubmitEditing={toKeypad}
+        onSubmitEditing={() => dispatch(inputChosen('keypad'))}
       />
-      <View
-        style={[
-          styles.formula,
-          (asText || (isLong && !naming)) && styles.wide,
-          !naming && styles.active,
-        ]}
-      >
-        {naming ? (
-          <Touchable
-            aria-label={`Enter the formula of ${name}`}
-            style={styles.resting}
-            onPress={toKeypad}
-          >
-            <ThemedText variant="small" tone="muted">
-              {isLong || !entry.formula
-                ? 'Formula'
-                : localizeFormula(entry.formula, numberStyle)}
-            </ThemedText>
-          </Touchable>
-        ) : (
-          <FormulaField {...field} />
-        )}
-      </View>
-      {open === 'menu' && (
+      <DockFormula name={name} />
+      {target && open === 'menu' && (
         <LineMenu
           {...target}
           onConvert={() => setOpen('convert')}
           onClose={close}
         />
       )}
-      {open === 'convert' && <ConvertLineSheet {...target} onClose={close} />}
+      {target && open === 'convert' && (
+        <ConvertLineSheet {...target} onClose={close} />
+      )}
     </View>
   );
 }

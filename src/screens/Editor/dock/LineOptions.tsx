@@ -2,26 +2,49 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { TextToggle } from '../../../components/keypad/TextToggle';
-import type { Replay } from '../../../core/library/replay';
+import { isEqual } from '../../../core/equal';
 import { presentLines } from '../../../core/replay/present';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { numberStyle } from '../../../services/device/region';
+import {
+  pressFormulaKey,
+  toggleTextInput,
+} from '../../../store/editor/actions';
+import { selectDockLine } from '../../../store/editor/selectors';
+import type { State } from '../../../store/state';
 import { LinePeople } from '../people/LinePeople';
 import { useStyles } from '../styles/Dock.styles';
 import { FunctionKeys } from './FunctionKeys';
 import { TypeChip } from './TypeChip';
-import { useEditedLine } from './useEditedLine';
 
-/** Who the line in the dock is for and who paid it, its type, and other ways to write its formula. */
-export function LineOptions({ replay }: { replay: Replay }) {
-  const styles = useStyles();
-  const { line, index, field } = useEditedLine(replay);
-  const [functions, setFunctions] = useState(false);
-  if (!line) {
+function selectOptions(state: State) {
+  const inDock = selectDockLine(state);
+  if (!inDock) {
     return null;
   }
-  const target = { replay, line, index };
+  const { replay, line, index } = inDock;
+  const { id, people, paidBy } = replay;
   const { canBeShared, isSum } = presentLines(replay, numberStyle)[index]!;
-  const isShared = canBeShared && replay.people.length > 0;
+  return {
+    replay: { id, people, paidBy },
+    line: { ...line, formula: undefined },
+    index,
+    isShared: canBeShared && people.length > 0,
+    isSum,
+  };
+}
+
+/** Who the line in the dock is for and who paid it, its type, and other ways to write its formula. */
+export function LineOptions() {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const options = useAppSelector(selectOptions, isEqual);
+  const asText = useAppSelector(state => state.editor.edited?.input === 'text');
+  const [functions, setFunctions] = useState(false);
+  if (!options) {
+    return null;
+  }
+  const { isShared, isSum, ...target } = options;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -29,15 +52,15 @@ export function LineOptions({ replay }: { replay: Replay }) {
       style={styles.options}
       contentContainerStyle={styles.rows}
     >
-      {functions && !field.asText ? (
-        <FunctionKeys onKey={field.onInput} />
+      {functions && !asText ? (
+        <FunctionKeys onKey={key => dispatch(pressFormulaKey(key))} />
       ) : (
         isShared && <LinePeople {...target} isSum={isSum} />
       )}
       <View style={styles.tools}>
         <TypeChip {...target} />
         <View style={styles.spacer} />
-        {!field.asText && (
+        {!asText && (
           <IconButton
             icon={functions ? 'close' : 'function'}
             tone="accent"
@@ -45,7 +68,10 @@ export function LineOptions({ replay }: { replay: Replay }) {
             onPress={() => setFunctions(!functions)}
           />
         )}
-        <TextToggle {...field} />
+        <TextToggle
+          asText={asText}
+          onPress={() => dispatch(toggleTextInput())}
+        />
       </View>
     </ScrollView>
   );

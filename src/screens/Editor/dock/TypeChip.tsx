@@ -4,7 +4,7 @@ import { MenuSheet } from '../../../components/overlays/MenuSheet';
 import { setType } from '../../../core/replay/lines';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { editContent } from '../../../store/editor/actions';
-import type { LineProps } from '../props';
+import type { LineOptionProps } from '../props';
 
 const TYPES = {
   amount: {
@@ -17,7 +17,7 @@ const TYPES = {
   },
 };
 
-export function TypeChip({ replay, line, index }: LineProps) {
+export function TypeChip({ replay, line, index }: LineOptionProps) {
   const dispatch = useAppDispatch();
   const [open, setOpen] = useState(false);
   const current = line.type === 'number' ? 'number' : 'amount';

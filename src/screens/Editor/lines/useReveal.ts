@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type {
   LayoutChangeEvent,
   NativeScrollEvent,
@@ -7,16 +7,16 @@ import type {
   View,
 } from 'react-native';
 
-/** An edit can shorten the rows above one, and so bring it into view. */
-const MARGIN = 60;
+export type Reveal = ReturnType<typeof useReveal>;
 
 /** Keeps one row in view, also when the keypad takes half of the list's height. */
 export function useReveal(
   rows: Map<string, View>,
   id: string | undefined,
   index: number,
-  onMoved: () => void,
 ) {
+  const [moveListeners] = useState(() => new Set<() => void>());
+  const onMoved = () => moveListeners.forEach(listener => listener());
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const window = useRef({ top: 0, height: 0, whole: 0 });
@@ -38,18 +38,7 @@ export function useReveal(
     content,
     scroll,
     window,
-    /** Whether a view is well outside the list's window. */
-    isOutOfSight(view: View | null | undefined): boolean {
-      const frame = scroll.current
-        ?.getNativeScrollRef()
-        ?.getBoundingClientRect();
-      const box = view?.getBoundingClientRect();
-      return (
-        !!frame &&
-        !!box &&
-        (box.bottom < frame.top - MARGIN || box.top > frame.bottom + MARGIN)
-      );
-    },
+    moveListeners,
     scrollProps: {
       ref: scroll,
       scrollEventThrottle: 32,

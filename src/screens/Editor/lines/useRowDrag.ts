@@ -6,7 +6,7 @@ import {
   useState,
 } from 'react';
 import type { GestureResponderEvent, View } from 'react-native';
-import type { useReveal } from './useReveal';
+import type { Reveal } from './useReveal';
 
 const EDGE = { size: 48, step: 10, everyMs: 16 };
 
@@ -30,7 +30,7 @@ interface Grip {
 /** A row that is held can be dragged to another place. Near an edge, the list scrolls. */
 export function useRowDrag(
   rowViews: () => (View | undefined)[],
-  { scroll, window }: Pick<ReturnType<typeof useReveal>, 'scroll' | 'window'>,
+  { scroll, window }: Reveal,
   onMove: (from: number, to: number) => void,
 ) {
   const [drag, setDrag] = useState<Drag | null>(null);

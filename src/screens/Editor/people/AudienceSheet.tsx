@@ -9,7 +9,7 @@ import { forParts } from '../../../core/bill/people';
 import { labelOf, partsOf, type Line } from '../../../core/replay/model';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { editLine } from '../../../store/editor/actions';
-import type { LineProps } from '../props';
+import type { LineOptionProps } from '../props';
 import { PartsRow } from './PartsRow';
 import { PayerChips } from './PayerChips';
 
@@ -22,7 +22,7 @@ const AUDIENCES = [
 export function AudienceSheet({
   onClose,
   ...props
-}: LineProps & { onClose(): void }) {
+}: LineOptionProps & { onClose(): void }) {
   const { replay, line, index } = props;
   const dispatch = useAppDispatch();
   const choose = (audience: Line['for']) =>

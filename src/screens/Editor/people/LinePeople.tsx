@@ -10,7 +10,7 @@ import { partsOf } from '../../../core/replay/model';
 import { audienceOf } from '../../../core/replay/present';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { editLine } from '../../../store/editor/actions';
-import type { LineProps } from '../props';
+import type { LineOptionProps } from '../props';
 import { useStyles } from '../styles/Dock.styles';
 import { AudienceSheet } from './AudienceSheet';
 import { PayerChips } from './PayerChips';
@@ -22,7 +22,7 @@ const MOST_PAYERS = 8;
 export function LinePeople({
   isSum,
   ...props
-}: LineProps & { isSum: boolean }) {
+}: LineOptionProps & { isSum: boolean }) {
   const { replay, line, index } = props;
   const styles = useStyles();
   const dispatch = useAppDispatch();

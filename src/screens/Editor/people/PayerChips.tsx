@@ -1,10 +1,10 @@
 import { Chip } from '../../../components/buttons/Chip';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { editLine } from '../../../store/editor/actions';
-import type { LineProps } from '../props';
+import type { LineOptionProps } from '../props';
 
 /** Who paid one line. A second tap leaves it to the Replay's payer again. */
-export function PayerChips({ replay, line }: LineProps) {
+export function PayerChips({ replay, line }: LineOptionProps) {
   const dispatch = useAppDispatch();
   const payer = line.paidBy ?? replay.paidBy;
   return replay.people.map(({ id, name }) => (

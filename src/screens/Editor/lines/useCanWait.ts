@@ -1,0 +1,40 @@
+import { useEffect, useState } from 'react';
+import type { View } from 'react-native';
+import { useAppSelector } from '../../../hooks/useStore';
+import type { Reveal } from './useReveal';
+
+const PAUSE_MS = 700;
+
+/** An edit can shorten the rows above one, and so bring it into view. */
+const MARGIN = 60;
+
+/**
+ * Tells whether a view need not follow `value` yet. While a line is typed, what
+ * is out of sight follows once the typing pauses or the list moves.
+ */
+export function useCanWait(value: unknown, { scroll, moveListeners }: Reveal) {
+  const editing = useAppSelector(state => !!state.editor.edited);
+  const [settled, setSettled] = useState(value);
+  useEffect(() => {
+    const settle = () => setSettled(value);
+    const timer = setTimeout(settle, PAUSE_MS);
+    moveListeners.add(settle);
+    return () => {
+      clearTimeout(timer);
+      moveListeners.delete(settle);
+    };
+  }, [value, moveListeners]);
+
+  const frame =
+    editing &&
+    value !== settled &&
+    scroll.current?.getNativeScrollRef()?.getBoundingClientRect();
+  return (view: View | null | undefined): boolean => {
+    const box = frame && view?.getBoundingClientRect();
+    return (
+      !!frame &&
+      !!box &&
+      (box.bottom < frame.top - MARGIN || box.top > frame.bottom + MARGIN)
+    );
+  };
+}
