@@ -5,6 +5,7 @@ import semibold from '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf
 import boldCut from '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf?common';
 import bold from '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf?url';
 import { AppRegistry } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../App';
 import { name } from '../app.json';
 import { font } from '../src/theme/tokens';
@@ -27,6 +28,8 @@ rules.textContent = faces
   .join('');
 document.head.append(rules);
 
+// As on a phone, tabs that are not chosen are then neither laid out nor painted.
+enableScreens();
 AppRegistry.registerComponent(name, () => App);
 Promise.allSettled(
   [...document.fonts]

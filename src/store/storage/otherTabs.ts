@@ -11,6 +11,7 @@ import { joinOtherTabs } from '../../services/otherTabs';
 import { libraryChanged } from '../replays/slice';
 import type { Thunk } from '../state';
 import { toastShown } from '../ui/slice';
+import { isShared } from './records';
 
 interface News {
   tab: string;
@@ -54,7 +55,7 @@ export function syncTabs(dispatch: (thunk: Thunk) => void) {
   return (
     channel && {
       note(batch: Batch, old: Library, now: Library) {
-        if (!isHearing) {
+        if (!isHearing && Object.keys(batch).some(isShared)) {
           Object.assign(untold.batch, batch);
           untold.edits = withEdits(untold.edits, old, now);
         }

@@ -146,5 +146,8 @@ export const loadRecords = (
   unreadable?: Batch,
 ): State => all.reduce((sum, { load }) => load(sum, batch, unreadable), state);
 
+export const isShared = (key: string): boolean =>
+  shared.some(({ repository }) => key.startsWith(repository.keyOf('')));
+
 export const loadSharedRecords = (state: State, batch: Batch): State =>
   shared.reduce((sum, { load }) => load(sum, batch), state);
