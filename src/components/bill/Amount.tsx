@@ -16,20 +16,21 @@ interface Props
 /** A result at the end of its row. */
 export function Amount({ was, variant = 'figure', ...text }: Props) {
   const styles = useStyles();
+  if (!was || was === text.children) {
+    return <ThemedText variant={variant} style={styles.alone} {...text} />;
+  }
   return (
     <View style={styles.figures}>
-      {!!was && was !== text.children && (
-        <ThemedText
-          role="img"
-          aria-label={`was ${was}`}
-          variant="caption"
-          tone="muted"
-          fits={was}
-          style={styles.struck}
-        >
-          {was}
-        </ThemedText>
-      )}
+      <ThemedText
+        role="img"
+        aria-label={`was ${was}`}
+        variant="caption"
+        tone="muted"
+        fits={was}
+        style={styles.struck}
+      >
+        {was}
+      </ThemedText>
       <ThemedText variant={variant} {...text} />
     </View>
   );

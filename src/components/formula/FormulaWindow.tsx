@@ -1,16 +1,16 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { View, type TextStyle, type ViewStyle } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import type { TextStyle, ViewStyle } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { formulaSpans } from '../../core/display/spans';
 import { caretAt, caretPlace, wrapSpans } from '../../core/display/wrap';
 import type { Entry } from '../../core/keypad/entry';
 import { selectionStart } from '../../core/keypad/operand';
-import { useDrag, useHold } from '../../hooks/useGestures';
 import { useSize } from '../../hooks/useSize';
 import { numberStyle } from '../../services/device/region';
+import { FormulaFrame, FrameContent } from './FormulaFrame';
 import { FormulaLine } from './FormulaLine';
 import { HiddenLines } from './HiddenLines';
-import { LEFT_MARGIN, styles } from './styles/FormulaWindow.styles';
+import { LEFT_MARGIN } from './styles/FormulaWindow.styles';
 
 const UNMEASURED = { width: Infinity, height: 0 };
 
@@ -69,13 +69,13 @@ export function FormulaWindow({
     setScroll({ top });
   }
 
-  const drag = useDrag('vertical', step =>
+  const onDrag = useLatestCallback((step: number) =>
     setScroll(old => ({
       top: Math.max(0, Math.min(hidden, old.top - step)),
       dragged: entry,
     })),
   );
-  const hold = useHold(({ x, y }) =>
+  const onHold = useLatestCallback(({ x, y }: { x: number; y: number }) =>
     onCaret(
       caretAt(entry.formula, numberStyle, width, {
         line: top + Math.floor(y / lineHeight),
@@ -84,27 +84,24 @@ export function FormulaWindow({
     ),
   );
 
+  const content = {
+    lines: lines
+      .slice(top, top + shown)
+      .map((spans, index) => (
+        <FormulaLine key={top + index} spans={spans} style={textStyle} />
+      )),
+    margin: hidden > 0 && <HiddenLines above={top} below={hidden - top} />,
+    below: children,
+  };
   return (
-    <GestureDetector gesture={drag}>
-      <View collapsable={false} style={styles.area}>
-        <View {...measured} style={[styles.window, style]}>
-          <View>
-            <GestureDetector gesture={hold}>
-              <View collapsable={false} testID={testID}>
-                {lines.slice(top, top + shown).map((spans, index) => (
-                  <FormulaLine
-                    key={top + index}
-                    spans={spans}
-                    style={textStyle}
-                  />
-                ))}
-              </View>
-            </GestureDetector>
-            {hidden > 0 && <HiddenLines above={top} below={hidden - top} />}
-          </View>
-        </View>
-        {children}
-      </View>
-    </GestureDetector>
+    <FrameContent value={content}>
+      <FormulaFrame
+        testID={testID}
+        style={style}
+        measured={measured}
+        onDrag={onDrag}
+        onHold={onHold}
+      />
+    </FrameContent>
   );
 }

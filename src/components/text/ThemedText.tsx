@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { useTheme } from '../../theme/theme';
 import { useStyles, useTones } from './styles/ThemedText.styles';
@@ -11,30 +12,26 @@ interface Props extends TextProps {
   fits?: string;
 }
 
-export function ThemedText({
-  variant = 'body',
-  tone = 'text',
-  fits,
-  style,
-  ...rest
-}: Props) {
-  const styles = useStyles();
-  const tones = useTones();
-  const { fitNumbers } = useTheme();
-  const isFigure = ['amount', 'figure', 'bigFigure'].includes(variant);
-  const numbers =
-    fits ??
-    (isFigure && typeof rest.children === 'string' ? rest.children : '');
-  return (
-    <Text
-      allowFontScaling={false}
-      style={[
-        styles[variant],
-        tones[tone],
-        numbers ? fitNumbers(numbers, styles[variant]) : undefined,
-        style,
-      ]}
-      {...rest}
-    />
-  );
-}
+export const ThemedText = memo(
+  ({ variant = 'body', tone = 'text', fits, style, ...rest }: Props) => {
+    const styles = useStyles();
+    const tones = useTones();
+    const { fitNumbers } = useTheme();
+    const isFigure = ['amount', 'figure', 'bigFigure'].includes(variant);
+    const numbers =
+      fits ??
+      (isFigure && typeof rest.children === 'string' ? rest.children : '');
+    return (
+      <Text
+        allowFontScaling={false}
+        style={[
+          styles[variant],
+          tones[tone],
+          numbers ? fitNumbers(numbers, styles[variant]) : undefined,
+          style,
+        ]}
+        {...rest}
+      />
+    );
+  },
+);

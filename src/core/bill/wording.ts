@@ -6,7 +6,7 @@ import {
   type Content,
   type Currency,
 } from '../replay/model';
-import { presentLines } from '../replay/present';
+import { presentLine } from '../replay/present';
 import { settle, type PersonShare } from './settlement';
 
 export const CURRENCY_SIGNS: Partial<Record<string, string>> = {
@@ -48,11 +48,7 @@ export function answerOf(
   style: NumberStyle,
 ): { label: string; result: string; failed: boolean } {
   const index = answerIndex(content);
-  const {
-    result,
-    isMoney: money,
-    failed,
-  } = presentLines(content, style)[index]!;
+  const { result, isMoney: money, failed } = presentLine(content, index, style);
   return {
     label: labelOf(content.lines[index]!, index),
     result:

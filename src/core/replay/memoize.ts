@@ -11,6 +11,7 @@ export function memoize<Result, Setting = void>(
       last = [content, setting, derive(content, setting)];
       known.set(content.lines, last);
     }
+    last[0] = content;
     return last[2];
   };
 }

@@ -6,7 +6,7 @@ import { plainText } from '../text';
 import { figuresOf } from './figures';
 import { marksOf, type Mark } from './marks';
 import { memoize } from './memoize';
-import { decimalsOf, type Line, type Person } from './model';
+import { decimalsOf, type Content, type Line, type Person } from './model';
 import { percentageAmounts } from './percentages';
 import { quotientOf, referencesIn, sumTerms, typedNumber } from './shapes';
 import type { SolvedLine } from './solve';
@@ -85,66 +85,79 @@ export function audienceOf(
     .join(', ');
 }
 
-/** Recalculates a Replay and words each line. */
-export const presentLines = memoize(
-  (content, style: NumberStyle): ShownLine[] => {
-    const solved = solveContent(content);
-    const figures = figuresOf(content);
-    const marks = marksOf(content);
-    const percentages = percentageAmounts(content);
-    const decimals = decimalsOf(content);
-    const operands = content.lines.map(({ label }, index) => ({
-      label: label.trim(),
-      number: figures[index]!.passed || (solved[index]!.outcome.ok ? '0' : ''),
-    }));
-    return content.lines.map((line, index) => {
-      const { tokens, outcome } = solved[index]!;
-      const { shown, passed, unrounded } = figures[index]!;
-      const terms = sumTerms(tokens);
-      const uses = [...new Set(referencesIn(tokens))]
-        .filter(number => number >= 1 && number <= solved.length)
-        .sort((a, b) => a - b);
-      const result = outcome.ok ? localize(shown, style) : outcome.error;
-      const full = unrounded ?? (passed === shown ? null : passed);
-      const isLong = (terms?.length ?? 0) > LONGEST_ROW;
-      const steps =
-        !isLong && (uses.length > 0 || (full && !typedNumber(tokens)))
-          ? workingOf(tokens, operands, style)
-          : null;
-      const exact = [steps, full && localize(full, style)]
-        .filter(Boolean)
-        .join(' = ');
-      const money = isMoney(line, solved[index]!);
-      const added = percentages.get(index);
-      const canBeShared =
-        money || (added !== undefined && line.type !== 'number');
-      const note = money
-        ? shareNote(solved[index]!, solved, decimals)
-        : added !== undefined &&
-          `Comes to ${formatUnits(added, decimals).replace('-', '−')}`;
-      const formula = terms
-        ? sumText(isLong ? inOrderOfLines(terms, solved) : terms)
-        : plainText(
-            localizeFormula(line.formula, style, tokens[0] && tokens),
-          ).trim();
-      return {
-        result,
-        isMoney: money,
-        canBeShared,
-        failed: !outcome.ok,
-        waiting: !outcome.ok && outcome.error === '—',
-        cause: outcome.ok ? null : plainText(outcome.cause),
-        formula:
-          !formula || formula === result || (outcome.ok && typedNumber(tokens))
-            ? null
-            : formula,
-        working: (unrounded ? `${exact} → ${result}` : exact) || null,
-        note: note ? localizeFormula(note, style) : null,
-        audience: canBeShared ? audienceOf(line, content.people) : null,
-        isSum: !!terms && isSummable(line, content),
-        mark: marks[index] ?? null,
-        uses,
-      };
-    });
-  },
-);
+function present(
+  content: Content,
+  index: number,
+  style: NumberStyle,
+): ShownLine {
+  const line = content.lines[index]!;
+  const solved = solveContent(content);
+  const figures = figuresOf(content);
+  const decimals = decimalsOf(content);
+  const operandOf = (at: number) => ({
+    label: content.lines[at]?.label.trim() ?? '',
+    number: figures[at]?.passed || (solved[at]?.outcome.ok ? '0' : ''),
+  });
+  const { tokens, outcome } = solved[index]!;
+  const { shown, passed, unrounded } = figures[index]!;
+  const terms = sumTerms(tokens);
+  const uses = [...new Set(referencesIn(tokens))]
+    .filter(number => number >= 1 && number <= solved.length)
+    .sort((a, b) => a - b);
+  const result = outcome.ok ? localize(shown, style) : outcome.error;
+  const full = unrounded ?? (passed === shown ? null : passed);
+  const isLong = (terms?.length ?? 0) > LONGEST_ROW;
+  const steps =
+    !isLong && (uses.length > 0 || (full && !typedNumber(tokens)))
+      ? workingOf(tokens, operandOf, style)
+      : null;
+  const exact = [steps, full && localize(full, style)]
+    .filter(Boolean)
+    .join(' = ');
+  const money = isMoney(line, solved[index]!);
+  const added = percentageAmounts(content).get(index);
+  const canBeShared = money || (added !== undefined && line.type !== 'number');
+  const note = money
+    ? shareNote(solved[index]!, solved, decimals)
+    : added !== undefined &&
+      `Comes to ${formatUnits(added, decimals).replace('-', '−')}`;
+  const formula = terms
+    ? sumText(isLong ? inOrderOfLines(terms, solved) : terms)
+    : plainText(
+        localizeFormula(line.formula, style, tokens[0] && tokens),
+      ).trim();
+  return {
+    result,
+    isMoney: money,
+    canBeShared,
+    failed: !outcome.ok,
+    waiting: !outcome.ok && outcome.error === '—',
+    cause: outcome.ok ? null : plainText(outcome.cause),
+    formula:
+      !formula || formula === result || (outcome.ok && typedNumber(tokens))
+        ? null
+        : formula,
+    working: (unrounded ? `${exact} → ${result}` : exact) || null,
+    note: note ? localizeFormula(note, style) : null,
+    audience: canBeShared ? audienceOf(line, content.people) : null,
+    isSum: !!terms && isSummable(line, content),
+    mark: marksOf(content)[index] ?? null,
+    uses,
+  };
+}
+
+const presented = memoize((_, _style: NumberStyle): ShownLine[] => []);
+
+/** Recalculates a Replay, and words just this line. */
+export const presentLine = (
+  content: Content,
+  index: number,
+  style: NumberStyle,
+): ShownLine =>
+  (presented(content, style)[index] ??= present(content, index, style));
+
+export const presentLines = (
+  content: Content,
+  style: NumberStyle,
+): ShownLine[] =>
+  content.lines.map((_, index) => presentLine(content, index, style));

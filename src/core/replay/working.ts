@@ -36,7 +36,7 @@ function spaced(text: string, token: Token, previous?: Token): string {
  */
 export function workingOf(
   tokens: Token[],
-  lines: { label: string; number: string }[],
+  lineAt: (index: number) => { label: string; number: string },
   style: NumberStyle,
 ): string | null {
   let working = '';
@@ -45,7 +45,7 @@ export function workingOf(
     let text =
       token.kind === 'number' ? localize(token.text, style) : token.text;
     if (token.kind === 'reference') {
-      const { label = '', number = '' } = lines[referenceOf(token) - 1] ?? {};
+      const { label, number } = lineAt(referenceOf(token) - 1);
       if (number === '') {
         return null;
       }

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { newRecordId } from '../../core/ids';
 import { newestFirst, TAPE_LENGTH, type TapeEntry } from '../../core/tape/tape';
 
@@ -29,11 +29,13 @@ export const tapeSlice = createSlice({
         },
       }),
       reducer(tape, { payload }: PayloadAction<Omit<TapeEntry, 'position'>>) {
+        // Reading the draft would make a proxy of every entry.
+        const entries = original(tape) ?? tape;
         const last = Math.max(
           0,
-          ...Object.values(tape).map(entry => entry.position),
+          ...Object.values(entries).map(entry => entry.position),
         );
-        return withEntries(tape, [{ ...payload, position: last + 1 }]);
+        return withEntries(entries, [{ ...payload, position: last + 1 }]);
       },
     },
     entriesRestored: (tape, { payload }: PayloadAction<TapeEntry[]>) =>

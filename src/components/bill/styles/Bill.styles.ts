@@ -19,6 +19,7 @@ export const useStyles = themed(({ colors }) => ({
     paddingBottom: space.sm,
     gap: stroke.thick,
   },
+  alone: { flexShrink: 1, marginLeft: 'auto' },
   figures: {
     flexShrink: 1,
     flexDirection: 'row',

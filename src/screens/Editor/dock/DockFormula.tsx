@@ -8,7 +8,7 @@ import { useFormulaKeyboard } from '../../../components/keypad/useFormulaKeyboar
 import { ThemedText } from '../../../components/text/ThemedText';
 import { localizeFormula } from '../../../core/amount/style';
 import { entryOf } from '../../../core/keypad/entry';
-import { presentLines } from '../../../core/replay/present';
+import { presentLine } from '../../../core/replay/present';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { numberStyle } from '../../../services/device/region';
@@ -33,8 +33,7 @@ export function DockFormula({ name }: { name: string }) {
     lineId,
   } = useAppSelector(selectEditedLine) ?? {};
   const inDock = useAppSelector(selectDockLine);
-  const shown =
-    inDock && presentLines(inDock.replay, numberStyle)[inDock.index];
+  const shown = inDock && presentLine(inDock.replay, inDock.index, numberStyle);
   const field: FormulaFieldProps = {
     name,
     entry,

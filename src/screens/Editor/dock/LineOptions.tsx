@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { TextToggle } from '../../../components/keypad/TextToggle';
 import { isEqual } from '../../../core/equal';
-import { presentLines } from '../../../core/replay/present';
+import { presentLine } from '../../../core/replay/present';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { numberStyle } from '../../../services/device/region';
 import {
@@ -24,7 +24,7 @@ function selectOptions(state: State) {
   }
   const { replay, line, index } = inDock;
   const { id, people, paidBy } = replay;
-  const { canBeShared, isSum } = presentLines(replay, numberStyle)[index]!;
+  const { canBeShared, isSum } = presentLine(replay, index, numberStyle);
   return {
     replay: { id, people, paidBy },
     line: { ...line, formula: undefined },

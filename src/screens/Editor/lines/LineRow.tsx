@@ -1,12 +1,14 @@
-import { memo, useCallback } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import { Amount } from '../../../components/bill/Amount';
 import { Touchable } from '../../../components/buttons/Touchable';
 import { ThemedText } from '../../../components/text/ThemedText';
 import { speak } from '../../../core/display/speech';
 import { isEqual } from '../../../core/equal';
+import { nameOf } from '../../../core/merge/changes';
 import { MARKS } from '../../../core/replay/marks';
-import type { ShownLine } from '../../../core/replay/present';
+import type { Content } from '../../../core/replay/model';
+import { presentLine, type ShownLine } from '../../../core/replay/present';
 import { numberStyle } from '../../../services/device/region';
 import { useStyles } from '../styles/Line.styles';
 import { LineWords, type LineWordsProps } from './LineWords';
@@ -19,8 +21,6 @@ export type LineRole = 'idle' | 'edited' | 'used' | 'usable';
 interface Props extends LineWordsProps {
   index: number;
   role: LineRole;
-  /** It is out of sight, and need not follow this change yet. */
-  canWait: boolean;
   /** How far a drag has moved it, and whether it is the line being dragged. */
   shift: number;
   lifted: boolean;
@@ -48,6 +48,13 @@ function Row({
   const ref = useCallback(
     (view: View | null) => onView(line.id, view),
     [onView, line.id],
+  );
+  const numberStyles = useMemo(
+    () => [
+      styles.number,
+      (role === 'usable' || role === 'used') && styles[role],
+    ],
+    [styles, role],
   );
   return (
     <View
@@ -88,10 +95,7 @@ function Row({
       >
         <ThemedText
           tone={role === 'usable' ? 'onAccent' : 'accent'}
-          style={[
-            styles.number,
-            (role === 'usable' || role === 'used') && styles[role],
-          ]}
+          style={numberStyles}
         >
           {name}
         </ThemedText>
@@ -119,8 +123,29 @@ function resultVariant({ failed, isSum }: ShownLine) {
 }
 
 /** Results are new objects after every edit, so they are compared by content. */
-export const LineRow = memo(Row, (old, next) =>
-  next.canWait && old.index === next.index && old.role === next.role
-    ? true
-    : isEqual({ ...old, canWait: next.canWait }, next),
+const MemoizedRow = memo(Row, isEqual);
+
+interface LineRowProps
+  extends Omit<Props, 'line' | 'shown' | 'payer' | 'isAnswer'> {
+  content: Content;
+  /** It is out of sight, and need not follow this change yet. */
+  canWait: boolean;
+}
+
+export const LineRow = memo(
+  ({ content, canWait: _, ...rest }: LineRowProps) => {
+    const { lines, answer } = content;
+    const line = lines[rest.index]!;
+    return (
+      <MemoizedRow
+        line={line}
+        shown={presentLine(content, rest.index, numberStyle)}
+        payer={nameOf(content, line.paidBy)}
+        isAnswer={line.id === answer && rest.index < lines.length - 1}
+        {...rest}
+      />
+    );
+  },
+  (old, next) =>
+    next.canWait && old.index === next.index && old.role === next.role,
 );

@@ -5,10 +5,10 @@ import {
   useMemo,
   useState,
 } from 'react';
-import type { View } from 'react-native';
-import { compareContents, nameOf } from '../../../core/merge/changes';
+import { View } from 'react-native';
+import { compareContents } from '../../../core/merge/changes';
 import { MAX_LINES } from '../../../core/replay/model';
-import { presentLines } from '../../../core/replay/present';
+import { presentLine } from '../../../core/replay/present';
 import { itemIndex } from '../../../core/replay/sums';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { numberStyle } from '../../../services/device/region';
@@ -21,6 +21,7 @@ import {
 import { editingEnded } from '../../../store/editor/slice';
 import { PasteSheet } from '../sheets/PasteSheet';
 import { SumSheet } from '../sheets/SumSheet';
+import { useStyles } from '../styles/Line.styles';
 import { ActionRow } from './ActionRow';
 import { LineRow, type LineRole } from './LineRow';
 import { useCanWait } from './useCanWait';
@@ -42,6 +43,7 @@ interface Props {
 
 /** The lines, and the ways to add one. */
 export function LineRows({ id, rows, reveal, drag }: Props) {
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const replay = useAppSelector(state => selectShownReplay(state, id));
   const editedIndex = useAppSelector(
@@ -77,7 +79,8 @@ export function LineRows({ id, rows, reveal, drag }: Props) {
     return null;
   }
   const { lines } = replay;
-  const shown = presentLines(replay, numberStyle);
+  const used =
+    lines[editedIndex] && presentLine(replay, editedIndex, numberStyle).uses;
 
   function roleOf(index: number): LineRole {
     if (index === editedIndex) {
@@ -86,7 +89,7 @@ export function LineRows({ id, rows, reveal, drag }: Props) {
     if (waits) {
       return 'usable';
     }
-    return shown[editedIndex]?.uses.includes(index + 1) ? 'used' : 'idle';
+    return used?.includes(index + 1) ? 'used' : 'idle';
   }
 
   const show = (sheet: keyof typeof SHEETS) => () => {
@@ -111,17 +114,14 @@ export function LineRows({ id, rows, reveal, drag }: Props) {
   const OpenSheet = open && SHEETS[open];
 
   return (
-    <>
+    <View style={styles.stack}>
       {items === 0 && addItems}
       {lines.slice(0, mounted).map((line, index) => (
         <Fragment key={line.id}>
           <LineRow
-            line={line}
+            content={replay}
             index={index}
-            shown={shown[index]!}
             change={changes?.[index]}
-            payer={nameOf(replay, line.paidBy)}
-            isAnswer={line.id === replay.answer && index < lines.length - 1}
             canWait={canWait(rows.get(line.id))}
             role={roleOf(index)}
             shift={drag.shiftOf(index)}
@@ -147,6 +147,6 @@ export function LineRows({ id, rows, reveal, drag }: Props) {
         />
       )}
       {OpenSheet && <OpenSheet replay={replay} onClose={() => setOpen(null)} />}
-    </>
+    </View>
   );
 }

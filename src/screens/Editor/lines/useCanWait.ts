@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import type { View } from 'react-native';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { Reveal } from './useReveal';
@@ -17,7 +17,7 @@ export function useCanWait(value: unknown, { scroll, moveListeners }: Reveal) {
   const [settled, setSettled] = useState(value);
   useEffect(() => {
     const settle = () => setSettled(value);
-    const timer = setTimeout(settle, PAUSE_MS);
+    const timer = setTimeout(() => startTransition(settle), PAUSE_MS);
     moveListeners.add(settle);
     return () => {
       clearTimeout(timer);
@@ -29,12 +29,14 @@ export function useCanWait(value: unknown, { scroll, moveListeners }: Reveal) {
     editing &&
     value !== settled &&
     scroll.current?.getNativeScrollRef()?.getBoundingClientRect();
+  let isPastFrame = false;
+  /** Ask from the top down: once one view is below the list's window, no other is measured. */
   return (view: View | null | undefined): boolean => {
-    const box = frame && view?.getBoundingClientRect();
-    return (
-      !!frame &&
-      !!box &&
-      (box.bottom < frame.top - MARGIN || box.top > frame.bottom + MARGIN)
-    );
+    if (!frame || !view || isPastFrame) {
+      return isPastFrame;
+    }
+    const box = view.getBoundingClientRect();
+    isPastFrame = box.top > frame.bottom + MARGIN;
+    return isPastFrame || box.bottom < frame.top - MARGIN;
   };
 }

@@ -7,7 +7,7 @@ import {
   nameLine,
   type Content,
 } from '../../../core/replay/model';
-import { presentLines } from '../../../core/replay/present';
+import { presentLine } from '../../../core/replay/present';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { numberStyle } from '../../../services/device/region';
@@ -28,7 +28,7 @@ export function LineMenu({
   const confirm = useConfirm();
   const { id, lines } = replay;
   const written = useAppSelector(state => selectReplay(state, id)) ?? replay;
-  const { isMoney, uses } = presentLines(replay, numberStyle)[index]!;
+  const { isMoney, uses } = presentLine(replay, index, numberStyle);
   // What uses another line is in the Replay's currency already.
   const canConvert =
     useAppSelector(selectHasConverter) &&

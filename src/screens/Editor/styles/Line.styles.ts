@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { themed } from '../../../theme/theme';
 import {
   fontSize,
@@ -11,13 +12,17 @@ const NUMBER_WIDTH = 28;
 const NARROWEST_LABEL = 96;
 const NUMBER_CAP = 1.25;
 
+/** Stacks alike, but a browser then lays out only the children that changed, and not all 50. */
+const stack: object = Platform.OS === 'web' ? { display: 'block' } : {};
+
 export const useStyles = themed(({ colors, type, textScale }) => {
   const divided = {
     borderTopWidth: stroke.thin,
     borderTopColor: colors.border,
   };
   return {
-    line: { backgroundColor: colors.surface },
+    stack,
+    line: { ...stack, backgroundColor: colors.surface },
     divided,
     sum: { borderTopColor: colors.text },
     changed: { backgroundColor: colors.changedGround },
@@ -28,6 +33,7 @@ export const useStyles = themed(({ colors, type, textScale }) => {
       boxShadow: `0 0 0 ${stroke.thick}px ${colors.mark}`,
     },
     row: {
+      width: '100%',
       flexDirection: 'row',
       alignItems: 'center',
       gap: space.sm,
