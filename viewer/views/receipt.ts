@@ -6,7 +6,7 @@ import { lineView, type LineView } from './lineView';
 
 /** Where an edit changes more results than this, those out of sight follow in a moment. */
 const MANY_RESULTS = 15;
-const MOMENT_MS = 100;
+const MOMENT_MS = 300;
 
 /** The bill, line by line. At most one line's panel is open. */
 export function receipt(first: Row[], edit: Edit, redraw: () => void) {

@@ -3,7 +3,8 @@ import type { View } from 'react-native';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { Reveal } from './useReveal';
 
-const PAUSE_MS = 700;
+/** Longer than a glance at the receipt between two digits. */
+const PAUSE_MS = 2000;
 
 /** An edit can shorten the rows above one, and so bring it into view. */
 const MARGIN = 60;
