@@ -12,8 +12,8 @@ const COMMON = String.fromCodePoint(
   ...span(0xa0, 0xff),
 ).concat('\u202f−–—’“”…›→▲▼√πʸˣ⁻€');
 
-/** The features that the app's text uses. */
-const FEATURES = ['kern', 'calt', 'tnum'];
+/** Contextual alternates are left out: they are slow to shape, and draw "2x3" and "->" as other signs. */
+const FEATURES = ['kern', 'tnum'];
 
 /**
  * `font.ttf?common` imports a small cut of the font, with the range that it
