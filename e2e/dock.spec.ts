@@ -241,3 +241,26 @@ test('an edited copy names its first changes, and the rest on request', async ({
   await app.press('Show all changes');
   await expect(page.getByText(/Item 5: 5.00 → 9.00/)).toBeVisible();
 });
+
+test('a fee typed as a percentage reaches the shares, here and in the viewer', async ({
+  app,
+  page,
+}) => {
+  await app.tab('Replays');
+  await app.press('New Replay', /^Trip/);
+  await app.addPeople('Ana, Ben');
+  await app.press('Add line');
+  await app.keys('300');
+  await app.press('For Ana', 'NEXT');
+  await app.keys('100');
+  await app.press('For Ben', 'NEXT');
+  await app.keys('2%');
+  await expect(app.line(3)).toContainText('Comes to 8.00');
+  await expect(app.id('person-amount')).toHaveText(['306.00', '102.00']);
+  await app.press('Who L3 is for: in proportion', 'Everyone', 'Close', 'Done');
+  await page.goto(await app.share());
+  await expect(page.locator('[data-person] output')).toHaveText([
+    '304.00',
+    '104.00',
+  ]);
+});

@@ -1,5 +1,5 @@
 import { tokenize, type Token } from '../formula/tokens';
-import { bind, boundSum, byId, withTerm, type BoundLine } from './binding';
+import { boundSum, byId, withTerm, type BoundLine } from './binding';
 import type { Content, Line } from './model';
 import { isTypedRate, quotientOf, referencesIn, sumTerms } from './shapes';
 import { isPercentage, solveContent } from './solveContent';

@@ -1,0 +1,50 @@
+import { linkFor } from '../src/core';
+import { expect, test } from './support/app';
+import { billPath, expectResults, field } from './support/viewer';
+
+/** Each line is one more than the line above it. */
+const chain = {
+  name: 'Chain',
+  lines: Array.from({ length: 50 }, (_, index) => ({
+    label: `Step ${index + 1}`,
+    formula: index === 0 ? '1' : `L${index}+1`,
+  })),
+};
+const countingFrom = first =>
+  chain.lines.map((_, index) => `${first + index}.00`);
+
+/** Types 70 into the first line, with time standing still. */
+async function typeInChain({ app, page }) {
+  await page.clock.install();
+  await page.goto(`/#${linkFor(chain)}`);
+  await expect(app.results()).toHaveText(countingFrom(1));
+  await app.press(/^Formula of L1:/);
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await app.keys('70');
+  await expect(app.id('answer')).toHaveText('119.00');
+  await expect(app.results().nth(1)).toHaveText('71.00');
+}
+
+for (const [when, act] of Object.entries({
+  'the typing pauses': ({ page }) => page.clock.runFor(3000),
+  'the list moves': app => app.line(50).scrollIntoViewIfNeeded(),
+  'the dock closes': app => app.press('Done'),
+})) {
+  test(`the editor’s lines out of sight follow when ${when}`, async ({
+    app,
+    page,
+  }) => {
+    await typeInChain({ app, page });
+    await act(app);
+    await expect(app.results()).toHaveText(countingFrom(70));
+  });
+}
+
+test('in the viewer the answer follows at once, and then every line', async ({
+  page,
+}) => {
+  await page.goto(billPath(chain));
+  await field(page, 1).fill('70');
+  expect(await page.locator('.total .amount').textContent()).toBe('119.00');
+  await expectResults(page, countingFrom(70));
+});
