@@ -40,7 +40,7 @@ for (const [kind, ...symbols] of SYMBOL_SPELLINGS) {
 }
 
 const NUMBER = /(?:\d+\.?\d*|\.\d+)(?:[Ee][-−+]?\d+)?/y;
-const REFERENCE = /L\d+/iy;
+const REFERENCE = /L0*(\d+)/iy;
 /** Longest first, so that `sinr` is not `sin` and an `r`. */
 export const FUNCTION_NAME = [...FUNCTIONS.keys()]
   .sort((a, b) => b.length - a.length)
@@ -76,10 +76,15 @@ function match(
 }
 
 function wordAt(formula: string, start: number): Token | null {
-  const reference = match('reference', REFERENCE, formula, start);
-  if (reference) {
-    reference.text = reference.text.replace(/^L0*(?=\d)/i, 'L');
-    return reference;
+  REFERENCE.lastIndex = start;
+  const line = REFERENCE.exec(formula)?.[1];
+  if (line) {
+    return {
+      kind: 'reference',
+      text: `L${line}`,
+      start,
+      end: REFERENCE.lastIndex,
+    };
   }
   const name = match('function', FUNCTION, formula, start);
   if (name) {
