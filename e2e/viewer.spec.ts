@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
-import replays from '../__tests__/cases/replays.json';
 import formulas from '../__tests__/cases/formulas.json';
+import replays from '../__tests__/cases/replays.json';
 import { calculate } from '../src/core/formula/calculate';
-import { presentLines } from '../src/core/replay/present';
+import { presentLines } from '../src/core/results/present';
 import {
   button,
   copyLink,

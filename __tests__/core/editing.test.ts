@@ -1,6 +1,6 @@
 import { readLines } from '../../src/core';
-import { settle } from '../../src/core/bill/settlement';
 import { plainResults } from '../../src/core/bill/plainBill';
+import { settle } from '../../src/core/bill/settlement';
 import { editLineEntry, lineEntry } from '../../src/core/editing/lineEntry';
 import { addNames, namesUsedBefore } from '../../src/core/editing/names';
 import {
@@ -14,7 +14,6 @@ import {
   roomForPasted,
 } from '../../src/core/editing/pastedLines';
 import { newReplay } from '../../src/core/library/replay';
-import { marksOf } from '../../src/core/replay/marks';
 import { noFilter, searchReplays } from '../../src/core/replay/search';
 import {
   blankTemplate,
@@ -23,6 +22,7 @@ import {
   tipTemplate,
   tripTemplate,
 } from '../../src/core/replay/templates';
+import { marksOf } from '../../src/core/results/marks';
 
 const list = (...formulas: string[]) =>
   formulas.map(formula => ({ label: '', formula }));

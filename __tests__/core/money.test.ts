@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { comparePrices } from '../../src/core/money/compare';
 import { splitBill } from '../../src/core/money/split';
+import { presentLines } from '../../src/core/results/present';
 import { contentFrom } from './support/replays';
-import { presentLines } from '../../src/core/replay/present';
 
 describe('splitBill', () => {
   test.each([

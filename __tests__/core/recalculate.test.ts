@@ -1,6 +1,6 @@
+import { presentLines } from '../../src/core/results/present';
+import { recalculate } from '../../src/core/results/recalculate';
 import { contentFrom } from './support/replays';
-import { presentLines } from '../../src/core/replay/present';
-import { recalculate } from '../../src/core/replay/recalculate';
 
 const shown = formulas =>
   recalculate(formulas).map(line => (line.ok ? line.text : line.error));

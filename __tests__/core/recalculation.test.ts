@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { recallOutcome } from '../../src/core/replay/outcomeCache';
-import { solve } from '../../src/core/replay/solve';
-import { solveContent } from '../../src/core/replay/solveContent';
+import { recallOutcome } from '../../src/core/results/outcomeCache';
+import { solve } from '../../src/core/results/solve';
+import { solveContent } from '../../src/core/results/solveContent';
 
 const operand = fc.constantFrom(
   '1',

@@ -13,8 +13,8 @@ import { settle } from '../../src/core/bill/settlement';
 import { checksOf, personCaption } from '../../src/core/bill/wording';
 import { splitBill } from '../../src/core/money/split';
 import { changeLine } from '../../src/core/replay/lines';
-import { presentLines } from '../../src/core/replay/present';
 import { tipTemplate } from '../../src/core/replay/templates';
+import { presentLines } from '../../src/core/results/present';
 import { add, change, contentFrom, ENGLISH } from './support/replays';
 
 const ZERO = new Fraction(0);

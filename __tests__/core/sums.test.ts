@@ -8,8 +8,8 @@ import {
   setType,
 } from '../../src/core/replay/lines';
 import { answerIndex } from '../../src/core/replay/model';
-import { presentLines } from '../../src/core/replay/present';
 import { tipTemplate } from '../../src/core/replay/templates';
+import { presentLines } from '../../src/core/results/present';
 import {
   add,
   contentFrom,

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { readLinks } from '../../src/core/link/decode';
 import { upgradeContent } from '../../src/core/link/version1';
-import { presentLines } from '../../src/core/replay/present';
+import { presentLines } from '../../src/core/results/present';
 import { replayRepository } from '../../src/repositories/replays';
 import { ENGLISH } from './support/replays';
 

@@ -25,7 +25,7 @@ import { readLines } from '../../src/core/paste/readLines';
 import {
   recalculate,
   type LineResult,
-} from '../../src/core/replay/recalculate';
+} from '../../src/core/results/recalculate';
 
 declare const print: (line: string) => void;
 

@@ -8,4 +8,4 @@ export { decodeLink } from './link/decode';
 export { encodeFragment } from './link/encode';
 export { splitBill } from './money/split';
 export { readLines } from './paste/readLines';
-export { recalculate } from './replay/recalculate';
+export { recalculate } from './results/recalculate';

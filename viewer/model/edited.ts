@@ -1,7 +1,7 @@
-import { figuresOf } from '../../src/core/replay/figures';
 import { insertLine, newItem } from '../../src/core/replay/lines';
 import type { Content } from '../../src/core/replay/model';
 import { itemIndex } from '../../src/core/replay/sums';
+import { figuresOf } from '../../src/core/results/figures';
 import type { Copy } from './copy';
 import { editFormula, type EditedFormula } from './fields';
 

@@ -8,14 +8,14 @@ import {
 import { currencyMarks } from '../../src/core/bill/wording';
 import { referenceOf, type Token } from '../../src/core/formula/tokens';
 import { nameOf, type LineChange } from '../../src/core/merge/changes';
-import { figuresOf, type Figure } from '../../src/core/replay/figures';
-import { MARKS } from '../../src/core/replay/marks';
 import {
   answerIndex,
   type Content,
   type Line,
 } from '../../src/core/replay/model';
-import { presentLines } from '../../src/core/replay/present';
+import { figuresOf, type Figure } from '../../src/core/results/figures';
+import { MARKS } from '../../src/core/results/marks';
+import { presentLines } from '../../src/core/results/present';
 import { plainText } from '../../src/core/text';
 import type { Copy } from './copy';
 import { isAdded, type Edited } from './edited';

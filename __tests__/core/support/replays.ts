@@ -10,7 +10,7 @@ import {
   newContent,
   newLine,
 } from '../../../src/core/replay/model';
-import { presentLines } from '../../../src/core/replay/present';
+import { presentLines } from '../../../src/core/results/present';
 
 export const ENGLISH = { decimal: '.', group: ',' };
 

@@ -1,12 +1,12 @@
-import { createCounter } from '../replay/counts';
 import { answerIndex, type Content, type Line } from '../replay/model';
-import { percentageAmounts } from '../replay/percentages';
+import { createCounter } from '../results/counts';
+import { percentageAmounts } from '../results/percentages';
 import {
   isMoney,
   solveContent,
   unitsOf,
   valueOf,
-} from '../replay/solveContent';
+} from '../results/solveContent';
 
 /** A line that is for someone, in the currency's smallest unit. */
 export interface Charge {

@@ -10,10 +10,10 @@ import {
   type Currency,
   type Line,
 } from '../replay/model';
-import { percentageAmounts } from '../replay/percentages';
 import { quotientOf, referencesIn, sumTerms } from '../replay/shapes';
-import { solveContent } from '../replay/solveContent';
 import { followsSubtotal, proposeSum } from '../replay/sums';
+import { percentageAmounts } from '../results/percentages';
+import { solveContent } from '../results/solveContent';
 import { clip, oneLine } from '../text';
 
 /** Makes a general Replay a bill. Lines that are only factors or divisors stay numbers. */

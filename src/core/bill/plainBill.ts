@@ -2,9 +2,9 @@ import * as v from 'valibot';
 import { linkTo, newReplay } from '../library/replay';
 import { encodeFragment } from '../link/encode';
 import { payloadOf } from '../link/packing';
-import { figuresOf } from '../replay/figures';
 import { contentSchema, type Content, type Line } from '../replay/model';
-import { solveContent } from '../replay/solveContent';
+import { figuresOf } from '../results/figures';
+import { solveContent } from '../results/solveContent';
 import { currencyOf } from './currencies';
 import { peopleWithShares, settle } from './settlement';
 

@@ -1,6 +1,4 @@
 import { formatUnits } from '../number/format';
-import { createCounter } from '../replay/counts';
-import { memoize } from '../replay/memoize';
 import {
   answerIndex,
   decimalsOf,
@@ -9,12 +7,14 @@ import {
   type Person,
 } from '../replay/model';
 import { sumTerms } from '../replay/shapes';
+import { createCounter } from '../results/counts';
+import { memoize } from '../results/memoize';
 import {
   isMoney,
   solveContent,
   unitsOf,
   valueOf,
-} from '../replay/solveContent';
+} from '../results/solveContent';
 import { chargesOf, type Charge } from './charges';
 import { sharesOf, total } from './shares';
 import { transfersOf } from './transfers';

@@ -1,12 +1,12 @@
 import { localize, type NumberStyle } from '../amount/style';
-import { MARKS, marksOf } from '../replay/marks';
 import {
   answerIndex,
   labelOf,
   type Content,
   type Currency,
 } from '../replay/model';
-import { presentLine } from '../replay/present';
+import { MARKS, marksOf } from '../results/marks';
+import { presentLine } from '../results/present';
 import { settle, type PersonShare } from './settlement';
 
 export const CURRENCY_SIGNS: Partial<Record<string, string>> = {

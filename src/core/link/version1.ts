@@ -2,7 +2,7 @@ import { referenceOf, type Token } from '../formula/tokens';
 import { hashId } from '../ids';
 import { newContent, newLine, type Content, type Line } from '../replay/model';
 import { referencesIn, sumTerms } from '../replay/shapes';
-import { solve, type SolvedLine } from '../replay/solve';
+import { solve, type SolvedLine } from '../results/solve';
 import { plainText } from '../text';
 import type { Link } from './link';
 import { MAX_ANCESTORS, type Payload1 } from './payload';

@@ -1,9 +1,9 @@
 import { localizeFormula, type NumberStyle } from '../amount/style';
 import { isEqual } from '../equal';
 import { bind, byId, type BoundLine } from '../replay/binding';
-import { memoize } from '../replay/memoize';
 import { answerIndex, labelOf, type Content, type Line } from '../replay/model';
-import { audienceOf, presentLines } from '../replay/present';
+import { memoize } from '../results/memoize';
+import { audienceOf, presentLines } from '../results/present';
 import { counted, plainText } from '../text';
 import { movedIds } from './order';
 

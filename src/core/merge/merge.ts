@@ -1,8 +1,8 @@
 import { removePerson } from '../bill/people';
 import { byId, unbind } from '../replay/binding';
-import { marksOf } from '../replay/marks';
 import type { Content } from '../replay/model';
 import { leaveSums } from '../replay/sums';
+import { marksOf } from '../results/marks';
 import {
   createChooser,
   type Choices,

@@ -1,8 +1,8 @@
 import { tokenize, type Token } from '../formula/tokens';
+import { isPercentage, solveContent } from '../results/solveContent';
 import { boundSum, byId, withTerm, type BoundLine } from './binding';
 import type { Content, Line } from './model';
 import { isTypedRate, quotientOf, referencesIn, sumTerms } from './shapes';
-import { isPercentage, solveContent } from './solveContent';
 
 type Typed = Pick<Line, 'type'>;
 

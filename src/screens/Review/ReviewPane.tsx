@@ -15,7 +15,7 @@ import { noteText } from '../../core/link/link';
 import { compareContents } from '../../core/merge/changes';
 import type { MergeInput } from '../../core/merge/review';
 import { titleOf } from '../../core/replay/model';
-import { presentLines } from '../../core/replay/present';
+import { presentLines } from '../../core/results/present';
 import { counted } from '../../core/text';
 import { useSave } from '../../hooks/useSave';
 import { useAppDispatch } from '../../hooks/useStore';

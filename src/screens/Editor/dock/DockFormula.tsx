@@ -8,7 +8,7 @@ import { useFormulaKeyboard } from '../../../components/keypad/useFormulaKeyboar
 import { ThemedText } from '../../../components/text/ThemedText';
 import { localizeFormula } from '../../../core/amount/style';
 import { entryOf } from '../../../core/keypad/entry';
-import { presentLine } from '../../../core/replay/present';
+import { presentLine } from '../../../core/results/present';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { numberStyle } from '../../../services/device/region';

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { TextToggle } from '../../../components/keypad/TextToggle';
 import { isEqual } from '../../../core/equal';
-import { presentLine } from '../../../core/replay/present';
+import { presentLine } from '../../../core/results/present';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { numberStyle } from '../../../services/device/region';
 import {

@@ -8,8 +8,8 @@ import {
 import { View } from 'react-native';
 import { compareContents } from '../../../core/merge/changes';
 import { MAX_LINES } from '../../../core/replay/model';
-import { presentLine } from '../../../core/replay/present';
 import { itemIndex } from '../../../core/replay/sums';
+import { presentLine } from '../../../core/results/present';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { numberStyle } from '../../../services/device/region';
 import { addLine, chooseLine } from '../../../store/editor/actions';

@@ -3,9 +3,9 @@ import { Tag } from '../../../components/messages/Tag';
 import { ThemedText } from '../../../components/text/ThemedText';
 import { isBlank } from '../../../core/editing/newLines';
 import type { LineChange } from '../../../core/merge/changes';
-import { MARKS } from '../../../core/replay/marks';
 import type { Line } from '../../../core/replay/model';
-import type { ShownLine } from '../../../core/replay/present';
+import { MARKS } from '../../../core/results/marks';
+import type { ShownLine } from '../../../core/results/present';
 import { plainText } from '../../../core/text';
 import { useStyles } from '../styles/Line.styles';
 

@@ -7,7 +7,7 @@ import { Icon } from '../../../components/text/Icon';
 import { ThemedText } from '../../../components/text/ThemedText';
 import { toggledFor } from '../../../core/bill/people';
 import { partsOf } from '../../../core/replay/model';
-import { audienceOf } from '../../../core/replay/present';
+import { audienceOf } from '../../../core/results/present';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { editLine } from '../../../store/editor/actions';
 import type { LineOptionProps } from '../props';

@@ -7,7 +7,7 @@ import {
   nameLine,
   type Content,
 } from '../../../core/replay/model';
-import { presentLine } from '../../../core/replay/present';
+import { presentLine } from '../../../core/results/present';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { numberStyle } from '../../../services/device/region';

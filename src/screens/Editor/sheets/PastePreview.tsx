@@ -7,7 +7,7 @@ import { ThemedText } from '../../../components/text/ThemedText';
 import { pastedContent } from '../../../core/editing/pastedLines';
 import type { readLines } from '../../../core/paste/readLines';
 import { MAX_LINES, type Content } from '../../../core/replay/model';
-import { presentLines } from '../../../core/replay/present';
+import { presentLines } from '../../../core/results/present';
 import { numberStyle } from '../../../services/device/region';
 import { useStyles } from '../styles/Sheet.styles';
 

@@ -4,9 +4,9 @@ import { SpaceBetween } from '../../../components/layout/SpaceBetween';
 import { Tag } from '../../../components/messages/Tag';
 import { ThemedText } from '../../../components/text/ThemedText';
 import type { LineChange } from '../../../core/merge/changes';
-import { MARKS } from '../../../core/replay/marks';
 import type { Line } from '../../../core/replay/model';
-import type { ShownLine } from '../../../core/replay/present';
+import { MARKS } from '../../../core/results/marks';
+import type { ShownLine } from '../../../core/results/present';
 import { useStyles } from '../styles/Review.styles';
 
 interface Props {

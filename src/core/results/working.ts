@@ -1,7 +1,7 @@
 import { asOperand } from '../amount/parse';
 import { localize, type NumberStyle } from '../amount/style';
 import { referenceOf, type Token } from '../formula/tokens';
-import { sumTerms } from './shapes';
+import { sumTerms } from '../replay/shapes';
 
 const endsOperand = ({ kind }: Token) =>
   kind !== 'operator' &&

@@ -1,4 +1,4 @@
-import { sumTerms } from './shapes';
+import { sumTerms } from '../replay/shapes';
 import type { SolvedLine } from './solve';
 
 /** For a line's index: how often it holds each line by plain sums, less how often it takes it away. */

@@ -1,4 +1,4 @@
-import { sameContent, type Content, type Line } from './model';
+import { sameContent, type Content, type Line } from '../replay/model';
 
 /** Derives something once for the same content and setting. Callers share the result, so none may change it. */
 export function memoize<Result, Setting = void>(

@@ -1,5 +1,5 @@
+import { sumTerms } from '../replay/shapes';
 import { memoize } from './memoize';
-import { sumTerms } from './shapes';
 import { isPercentage, solveContent, unitsOf } from './solveContent';
 
 /**

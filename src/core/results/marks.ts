@@ -1,10 +1,10 @@
+import { answerIndex } from '../replay/model';
+import { referencesIn, sumTerms } from '../replay/shapes';
+import { isSummable } from '../replay/sums';
 import { createCounter } from './counts';
 import { memoize } from './memoize';
-import { answerIndex } from './model';
-import { referencesIn, sumTerms } from './shapes';
 import type { SolvedLine } from './solve';
 import { isPercentage, solveContent } from './solveContent';
-import { isSummable } from './sums';
 
 export const MARKS = {
   notCounted: 'Not counted',

@@ -1,4 +1,4 @@
-import { MAX_LINES } from './model';
+import { MAX_LINES } from '../replay/model';
 import type { Outcome, Recall } from './solve';
 
 /** A review compares this many versions of a Replay: base, mine, theirs and merged. */

@@ -7,9 +7,9 @@ import {
 import { magnitude } from '../number/gcd';
 import { minus, powerOfTen, roundToDecimals } from '../number/ratio';
 import { trusted, wholeOf, type Value } from '../number/value';
+import { decimalsOf } from '../replay/model';
+import { typedNumber } from '../replay/shapes';
 import { memoize } from './memoize';
-import { decimalsOf } from './model';
-import { typedNumber } from './shapes';
 import { solveContent } from './solveContent';
 
 /** A line's result in numbers, with a dot and no grouping. Empty if it has none. */

@@ -4,7 +4,7 @@ import { fullAllowance, parse, type Parsed } from '../formula/parse';
 import { referenceOf, type Token } from '../formula/tokens';
 import { roundToDecimals, wholeRatio } from '../number/ratio';
 import { trusted, type Value } from '../number/value';
-import { typedNumber } from './shapes';
+import { typedNumber } from '../replay/shapes';
 
 export interface LineFailure extends Omit<Failure, 'error'> {
   error: 'Error' | 'Circular reference' | 'Missing line' | '—';

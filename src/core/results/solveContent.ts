@@ -1,7 +1,7 @@
 import { roundToDecimals } from '../number/ratio';
 import { trusted, type Value } from '../number/value';
+import { decimalsOf, type Content, type Line } from '../replay/model';
 import { memoize } from './memoize';
-import { decimalsOf, type Content, type Line } from './model';
 import { recallOutcome } from './outcomeCache';
 import { solve, type SolvedLine } from './solve';
 

@@ -2,16 +2,26 @@ import { localize, localizeFormula, type NumberStyle } from '../amount/style';
 import { MAX_PEOPLE, remainderNote } from '../money/split';
 import { fitsFixed, formatUnits } from '../number/format';
 import { trusted, wholeOf } from '../number/value';
+import {
+  decimalsOf,
+  type Content,
+  type Line,
+  type Person,
+} from '../replay/model';
+import {
+  quotientOf,
+  referencesIn,
+  sumTerms,
+  typedNumber,
+} from '../replay/shapes';
+import { isSummable } from '../replay/sums';
 import { plainText } from '../text';
 import { figuresOf } from './figures';
 import { marksOf, type Mark } from './marks';
 import { memoize } from './memoize';
-import { decimalsOf, type Content, type Line, type Person } from './model';
 import { percentageAmounts } from './percentages';
-import { quotientOf, referencesIn, sumTerms, typedNumber } from './shapes';
 import type { SolvedLine } from './solve';
 import { isMoney, isPercentage, solveContent, valueOf } from './solveContent';
-import { isSummable } from './sums';
 import { LONGEST_ROW, sumText, workingOf } from './working';
 
 /** All that the editor and the viewer show for one line, in the reader's numbers. */
