@@ -6,6 +6,7 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { numberStyle } from '../../services/device/region';
 import { toastShown } from '../../store/ui/slice';
 import { PlainInput } from '../fields/PlainInput';
+import { useStyles } from './styles/FormulaPad.styles';
 
 interface Props {
   name: string;
@@ -16,6 +17,7 @@ interface Props {
 
 /** A formula as text, for what the keys lack: function names, and pasting. */
 export function FormulaInput({ name, formula, onChange, onDone }: Props) {
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const [typed, setTyped] = useState({
     text: toTyped(formula, numberStyle),
@@ -40,6 +42,7 @@ export function FormulaInput({ name, formula, onChange, onDone }: Props) {
       value={
         typed.formula === formula ? typed.text : toTyped(formula, numberStyle)
       }
+      style={styles.input}
       onChangeText={change}
       onSubmitEditing={onDone}
     />

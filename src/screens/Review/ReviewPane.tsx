@@ -21,7 +21,7 @@ import { useSave } from '../../hooks/useSave';
 import { useAppDispatch } from '../../hooks/useStore';
 import { numberStyle } from '../../services/device/region';
 import { declineReply } from '../../store/replays/actions';
-import { toastShown } from '../../store/ui/slice';
+import { toastEnded, toastShown } from '../../store/ui/slice';
 import { ChoiceCard } from './components/ChoiceCard';
 import { Outcome } from './components/Outcome';
 import { ReviewLine } from './components/ReviewLine';
@@ -55,6 +55,7 @@ export function ReviewPane({ id, input, onBack }: Props) {
   const [inMenu, setInMenu] = useState(false);
   const page = useRef<ScrollView>(null);
   const tops = useRef<Record<string, number>>({});
+  const reminder = useRef('');
   const hasLines = after.lines.length > 0;
   const changes = useMemo(
     () => (hasLines ? compareContents(input.mine, after, numberStyle) : null),
@@ -73,7 +74,9 @@ export function ReviewPane({ id, input, onBack }: Props) {
   function tryToApply() {
     if (open[0]) {
       page.current?.scrollTo({ y: tops.current[open[0].key] });
-      dispatch(toastShown(`Choose for “${open[0].title}” first.`));
+      reminder.current = dispatch(
+        toastShown(`Choose for “${open[0].title}” first.`),
+      ).payload.id;
     } else if (obstacle) {
       dispatch(toastShown(`Nothing was applied. ${obstacle}`));
     } else {
@@ -140,7 +143,10 @@ export function ReviewPane({ id, input, onBack }: Props) {
             <ChoiceCard
               question={question}
               choice={choices[question.key]}
-              onChoose={choice => choose(question.key, choice)}
+              onChoose={choice => {
+                dispatch(toastEnded(reminder.current));
+                choose(question.key, choice);
+              }}
             />
           </View>
         ))}

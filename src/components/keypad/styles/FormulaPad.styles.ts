@@ -32,7 +32,8 @@ export const useStyles = themed(
       paddingVertical: gap / 2,
     },
     formula: { flex: 1, borderRadius: radius.sm, paddingRight: space.xs },
-    typed: { paddingLeft: space.sm },
+    typed: { paddingRight: 0 },
+    input: { paddingHorizontal: space.sm, borderRadius: radius.md },
     selected: { backgroundColor: colors.tint },
     text: {
       ...type(
