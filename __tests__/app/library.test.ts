@@ -109,12 +109,16 @@ async function sitDown() {
       id = ids[number % ids.length] ?? id;
     },
     edit(number) {
-      dispatch(startEditing(id, working(id).lines[0]));
+      const [line] = working(id).lines;
+      dispatch(startEditing(id, line));
       ['clear', ...String(number), '+'].forEach(key =>
         dispatch(pressFormulaKey(key)),
       );
       expect(working(id).lines[0].formula).toBe(String(number));
-      did(undefined);
+      // Clearing is a step of its own, if there was anything to clear.
+      if (line.formula) {
+        did(undefined);
+      }
       did(undefined);
     },
     rename(number) {
