@@ -1,12 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
+  Activity,
   useImperativeHandle,
   useMemo,
   useRef,
   type ReactElement,
   type Ref,
 } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { SectionTitle } from './SectionTitle';
 import { useStyles } from './styles/Panel.styles';
 
@@ -78,34 +80,38 @@ export function GroupedList<T>({
       ),
     [groups],
   );
+  // In a browser a hidden screen's rows are 0 high, so the list would draw them all.
+  const rests = !useIsFocused() && Platform.OS === 'web';
   return (
-    <FlashList
-      ref={list}
-      testID="list"
-      drawDistance={ROWS_AHEAD}
-      data={items}
-      keyExtractor={item => ('row' in item ? idOf(item.row) : item.title)}
-      getItemType={item => ('row' in item ? 'row' : 'title')}
-      maintainVisibleContentPosition={NEW_ROWS_SHOW}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.list}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      renderItem={({ item }) =>
-        'title' in item ? (
-          renderTitle(item.title, item.rows)
-        ) : (
-          <View
-            style={[
-              styles.slice,
-              item.first && styles.first,
-              item.last && styles.last,
-            ]}
-          >
-            {renderRow(item.row)}
-          </View>
-        )
-      }
-    />
+    <Activity mode={rests ? 'hidden' : 'visible'}>
+      <FlashList
+        ref={list}
+        testID="list"
+        drawDistance={ROWS_AHEAD}
+        data={items}
+        keyExtractor={item => ('row' in item ? idOf(item.row) : item.title)}
+        getItemType={item => ('row' in item ? 'row' : 'title')}
+        maintainVisibleContentPosition={NEW_ROWS_SHOW}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        renderItem={({ item }) =>
+          'title' in item ? (
+            renderTitle(item.title, item.rows)
+          ) : (
+            <View
+              style={[
+                styles.slice,
+                item.first && styles.first,
+                item.last && styles.last,
+              ]}
+            >
+              {renderRow(item.row)}
+            </View>
+          )
+        }
+      />
+    </Activity>
   );
 }
