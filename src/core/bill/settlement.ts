@@ -33,7 +33,7 @@ export interface PersonShare extends Person {
   getsBack: string | null;
 }
 
-export type Settlement =
+type Settlement =
   | {
       ok: false;
       /** The index of a line that is for someone and has no result. */
