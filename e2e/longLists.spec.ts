@@ -58,3 +58,22 @@ test('the tape’s rows take taps again after it was out of sight', async ({
   await app.id('tape-row').dblclick();
   await expect(app.field('Note')).toBeVisible();
 });
+
+test('a list shows what was added and removed while it was out of sight', async ({
+  app,
+}) => {
+  await app.start();
+  await app.tab('Replays');
+  for (const template of [/^Blank/, /^Trip/, /^Quote/]) {
+    await app.press('New Replay', template, 'SAVE', 'Back');
+  }
+  for (const [left, name] of [
+    [2, /^Trip/],
+    [1, /^Replay /],
+    [0, /^Quote/],
+  ]) {
+    await app.press(name, 'More', 'Delete', 'Delete');
+    await expect(app.button(/Today · /)).toHaveCount(left);
+  }
+  await expect(app.text('No saved Replays yet.')).toBeVisible();
+});

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   Activity,
@@ -8,9 +7,10 @@ import {
   type ReactElement,
   type Ref,
 } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { SectionTitle } from './SectionTitle';
 import { useStyles } from './styles/Panel.styles';
+import { useListRest } from './useListRest';
 
 interface Group<T> {
   title?: string;
@@ -80,15 +80,14 @@ export function GroupedList<T>({
       ),
     [groups],
   );
-  // In a browser a hidden screen's rows are 0 high, so the list would draw them all.
-  const rests = !useIsFocused() && Platform.OS === 'web';
+  const { rests, data } = useListRest(items);
   return (
     <Activity mode={rests ? 'hidden' : 'visible'}>
       <FlashList
         ref={list}
         testID="list"
         drawDistance={ROWS_AHEAD}
-        data={items}
+        data={data}
         keyExtractor={item => ('row' in item ? idOf(item.row) : item.title)}
         getItemType={item => ('row' in item ? 'row' : 'title')}
         maintainVisibleContentPosition={NEW_ROWS_SHOW}
