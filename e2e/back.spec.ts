@@ -23,7 +23,7 @@ test('Back closes the sheet, the screen and the tab, and only then leaves', asyn
   await expect(app.text('1/3')).toBeVisible();
   await back(page);
   await expect(app.button('SEND')).toBeVisible();
-  await back(page);
+  await page.goBack();
   await expect(page).toHaveURL(/\/r\/$/);
 });
 
@@ -36,7 +36,7 @@ test('what was closed in the app, or by a reload, costs no extra Back', async ({
   await page.reload();
   await app.press('SEND', 'Replace', 'Back');
   await expect(app.button('SEND')).toBeVisible();
-  await back(page);
+  await page.goBack();
   await expect(page).toHaveURL(/\/r\/$/);
 });
 
@@ -59,6 +59,6 @@ test('Back from a link in the address bar closes it, and does not open it again'
   await expect(app.line(5)).toBeVisible();
   await back(page);
   await expect(app.button('equals')).toBeVisible();
-  await back(page);
+  await page.goBack();
   await expect(page).toHaveURL(/\/r\/$/);
 });
