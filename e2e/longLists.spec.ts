@@ -2,6 +2,7 @@ import { newReplay } from '../src/core/library/replay';
 import { tipTemplate } from '../src/core/replay/templates';
 import { replayRepository } from '../src/repositories/replays';
 import { expect, test } from './support/app';
+import { typeEntries } from './support/habits';
 import { startWith } from './support/records';
 
 test('a list that is out of sight draws no more rows, and keeps its place', async ({
@@ -77,3 +78,25 @@ test('a list shows what was added and removed while it was out of sight', async 
   }
   await expect(app.text('No saved Replays yet.')).toBeVisible();
 });
+
+for (const size of [
+  { width: 390, height: 844 },
+  { width: 667, height: 375 },
+]) {
+  test(`a tape that was left scrolled opens at its new entry, ${size.width} wide`, async ({
+    app,
+    page,
+  }) => {
+    await app.start();
+    await typeEntries(page, 34);
+    await app.tab('Tape');
+    await app.id('tape-row').first().hover();
+    await page.mouse.wheel(0, 4000);
+    await expect(app.button(/^More for 1 plus/)).toBeInViewport();
+    await app.tab('Calculator');
+    await page.keyboard.type(`${'5+5='.repeat(18)}77+1=`);
+    await page.setViewportSize(size);
+    await app.tab('Tape');
+    await expect(app.button(/^More for 77 plus/)).toBeInViewport();
+  });
+}

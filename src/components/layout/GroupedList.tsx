@@ -3,11 +3,13 @@ import {
   Activity,
   useImperativeHandle,
   useMemo,
+  useReducer,
   useRef,
   type ReactElement,
   type Ref,
 } from 'react';
 import { View } from 'react-native';
+import { newRecordId } from '../../core/ids';
 import { SectionTitle } from './SectionTitle';
 import { useStyles } from './styles/Panel.styles';
 import { useListRest } from './useListRest';
@@ -53,8 +55,13 @@ export function GroupedList<T>({
 }: Props<T>) {
   const styles = useStyles();
   const list = useRef<FlashListRef<Item<T>>>(null);
+  const [listKey, startAfresh] = useReducer(newRecordId, '');
   useImperativeHandle(ref, () => ({
-    toTop: () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    // A list that has rested would get its new rows later, and then hold on to its old top row.
+    toTop: () =>
+      data === items
+        ? list.current?.scrollToOffset({ offset: 0, animated: false })
+        : startAfresh(),
     reveal(id) {
       const index = items.findIndex(
         item => 'row' in item && idOf(item.row) === id,
@@ -84,6 +91,7 @@ export function GroupedList<T>({
   return (
     <Activity mode={rests ? 'hidden' : 'visible'}>
       <FlashList
+        key={listKey}
         ref={list}
         testID="list"
         drawDistance={ROWS_AHEAD}
