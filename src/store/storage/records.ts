@@ -136,8 +136,11 @@ export function changedRecords(before: State, after: State): Batch {
   return batch;
 }
 
-export const repositoryOf = (key: string): Repository<unknown> | undefined =>
-  all.find(({ repository }) => key.startsWith(repository.keyOf('')))
+export const repositoryOf = (
+  key: string,
+  among = all,
+): Repository<unknown> | undefined =>
+  among.find(({ repository }) => key.startsWith(repository.keyOf('')))
     ?.repository;
 
 export const loadRecords = (
@@ -146,8 +149,7 @@ export const loadRecords = (
   unreadable?: Batch,
 ): State => all.reduce((sum, { load }) => load(sum, batch, unreadable), state);
 
-export const isShared = (key: string): boolean =>
-  shared.some(({ repository }) => key.startsWith(repository.keyOf('')));
+export const isShared = (key: string): boolean => !!repositoryOf(key, shared);
 
 export const loadSharedRecords = (state: State, batch: Batch): State =>
   shared.reduce((sum, { load }) => load(sum, batch), state);
