@@ -1,5 +1,5 @@
 import { readLines } from '../../src/core';
-import { plainResults } from '../../src/core/bill/plainBill';
+import { contentOfBill, plainResults } from '../../src/core/bill/plainBill';
 import { settle } from '../../src/core/bill/settlement';
 import { editLineEntry, lineEntry } from '../../src/core/editing/lineEntry';
 import { addNames, namesUsedBefore } from '../../src/core/editing/names';
@@ -86,6 +86,28 @@ describe('a pasted list', () => {
       '10',
       '4',
       'L1+L2+L3',
+    ]);
+  });
+
+  test('puts its tax below a subtotal that ends in a percentage', () => {
+    const bill = contentOfBill({
+      name: 'Lunch',
+      people: ['Ana', 'Ben'],
+      lines: [
+        { label: 'Steak', formula: '60', for: { Ana: 1 } },
+        { label: 'Coupon', formula: '10%', for: 'proportion' },
+        { label: 'Subtotal', formula: 'L1−L2' },
+        { label: 'Total', formula: 'L3' },
+      ],
+    });
+    const pasted = addReceipt(
+      bill,
+      readLines('Fish 30.00\nSoup 10.00\nTax 5.00', '.'),
+    );
+    // Ana had 80 of 100, and so pays four fifths of 95.
+    expect(settle(pasted).people.map(person => person.share)).toEqual([
+      '76.00',
+      '19.00',
     ]);
   });
 

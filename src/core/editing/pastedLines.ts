@@ -8,7 +8,7 @@ import {
   type Content,
   type Line,
 } from '../replay/model';
-import { itemIndex, proposeSum, sumHolding } from '../replay/sums';
+import { firstTotalIndex, proposeSum, sumHolding } from '../replay/sums';
 import { addedLine, blankItem } from './newLines';
 
 type Pasted = Pick<Line, 'label' | 'formula'>[];
@@ -88,7 +88,7 @@ export function addReceipt(
   const itemCount = lines.length - surcharges;
   const withItems = addPasted(content, lines.slice(0, itemCount));
   const bound = bind(withItems.lines);
-  const at = itemIndex(withItems);
+  const at = firstTotalIndex(withItems);
   const subtotal = bound[at];
   if (!subtotal?.formula.terms || !sumHolding(bound, subtotal.id)) {
     return addPasted(content, lines);

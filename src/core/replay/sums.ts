@@ -31,8 +31,13 @@ function belongs(lines: BoundLine[], index: number, sumIndex: number): boolean {
     sumIndex > index && (above?.at === index - 1 || below?.at === index + 1);
   // A line in a difference, such as "total less paid", could be meant either way.
   const added = placed.filter(({ sign }) => sign > 0).length;
+  const isDiscounted = placed.every(
+    ({ sign, at }) =>
+      sign > 0 || isTypedRate(tokenize(lines[at]!.formula.meaning)),
+  );
   const adds =
-    added === placed.length || (added > 1 && (above ?? below)?.sign === 1);
+    added === placed.length ||
+    ((added > 1 || isDiscounted) && (above ?? below)?.sign === 1);
   return adds && (isBeside || (!!above && !!below));
 }
 
@@ -111,15 +116,19 @@ export function followsSubtotal(lines: BoundLine[], index: number): boolean {
     .some(({ id, formula }) => formula.terms && terms?.includes(id));
 }
 
+/** The first sum of the lines above it, or -1. */
+export const firstTotalIndex = (content: Content): number =>
+  content.lines.findIndex(
+    (line, index) =>
+      isSummable(line, content) &&
+      sumTerms(tokenize(line.formula))?.every(term => term.line <= index),
+  );
+
 /** Where "Add line" puts an item: above the totals and any rates that end their sum, or else last. */
 export function itemIndex(content: Content): number {
   const { lines } = content;
   const tokensAt = (index: number) => tokenize(lines[index]!.formula);
-  let at = lines.findIndex(
-    (line, index) =>
-      isSummable(line, content) &&
-      sumTerms(tokensAt(index))?.every(term => term.line <= index),
-  );
+  let at = firstTotalIndex(content);
   if (at < 0) {
     return lines.length;
   }
