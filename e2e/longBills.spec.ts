@@ -1,6 +1,12 @@
 import { linkFor } from '../src/core';
 import { expect, test } from './support/app';
-import { billPath, expectResults, field } from './support/viewer';
+import {
+  billPath,
+  copyLink,
+  expectResults,
+  field,
+  formulasOf,
+} from './support/viewer';
 
 /** Each line is one more than the line above it. */
 const chain = {
@@ -47,4 +53,52 @@ test('in the viewer the answer follows at once, and then every line', async ({
   await field(page, 1).fill('70');
   expect(await page.locator('.total .amount').textContent()).toBe('119.00');
   await expectResults(page, countingFrom(70));
+});
+
+/** Twenty people share 49 dishes of 20.00. The last is made 220.00, with time standing still. */
+async function typeInBanquet(page) {
+  const dishes = Array.from({ length: 49 }, (_, index) => ({
+    label: `Dish ${index + 1}`,
+    formula: '20',
+    for: 'everyone',
+  }));
+  const formula = dishes.map((_, index) => `L${index + 1}`).join('+');
+  await page.clock.install();
+  await page.goto(
+    billPath({
+      name: 'Banquet',
+      people: Array.from({ length: 20 }, (_, index) => `Guest ${index + 1}`),
+      lines: [...dishes, { label: 'Total', formula }],
+    }),
+  );
+  await field(page, 49).click();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await field(page, 49).fill('220');
+}
+
+for (const [when, act] of Object.entries({
+  'the typing pauses': page => page.clock.runFor(400),
+  'the page moves': page => page.mouse.wheel(0, -50),
+})) {
+  test(`the viewer’s shares out of sight follow when ${when}`, async ({
+    page,
+  }) => {
+    await typeInBanquet(page);
+    await act(page);
+    await expect(page.locator('[data-person] output')).toHaveText(
+      Array(20).fill('59.00'),
+    );
+  });
+}
+
+test('a long bill’s link holds the key that was just typed', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.clock.install();
+  await page.goto(billPath(chain));
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await field(page, 1).fill('70');
+  expect(formulasOf(await copyLink(page))[0]).toBe('70');
 });

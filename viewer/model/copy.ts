@@ -61,6 +61,8 @@ export const withEdits = (copy: Copy, edits: Partial<Edits>): Copy => ({
 export const fieldId = (lineId: string, index = 0): string =>
   `${lineId}:${index}`;
 
+export const lineIdOf = (field: string): string => field.replace(/:\d+$/, '');
+
 export const typeNumber = (copy: Copy, field: string, text: string): Copy =>
   withEdits(copy, { typed: { ...copy.edits.typed, [field]: text } });
 

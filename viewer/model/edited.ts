@@ -1,8 +1,10 @@
+import type { NumberStyle } from '../../src/core/amount/style';
 import { insertLine, newItem } from '../../src/core/replay/lines';
-import type { Content } from '../../src/core/replay/model';
+import type { Content, Line } from '../../src/core/replay/model';
 import { itemIndex } from '../../src/core/replay/sums';
 import { figuresOf } from '../../src/core/results/figures';
-import type { Copy } from './copy';
+import { memoize } from '../../src/core/results/memoize';
+import { lineIdOf, type Copy } from './copy';
 import { editFormula, type EditedFormula } from './fields';
 
 export interface Edited {
@@ -35,15 +37,23 @@ function outlineOf({ link, edits }: Copy): Content {
 export const isAdded = ({ edits }: Copy, lineId: string): boolean =>
   edits.added.some(({ id }) => id === lineId);
 
+/** The formulas that nothing was typed in, by index. They are the same after every key. */
+const untouchedIn = memoize((_, _style: NumberStyle): EditedFormula[] => []);
+
 function editedOf(copy: Copy): Edited {
   const outline = outlineOf(copy);
-  const figures = figuresOf(outline);
-  const formulas = outline.lines.map((line, index) =>
+  const untouched = untouchedIn(outline, copy.style);
+  const typedIn = Object.keys(copy.edits.typed).map(lineIdOf);
+  const read = (line: Line, index: number) =>
     editFormula(
       isAdded(copy, line.id) ? { ...line, formula: '' } : line,
-      figures[index]!.shown,
+      figuresOf(outline)[index]!.shown,
       copy,
-    ),
+    );
+  const formulas = outline.lines.map((line, index) =>
+    typedIn.includes(line.id)
+      ? read(line, index)
+      : (untouched[index] ??= read(line, index)),
   );
   const audiences = new Map(Object.entries(copy.edits.audiences));
   const lines = outline.lines.map((line, index) => ({

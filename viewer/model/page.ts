@@ -1,5 +1,6 @@
 import { noteText } from '../../src/core/link/link';
 import { compareContents } from '../../src/core/merge/changes';
+import { answerIndex, type Line } from '../../src/core/replay/model';
 import type { Copy } from './copy';
 import { applyEdits, placeForItem } from './edited';
 import { labelled } from './names';
@@ -7,7 +8,8 @@ import { rowsOf, type Row } from './rows';
 import { summaryOf, type Summary } from './summary';
 
 export interface Page {
-  rows: Row[];
+  lines: Line[];
+  rowAt(index: number): Row;
   /** The index that an added item would get. */
   addAt: number;
   summary: Summary;
@@ -25,11 +27,12 @@ export function pageOf(copy: Copy): Page {
   const before = original ? labelled(original, content) : received;
   const own = compareContents(received, content, style);
   const all = original ? compareContents(before, content, style) : own;
-  const rows = rowsOf(copy, edited, content, before, all.lines);
+  const rowAt = rowsOf(copy, edited, content, before, all.lines);
   return {
-    rows,
+    lines: content.lines,
+    rowAt,
     addAt: placeForItem(edited.outline),
-    summary: summaryOf(content, before, rows, style),
+    summary: summaryOf(content, before, rowAt(answerIndex(content)), style),
     changes: own.summary,
   };
 }
@@ -52,3 +55,6 @@ export function historyOf({ link, style }: Copy) {
     note: noteText(link.note),
   };
 }
+
+export const allRows = ({ lines, rowAt }: Page): Row[] =>
+  lines.map((_, index) => rowAt(index));

@@ -15,7 +15,7 @@ import {
 } from '../../src/core/replay/model';
 import { figuresOf, type Figure } from '../../src/core/results/figures';
 import { MARKS } from '../../src/core/results/marks';
-import { presentLines } from '../../src/core/results/present';
+import { presentLine, presentLines } from '../../src/core/results/present';
 import { plainText } from '../../src/core/text';
 import type { Copy } from './copy';
 import { isAdded, type Edited } from './edited';
@@ -70,14 +70,17 @@ function roundingOf({ unrounded, passed, shown }: Figure, style: NumberStyle) {
   );
 }
 
-/** `content` is the edited bill with every line labelled, and `changes` lead to it from `before`. */
+/**
+ * Words a row when it is asked for. `content` is the edited bill with every line
+ * labelled, and `changes` lead to it from `before`.
+ */
 export function rowsOf(
   copy: Copy,
   { outline, formulas }: Edited,
   content: Content,
   before: Content,
   changes: LineChange[],
-): Row[] {
+): (index: number) => Row {
   const { style } = copy;
   const asReceived = presentLines(outline, style);
   const figures = figuresOf(content);
@@ -94,7 +97,8 @@ export function rowsOf(
     return `${name} ${asOperand(localize(value, style))}`;
   }
 
-  return presentLines(content, style).map((now, index) => {
+  return index => {
+    const now = presentLine(content, index, style);
     const [line, first] = [content.lines[index]!, asReceived[index]!];
     const [change, figure] = [changes[index]!, figures[index]!];
     const { parts, fields, formula } = formulas[index]!;
@@ -154,5 +158,5 @@ export function rowsOf(
         unreadable?.problem ??
         (now.mark ? MARKS[now.mark] : nameReferences(now.cause ?? '', content)),
     };
-  });
+  };
 }

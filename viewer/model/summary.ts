@@ -11,6 +11,8 @@ import {
 import { nameOf } from '../../src/core/merge/changes';
 import { byId } from '../../src/core/replay/binding';
 import type { Content } from '../../src/core/replay/model';
+import { hasSum } from '../../src/core/results/marks';
+import { solveContent } from '../../src/core/results/solveContent';
 import type { Row } from './rows';
 
 export interface PersonRow {
@@ -78,22 +80,24 @@ function peopleOf(content: Content, before: Content, style: NumberStyle) {
 export function summaryOf(
   content: Content,
   before: Content,
-  rows: Row[],
+  answer: Row,
   style: NumberStyle,
 ): Summary {
   const { label, result } = answerOf(content, style);
-  const answer = rows.find(row => row.isAnswer)!;
+  const { lines, paidBy } = content;
   const { passed, problems } = checksOf(content, style);
-  const failed = rows.filter(row => row.failed && !row.waiting);
-  const payer = nameOf(content, content.paidBy);
-  const hasOnePayer = rows.every(row => !row.payer || row.payer === payer);
+  const failed = solveContent(content).flatMap(({ outcome }, index) =>
+    outcome.ok || outcome.error === '—' ? [] : lines[index]!.label,
+  );
+  const payer = nameOf(content, paidBy);
+  const hasOnePayer = lines.every(
+    line => !line.paidBy || line.paidBy === paidBy,
+  );
   const settlement = settle(content);
   if (failed.length > 0 && settlement?.ok !== false) {
-    problems.push(
-      `No result: ${failed.map(row => row.line.label).join(', ')}.`,
-    );
+    problems.push(`No result: ${failed.join(', ')}.`);
   }
-  const isComplete = problems.length === 0 && rows.some(row => row.isSum);
+  const isComplete = problems.length === 0 && hasSum(content);
   return {
     label,
     caption: payer && hasOnePayer ? `Paid by ${payer}` : answer.note,

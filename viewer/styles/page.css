@@ -123,7 +123,6 @@ small,
   width: 1px;
   height: 1px;
   overflow: hidden;
-  clip-path: inset(50%);
   white-space: nowrap;
 }
 

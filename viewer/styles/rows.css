@@ -1,5 +1,11 @@
 /* What the rows of the answer and of the receipt share. */
 
+/* A keystroke then lays out and paints only the rows that it changes. */
+.line,
+.people > li {
+  contain: layout;
+}
+
 .row {
   position: relative;
   display: flex;

@@ -1,4 +1,4 @@
-import type { Page } from '../model/page';
+import { allRows, type Page } from '../model/page';
 import type { Row } from '../model/rows';
 import { element } from './dom';
 
@@ -12,7 +12,7 @@ function sentence({ line, result, note, problem, failed }: Row): string {
 }
 
 const sentencesOf = (page: Page) => [
-  ...page.rows.map(sentence),
+  ...allRows(page).map(sentence),
   ...page.summary.people.map(({ caption, amount }) => `${caption}: ${amount}.`),
 ];
 

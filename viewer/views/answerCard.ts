@@ -80,13 +80,16 @@ export function answerCard(first: Summary) {
     checks,
   );
 
-  function update(summary: Summary): void {
+  function update(summary: Summary, waiting: Element[]): void {
     setText(label, summary.label);
     setText(caption, summary.caption);
     setText(was, summary.was);
     setText(result, summary.result);
     setLength(result, summary.result);
-    summary.people.forEach((person, index) => people[index]?.update(person));
+    people.forEach(
+      (view, index) =>
+        waiting.includes(view.root) || view.update(summary.people[index]!),
+    );
     setText(passed, summary.passed);
     setSentences(problems, summary.problems);
     setShown(checks, summary.passed || summary.problems[0]);

@@ -1,19 +1,14 @@
 import { addItem, blankItem, fieldId, hasRoom, type Copy } from '../model/copy';
+import type { Page } from '../model/page';
 import type { Row } from '../model/rows';
 import type { Edit } from './billPage';
 import { advanceOnEnter, button, element, setShown } from './dom';
 import { lineView, type LineView } from './lineView';
 
-/** Where an edit changes more results than this, those out of sight follow in a moment. */
-const MANY_RESULTS = 15;
-const MOMENT_MS = 300;
-
 /** The bill, line by line. At most one line's panel is open. */
 export function receipt(first: Row[], edit: Edit, redraw: () => void) {
   const views = new Map<string, LineView>();
   let openId: string | undefined;
-  let latest = first;
-  let catchUp: number | undefined;
 
   const reveal = () =>
     views.get(openId ?? '')?.root.scrollIntoView({ block: 'nearest' });
@@ -53,19 +48,13 @@ export function receipt(first: Row[], edit: Edit, redraw: () => void) {
     list,
   );
 
-  function isOutOfSight({ line }: Row) {
-    const box = views.get(line.id)?.root.getBoundingClientRect();
-    return box && (box.bottom < 0 || box.top > innerHeight);
-  }
-
-  function update(rows: Row[], copy: Copy, addAt: number): void {
-    const changed = rows.filter((row, at) => row.result !== latest[at]?.result);
-    const waiting = changed[MANY_RESULTS] ? changed.filter(isOutOfSight) : [];
-    latest = rows;
-    clearTimeout(catchUp);
-    catchUp = waiting[0] && window.setTimeout(redraw, MOMENT_MS);
+  function update(
+    { lines, rowAt, addAt }: Page,
+    copy: Copy,
+    waiting: Element[],
+  ): void {
     views.forEach((view, id) => {
-      if (!rows.some(row => row.line.id === id)) {
+      if (!lines.some(line => line.id === id)) {
         if (view.root.contains(document.activeElement)) {
           setShown(addRow, true);
           addButton.focus({ preventScroll: true });
@@ -74,12 +63,12 @@ export function receipt(first: Row[], edit: Edit, redraw: () => void) {
         views.delete(id);
       }
     });
-    const nodes: HTMLElement[] = rows.map(row => {
-      const { id } = row.line;
-      const view = views.get(id) ?? lineView(row, edit, () => toggle(id));
+    const nodes: HTMLElement[] = lines.map(({ id }, index) => {
+      const view =
+        views.get(id) ?? lineView(rowAt(index), edit, () => toggle(id));
       views.set(id, view);
-      if (!waiting.includes(row)) {
-        view.update(row, copy, id === openId);
+      if (!waiting.includes(view.root)) {
+        view.update(rowAt(index), copy, id === openId);
       }
       return view.root;
     });

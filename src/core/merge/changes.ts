@@ -1,9 +1,14 @@
 import { localizeFormula, type NumberStyle } from '../amount/style';
 import { isEqual } from '../equal';
-import { bind, byId, type BoundLine } from '../replay/binding';
+import {
+  bind,
+  byId,
+  type BoundFormula,
+  type BoundLine,
+} from '../replay/binding';
 import { answerIndex, labelOf, type Content, type Line } from '../replay/model';
 import { memoize } from '../results/memoize';
-import { audienceOf, presentLines } from '../results/present';
+import { audienceOf, presentLine, resultOf } from '../results/present';
 import { counted, plainText } from '../text';
 import { movedIds } from './order';
 
@@ -11,7 +16,7 @@ interface DescribedLine extends BoundLine {
   /** Its label, or "L2". */
   title: string;
   /** The formula with labels for references, which reads in any numbering. */
-  wording: string;
+  wording(): string;
   result: string;
   audience: string;
   payer: string;
@@ -24,26 +29,28 @@ export const nameOf = (
 
 export const describeLines = memoize(
   (content, style: NumberStyle): DescribedLine[] => {
-    const shown = presentLines(content, style);
     const titles = new Map(
       content.lines.map((line, index) => [line.id, labelOf(line, index)]),
     );
-    return bind(content.lines).map((line, index) => {
-      const { result = '', formula } = shown[index] ?? {};
-      const words = line.formula.parts.map(part =>
-        typeof part === 'string'
-          ? plainText(localizeFormula(part, style))
-          : ` ${titles.get(part.id) ?? 'L0'} `,
-      );
-      return {
-        ...line,
-        title: labelOf(line, index),
-        result,
-        wording: (formula ? words.join('').trim() : result) || 'empty',
-        audience: audienceOf(line, content.people) ?? 'nobody',
-        payer: nameOf(content, line.paidBy ?? content.paidBy) ?? 'nobody yet',
-      };
-    });
+    const wordFor = (part: BoundFormula['parts'][number]) =>
+      typeof part === 'string'
+        ? plainText(localizeFormula(part, style))
+        : ` ${titles.get(part.id) ?? 'L0'} `;
+    return bind(content.lines).map((line, index) => ({
+      ...line,
+      title: labelOf(line, index),
+      result: resultOf(content, index, style),
+      wording() {
+        const { formula, result } = presentLine(content, index, style);
+        return (
+          (formula
+            ? line.formula.parts.map(wordFor).join('').trim()
+            : result) || 'empty'
+        );
+      },
+      audience: audienceOf(line, content.people) ?? 'nobody',
+      payer: nameOf(content, line.paidBy ?? content.paidBy) ?? 'nobody yet',
+    }));
   },
 );
 
@@ -92,7 +99,7 @@ function lineEdits(
 ): string[] {
   return [
     old.label !== line.label && `${old.title} is now called ${line.title}`,
-    hasNewFormula && arrow(line.title, old.wording, line.wording),
+    hasNewFormula && arrow(line.title, old.wording(), line.wording()),
     old.type !== line.type && arrow(line.title, typeName(old), typeName(line)),
     !isEqual(old.for, line.for) &&
       old.audience !== line.audience &&
@@ -193,7 +200,7 @@ export function compareContents(
     );
     const former = [
       old.label !== line.label && `“${old.label}”`,
-      hasNewFormula && old.wording !== old.result && old.wording,
+      hasNewFormula && old.wording() !== old.result && old.wording(),
     ].filter(Boolean);
     return {
       tags: [

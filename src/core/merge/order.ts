@@ -1,9 +1,13 @@
+import { isEqual } from '../equal';
 import type { Side } from './choices';
 import { mapSides, type Sides } from './sides';
 import type { Roster } from './survivors';
 
 /** The fewest lines whose moving turns one order into the other. */
 export function movedIds(before: string[], after: string[]): Set<string> {
+  if (isEqual(before, after)) {
+    return new Set();
+  }
   const common = after.filter(id => before.includes(id));
   const runs: string[][] = [];
   const longest = (candidates: string[][]) =>

@@ -78,7 +78,7 @@ function sideInWords(
         title: 'How it adds up',
         text: lines
           .flatMap(({ formula, title, wording }) =>
-            formula.terms ? `${title} = ${wording}` : [],
+            formula.terms ? `${title} = ${wording()}` : [],
           )
           .join('; '),
       };
@@ -99,10 +99,10 @@ function sideInWords(
       return about(`paid by ${line?.payer}`);
     case 'twin':
       return about(
-        `added ${line?.wording}${line?.for ? ` (${line.audience})` : ''}`,
+        `added ${line?.wording()}${line?.for ? ` (${line.audience})` : ''}`,
       );
     default:
-      return about(line?.wording ?? 'no such line');
+      return about(line?.wording() ?? 'no such line');
   }
 }
 

@@ -1,4 +1,4 @@
-import { answerIndex } from '../replay/model';
+import { answerIndex, type Content } from '../replay/model';
 import { referencesIn, sumTerms } from '../replay/shapes';
 import { isSummable } from '../replay/sums';
 import { createCounter } from './counts';
@@ -29,19 +29,25 @@ function timesCounted(solved: SolvedLine[], answer: number): number[] {
   );
 }
 
-/** For each line, whether a sum leaves it out or adds it twice. */
-export const marksOf = memoize((content): (Mark | null)[] => {
+export function hasSum(content: Content): boolean {
   const solved = solveContent(content);
-  const used = new Set(solved.flatMap(({ tokens }) => referencesIn(tokens)));
-  const hasSum = content.lines.some(
+  return content.lines.some(
     (line, index) =>
       isSummable(line, content) && sumTerms(solved[index]!.tokens),
   );
-  const times = hasSum ? timesCounted(solved, answerIndex(content)) : [];
+}
+
+/** For each line, whether a sum leaves it out or adds it twice. */
+export const marksOf = memoize((content): (Mark | null)[] => {
+  if (!hasSum(content)) {
+    return content.lines.map(() => null);
+  }
+  const solved = solveContent(content);
+  const used = new Set(solved.flatMap(({ tokens }) => referencesIn(tokens)));
+  const times = timesCounted(solved, answerIndex(content));
   return content.lines.map((line, index) => {
     const { tokens } = solved[index]!;
     if (
-      !hasSum ||
       !isSummable(line, content) ||
       tokens.length === 0 ||
       isPercentage(solved[index])

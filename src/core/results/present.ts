@@ -95,6 +95,18 @@ export function audienceOf(
     .join(', ');
 }
 
+/** A line's result, or its error word. */
+export function resultOf(
+  content: Content,
+  index: number,
+  style: NumberStyle,
+): string {
+  const { outcome } = solveContent(content)[index]!;
+  return outcome.ok
+    ? localize(figuresOf(content)[index]!.shown, style)
+    : outcome.error;
+}
+
 function present(
   content: Content,
   index: number,
@@ -114,7 +126,7 @@ function present(
   const uses = [...new Set(referencesIn(tokens))]
     .filter(number => number >= 1 && number <= solved.length)
     .sort((a, b) => a - b);
-  const result = outcome.ok ? localize(shown, style) : outcome.error;
+  const result = resultOf(content, index, style);
   const full = unrounded ?? (passed === shown ? null : passed);
   const isLong = (terms?.length ?? 0) > LONGEST_ROW;
   const steps =
