@@ -23,3 +23,17 @@ export const selectListed = (state: State) =>
   state.tapeView.filter.onlySelected
     ? selectSelection(state)
     : selectFound(state);
+
+/** What the app bar's buttons act on. Nothing that a search hides is ever deleted. */
+export const selectTargets = createSelector(
+  [selectListed, selectSelection],
+  (listed, selection) => {
+    const toShare = selection.length > 0 ? selection : listed;
+    return {
+      selection,
+      toShare,
+      toDelete: toShare.filter(entry => listed.includes(entry)),
+      unselected: listed.filter(entry => !selection.includes(entry)),
+    };
+  },
+);

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { SearchField } from '../../../components/fields/SearchField';
 import { ScreenFrame } from '../../../components/layout/ScreenFrame';
 import { TextPrompt } from '../../../components/overlays/TextPrompt';
 import {
@@ -16,13 +15,13 @@ import {
 import { numberStyle } from '../../../services/device/region';
 import { selectSelection, selectTape } from '../../../store/tape/selectors';
 import { noteWritten } from '../../../store/tape/slice';
-import { tapeSearched } from '../../../store/tape/viewSlice';
 import { useStyles } from '../styles/Tape.styles';
 import { CorrectionPad } from './CorrectionPad';
 import { EntryList } from './EntryList';
 import { EntryMenu } from './EntryMenu';
 import { SelectionBar } from './SelectionBar';
 import { TapeActions } from './TapeActions';
+import { TapeSearch } from './TapeSearch';
 
 /** The tape: a screen of its own, or a pane beside a tablet's keypad. */
 export function Tape({ besideKeypad }: { besideKeypad?: boolean }) {
@@ -30,7 +29,6 @@ export function Tape({ besideKeypad }: { besideKeypad?: boolean }) {
   const dispatch = useAppDispatch();
   const isEmpty = useFocusedSelector(state => selectTape(state).length === 0);
   const selection = useFocusedSelector(selectSelection);
-  const query = useAppSelector(state => state.tapeView.filter.query);
   const correcting = useAppSelector(state => !!state.tapeView.correction);
   const [inMenu, setInMenu] = useState<TapeEntry | null>(null);
   const [noting, setNoting] = useState<TapeEntry | null>(null);
@@ -48,11 +46,7 @@ export function Tape({ besideKeypad }: { besideKeypad?: boolean }) {
     >
       {!isEmpty && !correcting && (
         <View style={styles.search}>
-          <SearchField
-            label="Search formula, result or note"
-            value={query}
-            onChange={text => dispatch(tapeSearched(text))}
-          />
+          <TapeSearch />
         </View>
       )}
       <EntryList onNote={setNoting} onMenu={setInMenu} />

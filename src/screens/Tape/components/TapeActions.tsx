@@ -1,7 +1,9 @@
 import { useState } from 'react';
+import { useStore } from 'react-redux';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { useAppDispatch, useFocusedSelector } from '../../../hooks/useStore';
-import { selectListed, selectSelection } from '../../../store/tape/selectors';
+import type { State } from '../../../store/state';
+import { selectTargets } from '../../../store/tape/selectors';
 import {
   entriesToggled,
   selectionCleared,
@@ -9,17 +11,17 @@ import {
 import { useTapeActions } from '../useTapeActions';
 import { Receipt, type ReceiptContent } from './Receipt';
 
-/** The app bar's buttons. Nothing that a search hides is ever deleted. */
+const useHasAny = (name: keyof ReturnType<typeof selectTargets>) =>
+  useFocusedSelector(state => selectTargets(state)[name].length > 0);
+
+/** The app bar's buttons. */
 export function TapeActions() {
   const dispatch = useAppDispatch();
   const { remove, clear } = useTapeActions();
-  const listed = useFocusedSelector(selectListed);
-  const selection = useFocusedSelector(selectSelection);
+  const store = useStore<State>();
+  const targets = () => selectTargets(store.getState());
+  const selecting = useHasAny('selection');
   const [sharing, setSharing] = useState<ReceiptContent | null>(null);
-  const selecting = selection.length > 0;
-  const toShare = selecting ? selection : listed;
-  const toDelete = toShare.filter(entry => listed.includes(entry));
-  const unselected = listed.filter(entry => !selection.includes(entry));
 
   return (
     <>
@@ -33,21 +35,21 @@ export function TapeActions() {
       <IconButton
         icon="select-all"
         label="Select all"
-        disabled={unselected.length === 0}
-        onPress={() => dispatch(entriesToggled(unselected))}
+        disabled={!useHasAny('unselected')}
+        onPress={() => dispatch(entriesToggled(targets().unselected))}
       />
       <IconButton
         icon="delete-outline"
         label={selecting ? 'Delete selected' : 'Clear tape'}
-        disabled={toDelete.length === 0}
-        onPress={() => (selecting ? remove : clear)(toDelete)}
+        disabled={!useHasAny('toDelete')}
+        onPress={() => (selecting ? remove : clear)(targets().toDelete)}
       />
       <IconButton
         icon="share-variant-outline"
         label="Share as image"
-        disabled={toShare.length === 0 || !!sharing}
+        disabled={!useHasAny('toShare') || !!sharing}
         onPress={() =>
-          setSharing({ entries: toShare, withSubtotal: selecting })
+          setSharing({ entries: targets().toShare, withSubtotal: selecting })
         }
       />
       {sharing && <Receipt {...sharing} onDone={() => setSharing(null)} />}
