@@ -7,6 +7,7 @@ import type { Content } from '../../core/replay/model';
 import { numberStyle } from '../../services/device/region';
 import { Touchable } from '../buttons/Touchable';
 import { SpaceBetween } from '../layout/SpaceBetween';
+import { VirtualRow } from '../layout/VirtualRow';
 import { Icon } from '../text/Icon';
 import { ThemedText } from '../text/ThemedText';
 import { Amount } from './Amount';
@@ -18,32 +19,38 @@ interface Props {
   person: PersonShare;
   /** The same person before a change. */
   before?: PersonShare;
+  isFirst: boolean;
 }
 
 /** What a person owes. A tap shows why. */
-export function PersonRow({ content, person, before }: Props) {
+export function PersonRow({ content, person, before, isFirst }: Props) {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
   const money = (amount: string) =>
     withCurrency(localize(amount, numberStyle), content.currency, numberStyle);
   return (
-    <View testID={`person-${person.name}`} style={open && styles.open}>
-      <Touchable
-        aria-expanded={open}
-        style={styles.row}
-        onPress={() => setOpen(!open)}
-      >
-        <SpaceBetween>
-          <ThemedText style={styles.caption}>
-            {personCaption(person)}
-          </ThemedText>
-          <Amount testID="person-amount" was={before && money(before.headline)}>
-            {money(person.headline)}
-          </Amount>
-        </SpaceBetween>
-        <Icon name={open ? 'chevron-down' : 'chevron-right'} tone="muted" />
-      </Touchable>
-      {open && <ShareReasons content={content} person={person} />}
-    </View>
+    <VirtualRow style={!isFirst && styles.divided}>
+      <View testID={`person-${person.name}`} style={open && styles.open}>
+        <Touchable
+          aria-expanded={open}
+          style={styles.row}
+          onPress={() => setOpen(!open)}
+        >
+          <SpaceBetween>
+            <ThemedText style={styles.caption}>
+              {personCaption(person)}
+            </ThemedText>
+            <Amount
+              testID="person-amount"
+              was={before && money(before.headline)}
+            >
+              {money(person.headline)}
+            </Amount>
+          </SpaceBetween>
+          <Icon name={open ? 'chevron-down' : 'chevron-right'} tone="muted" />
+        </Touchable>
+        {open && <ShareReasons content={content} person={person} />}
+      </View>
+    </VirtualRow>
   );
 }

@@ -26,13 +26,13 @@ export function Shares({
   return (
     <>
       {people.map((person, index) => (
-        <View key={person.id} style={index > 0 && styles.divided}>
-          <PersonRow
-            content={content}
-            person={person}
-            before={earlier.get(person.id)}
-          />
-        </View>
+        <PersonRow
+          key={person.id}
+          content={content}
+          person={person}
+          before={earlier.get(person.id)}
+          isFirst={index === 0}
+        />
       ))}
       {checks.length > 0 && (
         <View style={[styles.check, people.length > 0 && styles.divided]}>

@@ -13,6 +13,7 @@ import { newRecordId } from '../../core/ids';
 import { SectionTitle } from './SectionTitle';
 import { useStyles } from './styles/Panel.styles';
 import { useListRest } from './useListRest';
+import { DRAW_DISTANCE } from './useVirtualRows';
 
 interface Group<T> {
   title?: string;
@@ -39,9 +40,6 @@ interface Props<T> {
 
 /** Holding the visible rows in place would hide a new one at the top. */
 const NEW_ROWS_SHOW = { disabled: true };
-
-/** A search draws its rows afresh, so few are drawn beyond the screen. In points. */
-const ROWS_AHEAD = 80;
 
 /** A long list as one card a group, under small upper-case titles. */
 export function GroupedList<T>({
@@ -94,7 +92,7 @@ export function GroupedList<T>({
         key={listKey}
         ref={list}
         testID="list"
-        drawDistance={ROWS_AHEAD}
+        drawDistance={DRAW_DISTANCE}
         data={data}
         keyExtractor={item => ('row' in item ? idOf(item.row) : item.title)}
         getItemType={item => ('row' in item ? 'row' : 'title')}

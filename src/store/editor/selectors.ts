@@ -4,6 +4,7 @@ import { withAdded } from '../../core/editing/newLines';
 import { complete } from '../../core/formula/structure';
 import { entryOf } from '../../core/keypad/entry';
 import { workingCopy } from '../../core/library/library';
+import { itemIndex } from '../../core/replay/sums';
 import { selectReplay, selectSaved } from '../replays/selectors';
 import type { State } from '../state';
 import type { EditedLine } from './slice';
@@ -15,6 +16,10 @@ export const selectAddedLine = ({ editor: { edited } }: State, id: string) =>
 export const selectShownReplay = createSelector(
   [selectReplay, selectAddedLine],
   (replay, added) => replay && withAdded(replay, added),
+);
+
+export const selectItemIndex = createSelector([selectShownReplay], replay =>
+  replay ? itemIndex(replay) : 0,
 );
 
 /** The line in the dock, with its place and its Replay. */
@@ -50,10 +55,10 @@ export const selectEditedLine = createSelector(
 );
 
 /** Whether a tap on another line inserts its reference. */
-export function selectWaitsForLine(state: State): boolean {
-  const edited = selectEditedLine(state);
-  return edited?.input === 'keypad' && waitsForOperand(edited.entry);
-}
+export const selectWaitsForLine = createSelector(
+  [selectEditedLine],
+  edited => edited?.input === 'keypad' && waitsForOperand(edited.entry),
+);
 
 export const selectNote = (state: State, id: string) =>
   state.editor.notes[id] ?? null;

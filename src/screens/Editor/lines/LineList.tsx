@@ -1,8 +1,12 @@
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { View, type ScrollView } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Panel } from '../../../components/layout/Panel';
 import { ScrollPage } from '../../../components/layout/ScrollPage';
+import {
+  useVirtualRows,
+  VirtualRows,
+} from '../../../components/layout/useVirtualRows';
 import { ThemedText } from '../../../components/text/ThemedText';
 import { moveLine } from '../../../core/replay/lines';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
@@ -13,7 +17,7 @@ import { BillChips } from '../components/BillChips';
 import { ReceivedNotice } from '../components/ReceivedNotice';
 import { WhoOwesWhat } from '../people/WhoOwesWhat';
 import { useStyles } from '../styles/Editor.styles';
-import { LineRows } from './LineRows';
+import { FIRST_SCREEN, LineRows } from './LineRows';
 import { useReveal } from './useReveal';
 import { useRowDrag } from './useRowDrag';
 
@@ -22,23 +26,38 @@ export function LineList({ id }: { id: string }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const received = useAppSelector(state => selectReplay(state, id)?.received);
-  const hasPeople = useAppSelector(
-    state => !!selectReplay(state, id)?.people.length,
+  const people = useAppSelector(
+    state => selectReplay(state, id)?.people.length ?? 0,
   );
   const lineIds = useAppSelector(
     state => selectShownReplay(state, id)?.lines.map(line => line.id) ?? [],
     shallowEqual,
   );
   const editedId = useAppSelector(state => state.editor.edited?.lineId);
-  const [rows] = useState(() => new Map<string, View>());
-  const reveal = useReveal(rows, editedId, lineIds.indexOf(editedId ?? ''));
+  const [views] = useState(() => new Map<string, View>());
+  const scroll = useRef<ScrollView>(null);
+  const virtual = useVirtualRows(
+    scroll,
+    !!editedId && lineIds.length + people > FIRST_SCREEN,
+  );
+  useLayoutEffect(virtual.update, [virtual.update, lineIds]);
+  const reveal = useReveal(
+    scroll,
+    views,
+    { id: editedId, index: lineIds.indexOf(editedId ?? '') },
+    virtual.update,
+  );
   const drag = useRowDrag(
-    () => lineIds.map(lineId => rows.get(lineId)),
+    () => lineIds.map(lineId => views.get(lineId)),
     reveal,
     (from, to) => dispatch(editContent(id, all => moveLine(all, from, to))),
   );
   // A recipient wants their amount first, and an owner the lines.
-  const shares = hasPeople && <WhoOwesWhat id={id} reveal={reveal} />;
+  const shares = people > 0 && (
+    <Panel title="Who owes what">
+      <WhoOwesWhat id={id} />
+    </Panel>
+  );
 
   return (
     <ScrollPage
@@ -53,12 +72,14 @@ export function LineList({ id }: { id: string }) {
         {...drag.responder}
       >
         {received && <ReceivedNotice link={received} />}
-        {received && shares}
-        <BillChips id={id} />
-        <Panel>
-          <LineRows id={id} rows={rows} reveal={reveal} drag={drag} />
-        </Panel>
-        {!received && shares}
+        <VirtualRows value={virtual.listeners}>
+          {received && shares}
+          <BillChips id={id} />
+          <Panel>
+            <LineRows id={id} lineIds={lineIds} views={views} drag={drag} />
+          </Panel>
+          {!received && shares}
+        </VirtualRows>
         <ThemedText variant="caption" tone="muted" style={styles.centred}>
           Tap a line to edit it. Hold it to move it.
         </ThemedText>

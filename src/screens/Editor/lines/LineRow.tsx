@@ -1,151 +1,139 @@
-import { memo, useCallback, useMemo } from 'react';
-import { View } from 'react-native';
-import { Amount } from '../../../components/bill/Amount';
+import { memo, useLayoutEffect, useRef } from 'react';
+import { Platform, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { Touchable } from '../../../components/buttons/Touchable';
+import { useEmptyHeight } from '../../../components/layout/useVirtualRows';
 import { ThemedText } from '../../../components/text/ThemedText';
 import { speak } from '../../../core/display/speech';
-import { isEqual } from '../../../core/equal';
-import { nameOf } from '../../../core/merge/changes';
-import type { Content } from '../../../core/replay/model';
 import { MARKS } from '../../../core/results/marks';
-import { presentLine, type ShownLine } from '../../../core/results/present';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { numberStyle } from '../../../services/device/region';
+import { chooseLine } from '../../../store/editor/actions';
+import {
+  selectRole,
+  selectRow,
+  type RowId,
+} from '../../../store/editor/rowSelectors';
+import { selectShownReplay } from '../../../store/editor/selectors';
+import type { State } from '../../../store/state';
 import { useStyles } from '../styles/Line.styles';
-import { LineWords, type LineWordsProps } from './LineWords';
+import { LineResult } from './LineResult';
+import { LineWords } from './LineWords';
 
 const LIFT_MS = 300;
 
-/** What a line is to the one in the dock. A tap on a `usable` line inserts its reference. */
-export type LineRole = 'idle' | 'edited' | 'used' | 'usable';
-
-interface Props extends LineWordsProps {
+interface Props extends RowId {
   index: number;
-  role: LineRole;
   /** How far a drag has moved it, and whether it is the line being dragged. */
   shift: number;
   lifted: boolean;
-  onView(id: string, view: View | null): void;
-  onPress(index: number): void;
+  /** Holds each row's view, by its line's id. */
+  views: Map<string, View>;
   onLift(index: number): void;
   onLetGo(): void;
 }
 
-function Row({
-  index,
-  role,
-  shift,
-  lifted,
-  onView,
-  onPress,
-  onLift,
-  onLetGo,
-  ...words
-}: Props) {
-  const styles = useStyles();
-  const { line, shown, change } = words;
-  const name = `L${index + 1}`;
-  const summary = `${line.label}, ${shown.result}`;
-  const ref = useCallback(
-    (view: View | null) => onView(line.id, view),
-    [onView, line.id],
-  );
-  const numberStyles = useMemo(
-    () => [
-      styles.number,
-      (role === 'usable' || role === 'used') && styles[role],
-    ],
-    [styles, role],
-  );
-  return (
-    <View
-      ref={ref}
-      testID={`line-${index + 1}`}
-      style={[
-        styles.line,
-        index > 0 && styles.divided,
-        shown.isSum && styles.sum,
-        !!change?.tags.length && styles.changed,
-        role === 'edited' && styles.edited,
-        lifted && styles.lifted,
-        shift !== 0 && { transform: [{ translateY: shift }] },
-      ]}
-    >
-      <Touchable
-        aria-label={
-          role === 'usable'
-            ? `Use ${name} ${summary}`
-            : `Formula of ${name}: ${
-                speak(line.formula, numberStyle) || 'empty'
-              }`
-        }
-        aria-describedby={`row-${line.id}`}
-        accessibilityHint={[
-          summary,
-          shown.audience,
-          shown.mark && MARKS[shown.mark],
-          shown.cause,
-        ]
-          .filter(Boolean)
-          .join('. ')}
-        style={styles.row}
-        delayLongPress={LIFT_MS}
-        onPress={() => onPress(index)}
-        onLongPress={() => onLift(index)}
-        onPressOut={onLetGo}
-      >
-        <ThemedText
-          tone={role === 'usable' ? 'onAccent' : 'accent'}
-          style={numberStyles}
-        >
-          {name}
-        </ThemedText>
-        <View id={`row-${line.id}`} style={styles.body}>
-          <LineWords {...words} />
-          <Amount
-            testID="line-result"
-            was={change?.oldResult}
-            variant={resultVariant(shown)}
-            tone={shown.failed ? 'error' : 'text'}
-          >
-            {shown.result}
-          </Amount>
-        </View>
-      </Touchable>
-    </View>
-  );
-}
-
-function resultVariant({ failed, isSum }: ShownLine) {
-  if (failed) {
-    return 'smallStrong';
+/** What a row needs around its words and its result, which follow the line by themselves. */
+function selectFrame(state: State, id: RowId, index: number, isDrawn: boolean) {
+  const formula = selectShownReplay(state, id.replayId)?.lines[index]?.formula;
+  if (!isDrawn) {
+    return { formula };
   }
-  return isSum ? 'figure' : 'amount';
+  const { line, shown, change } = selectRow(state, id) ?? {};
+  const role = selectRole(state, index);
+  const summary = `${line?.label}, ${shown?.result}`;
+  const hint = [
+    summary,
+    shown?.audience,
+    shown?.mark && MARKS[shown.mark],
+    shown?.cause,
+  ];
+  return {
+    formula,
+    role,
+    isSum: shown?.isSum,
+    isChanged: !!change?.tags.length,
+    offer: role === 'usable' ? `Use L${index + 1} ${summary}` : undefined,
+    // A browser reads the row's own text instead.
+    hint: Platform.OS === 'web' ? undefined : hint.filter(Boolean).join('. '),
+  };
 }
 
-/** Results are new objects after every edit, so they are compared by content. */
-const MemoizedRow = memo(Row, isEqual);
-
-interface LineRowProps
-  extends Omit<Props, 'line' | 'shown' | 'payer' | 'isAnswer'> {
-  content: Content;
-  /** It is out of sight, and need not follow this change yet. */
-  canWait: boolean;
-}
-
+/** Left empty out of sight, it is still a button, for screen readers and the keyboard to move to. */
 export const LineRow = memo(
-  ({ content, canWait: _, ...rest }: LineRowProps) => {
-    const { lines, answer } = content;
-    const line = lines[rest.index]!;
+  ({ index, shift, lifted, views, onLift, onLetGo, ...id }: Props) => {
+    const styles = useStyles();
+    const dispatch = useAppDispatch();
+    const { replayId, lineId } = id;
+    const view = useRef<View>(null);
+    const height = useEmptyHeight(view);
+    const {
+      formula = '',
+      role,
+      isSum,
+      isChanged,
+      offer,
+      hint,
+    } = useAppSelector(
+      state => selectFrame(state, id, index, !height),
+      shallowEqual,
+    );
+    useLayoutEffect(() => {
+      views.set(lineId, view.current!);
+      return () => {
+        views.delete(lineId);
+      };
+    }, [views, lineId]);
+    const name = `L${index + 1}`;
     return (
-      <MemoizedRow
-        line={line}
-        shown={presentLine(content, rest.index, numberStyle)}
-        payer={nameOf(content, line.paidBy)}
-        isAnswer={line.id === answer && rest.index < lines.length - 1}
-        {...rest}
-      />
+      <View
+        ref={view}
+        testID={`line-${index + 1}`}
+        style={[
+          styles.line,
+          index > 0 && styles.divided,
+          isSum && styles.sum,
+          isChanged && styles.changed,
+          role === 'edited' && styles.edited,
+          lifted && styles.lifted,
+          shift !== 0 && { transform: [{ translateY: shift }] },
+          !!height && { height },
+        ]}
+      >
+        <Touchable
+          aria-label={
+            offer ??
+            `Formula of ${name}: ${speak(formula, numberStyle) || 'empty'}`
+          }
+          aria-describedby={role && `row-${lineId}`}
+          accessibilityHint={hint}
+          style={styles.row}
+          delayLongPress={LIFT_MS}
+          onPress={() => dispatch(chooseLine(replayId, index))}
+          onLongPress={() => onLift(index)}
+          onPressOut={onLetGo}
+        >
+          {role && (
+            <>
+              <ThemedText
+                tone={role === 'usable' ? 'onAccent' : 'accent'}
+                style={[
+                  styles.number,
+                  (role === 'usable' || role === 'used') && styles[role],
+                ]}
+              >
+                {name}
+              </ThemedText>
+              <View id={`row-${lineId}`} style={styles.body}>
+                <View style={styles.words}>
+                  <LineWords {...id} />
+                </View>
+                <LineResult {...id} />
+              </View>
+            </>
+          )}
+        </Touchable>
+      </View>
     );
   },
-  (old, next) =>
-    next.canWait && old.index === next.index && old.role === next.role,
 );

@@ -1,34 +1,23 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Tag } from '../../../components/messages/Tag';
 import { ThemedText } from '../../../components/text/ThemedText';
 import { isBlank } from '../../../core/editing/newLines';
-import type { LineChange } from '../../../core/merge/changes';
-import type { Line } from '../../../core/replay/model';
+import { isEqual } from '../../../core/equal';
 import { MARKS } from '../../../core/results/marks';
-import type { ShownLine } from '../../../core/results/present';
 import { plainText } from '../../../core/text';
+import { useAppSelector } from '../../../hooks/useStore';
+import { selectRow, type RowId } from '../../../store/editor/rowSelectors';
 import { useStyles } from '../styles/Line.styles';
 
-export interface LineWordsProps {
-  line: Line;
-  shown: ShownLine;
-  /** How it differs from what was received. */
-  change: LineChange | undefined;
-  /** The name of its own payer. */
-  payer: string | undefined;
-  /** It was chosen as the answer, and is not the last line. */
-  isAnswer: boolean;
-}
-
 /** A line's label, and beneath it whatever says more than its result. */
-export function LineWords({
-  line,
-  shown,
-  change,
-  payer,
-  isAnswer,
-}: LineWordsProps) {
+export const LineWords = memo(function LineWords(id: RowId) {
   const styles = useStyles();
+  const row = useAppSelector(state => selectRow(state, id), isEqual);
+  if (!row) {
+    return null;
+  }
+  const { line, shown, change, payer, isAnswer } = row;
   const { formula, working, audience, note, cause, mark, isSum, uses } = shown;
   const details = [
     // Without references the working spells the formula out, and a lone one has nothing to work out.
@@ -43,7 +32,7 @@ export function LineWords({
     .join(' · ');
   const tags = [...(mark ? [MARKS[mark]] : []), ...(change?.tags ?? [])];
   return (
-    <View style={styles.words}>
+    <>
       {!!line.label && (
         <ThemedText testID="line-label" variant={isSum ? 'strong' : 'body'}>
           {line.label}
@@ -71,6 +60,6 @@ export function LineWords({
           ))}
         </View>
       )}
-    </View>
+    </>
   );
-}
+});

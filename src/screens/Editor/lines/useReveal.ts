@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import type {
   LayoutChangeEvent,
   NativeScrollEvent,
@@ -11,34 +11,36 @@ export type Reveal = ReturnType<typeof useReveal>;
 
 /** Keeps one row in view, also when the keypad takes half of the list's height. */
 export function useReveal(
+  scroll: RefObject<ScrollView | null>,
   rows: Map<string, View>,
-  id: string | undefined,
-  index: number,
+  { id, index }: { id: string | undefined; index: number },
+  onMoved: () => void,
 ) {
-  const [moveListeners] = useState(() => new Set<() => void>());
-  const onMoved = () => moveListeners.forEach(listener => listener());
-  const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const window = useRef({ top: 0, height: 0, whole: 0 });
 
-  const reveal = useCallback(() => {
-    if (content.current && id) {
-      rows
-        .get(id)
-        ?.measureLayout(content.current, (_x, top, _width, height) => {
-          const lowest = top + height - window.current.height;
-          const y = Math.min(top, Math.max(window.current.top, lowest));
-          scroll.current?.scrollTo({ y, animated: false });
-        });
-    }
-  }, [rows, id]);
-  useEffect(reveal, [reveal, index]);
+  const reveal = useCallback(
+    (onlyIfNear?: boolean) => {
+      if (content.current && id) {
+        rows
+          .get(id)
+          ?.measureLayout(content.current, (_x, top, _width, height) => {
+            const lowest = top + height - window.current.height;
+            const y = Math.min(top, Math.max(window.current.top, lowest));
+            if (!onlyIfNear || Math.abs(y - window.current.top) <= height) {
+              scroll.current?.scrollTo({ y, animated: false });
+            }
+          });
+      }
+    },
+    [scroll, rows, id],
+  );
+  useEffect(() => reveal(), [reveal, index]);
 
   return {
     content,
     scroll,
     window,
-    moveListeners,
     scrollProps: {
       ref: scroll,
       scrollEventThrottle: 32,
@@ -48,7 +50,9 @@ export function useReveal(
       },
       onContentSizeChange: (_: number, whole: number) => {
         window.current.whole = whole;
-        reveal();
+        onMoved();
+        // A row that is scrolled into sight may have a new height, which must not pull the list back.
+        reveal(true);
       },
       onLayout: ({ nativeEvent }: LayoutChangeEvent) => {
         window.current.height = nativeEvent.layout.height;
