@@ -10,8 +10,11 @@ function noticeOf(folder: string): string {
   if (files.length === 0) {
     throw new Error(`${name} has no licence file.`);
   }
+  // Unwrapped, the same licence compresses to almost nothing the second time.
   const texts = files.map(file =>
-    readFileSync(`${folder}/${file}`, 'utf8').trim(),
+    readFileSync(`${folder}/${file}`, 'utf8')
+      .trim()
+      .replace(/(?<=\S)\r?\n(?=\S)/g, ' '),
   );
   return [`${name} ${version}, ${license}`, ...texts].join('\n\n');
 }

@@ -1,11 +1,5 @@
 /* What the rows of the answer and of the receipt share. */
 
-/* A keystroke then lays out and paints only the rows that it changes. */
-.line,
-.people > li {
-  contain: layout;
-}
-
 .row {
   position: relative;
   display: flex;
@@ -17,6 +11,8 @@
   padding: calc(1.5 * var(--space-xs)) var(--space-md);
   /* A label's stacked accents cannot spill over another row's amount. */
   overflow: hidden;
+  /* A row that an edit only moves is then not painted again. */
+  contain: content;
 }
 
 .about {

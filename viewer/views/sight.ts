@@ -1,10 +1,14 @@
-/** A page with no more rows than this is always drawn whole. */
-const FEW_ROWS = 24;
+/** A page is drawn whole unless it has this many rows, or this many that an edit can change. */
+const FEW_ROWS = 30;
+const FEW_RESULTS = 15;
 
 /** The parts of a long page that a keystroke need not draw at once. */
 export function partsOutOfSight(page: Element): Element[] {
-  const parts = [...page.querySelectorAll('.line, [data-person], .reply')];
-  return parts[FEW_ROWS + 1]
+  const all = (lines: string) => [
+    ...page.querySelectorAll(`${lines}, [data-person], .reply`),
+  ];
+  const parts = all('.line');
+  return parts[FEW_ROWS] || all('.line:not(.bare)')[FEW_RESULTS]
     ? parts.filter(part => {
         const { top, bottom } = part.getBoundingClientRect();
         return bottom < 0 || top > innerHeight;
