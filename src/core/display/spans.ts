@@ -28,14 +28,14 @@ interface Marks {
 export const BREAK = '\u200b';
 
 /** Whether a token stays on the line of the one before it: `19%`, `sin(`, `−3`. */
-const clings = (tokens: Token[], index: number) =>
+const clings = (tokens: readonly Token[], index: number) =>
   index === 0 ||
   tokens[index]?.kind === 'postfix' ||
   tokens[index]?.kind === 'separator' ||
   tokens[index - 1]?.kind === 'function' ||
   isSign(tokens, index - 1);
 
-function bracketPair(tokens: Token[], caret: number): number[] {
+function bracketPair(tokens: readonly Token[], caret: number): number[] {
   const index = [
     tokens.findIndex(token => token.end === caret),
     tokens.findIndex(token => token.start === caret),

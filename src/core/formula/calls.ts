@@ -12,7 +12,7 @@ export interface Bracket {
 }
 
 /** Every bracket of a formula, and those still open at its end, outermost first. */
-export function bracketsOf(tokens: Token[]) {
+export function bracketsOf(tokens: readonly Token[]) {
   const all: Bracket[] = [];
   const open: Bracket[] = [];
   tokens.forEach(({ kind, text }, index) => {
@@ -38,7 +38,7 @@ export const takesMore = ({ name, separators }: Bracket): boolean =>
   separators.length + 1 < (argumentsOf(name?.text)?.most ?? 1);
 
 /** The first `;` that is out of place, or function with a wrong count of arguments. */
-export function callFailure(tokens: Token[]): Failure | null {
+export function callFailure(tokens: readonly Token[]): Failure | null {
   const counts = new Map<Token, number>();
   const placed = new Set<number>();
   for (const { name, separators } of bracketsOf(tokens).all) {

@@ -140,7 +140,11 @@ function valueOfName(machine: Machine, token: Token, resolve: Resolve): Value {
   return token.text === 'π' ? PI : EULER;
 }
 
-function runTokens(machine: Machine, tokens: Token[], resolve: Resolve): void {
+function runTokens(
+  machine: Machine,
+  tokens: readonly Token[],
+  resolve: Resolve,
+): void {
   let afterOperand = false;
   for (let index = 0; index < tokens.length; index++) {
     const token = tokens[index]!;
@@ -180,7 +184,10 @@ function runTokens(machine: Machine, tokens: Token[], resolve: Resolve): void {
 }
 
 /** Evaluates the tokens of a formula that `parse` accepted. */
-export function evaluate(tokens: Token[], resolve: Resolve): Evaluation {
+export function evaluate(
+  tokens: readonly Token[],
+  resolve: Resolve,
+): Evaluation {
   const machine: Machine = {
     values: [],
     waiting: [],

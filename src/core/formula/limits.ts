@@ -6,7 +6,7 @@ export const MAX_FORMULA_LENGTH = 10_000;
 /** Roots, logarithms, trigonometric functions and `^`. */
 export const MAX_COSTLY_STEPS = 100;
 
-export function costlySteps(tokens: Token[]): Token[] {
+export function costlySteps(tokens: readonly Token[]): Token[] {
   const costly: Token[] = [];
   for (let index = 0; index < tokens.length; index++) {
     const token = tokens[index]!;

@@ -16,7 +16,7 @@ export const fullAllowance = (scope: Allowance['scope']): Allowance => ({
   costlySteps: MAX_COSTLY_STEPS,
 });
 
-export type Parsed = { ok: true; tokens: Token[] } | Failure;
+export type Parsed = { ok: true; tokens: readonly Token[] } | Failure;
 
 /**
  * Checks a formula's limits and syntax. A formula that fits is taken off the

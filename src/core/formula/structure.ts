@@ -20,17 +20,17 @@ export const isWord = (token: Maybe): boolean =>
 export const isDigitRun = (token: Maybe): token is Token & { kind: 'number' } =>
   token?.kind === 'number' && !/e/i.test(token.text);
 
-export const isSign = (tokens: Token[], index: number): boolean =>
+export const isSign = (tokens: readonly Token[], index: number): boolean =>
   tokens[index]?.text === '−' && !endsOperand(tokens[index - 1]);
 
 export const depthStep = (token: Maybe): number =>
   Number(token?.kind === 'open') - Number(token?.kind === 'close');
 
-export const openBrackets = (tokens: Token[]): number =>
+export const openBrackets = (tokens: readonly Token[]): number =>
   tokens.reduce((depth, token) => Math.max(0, depth + depthStep(token)), 0);
 
 /** The index of the other bracket of a pair, or -1. */
-export function partnerOf(tokens: Token[], index: number): number {
+export function partnerOf(tokens: readonly Token[], index: number): number {
   const direction = depthStep(tokens[index]);
   let depth = 0;
   for (let at = index; direction !== 0 && tokens[at]; at += direction) {
@@ -43,7 +43,7 @@ export function partnerOf(tokens: Token[], index: number): number {
 }
 
 /** The index of the first token of the operand that ends the list, or -1. */
-export function operandStart(tokens: Token[]): number {
+export function operandStart(tokens: readonly Token[]): number {
   let at = tokens.length - 1;
   while (tokens[at]?.kind === 'postfix') {
     at--;
@@ -68,7 +68,7 @@ export const applyFunction = (name: string, argument: string): string =>
     : `${name}(${argument})`;
 
 /** Whether this token is a + or − between two operands. */
-export const addsTerm = (tokens: Token[], index: number): boolean =>
+export const addsTerm = (tokens: readonly Token[], index: number): boolean =>
   (tokens[index]?.text === '+' || tokens[index]?.text === '−') &&
   endsOperand(tokens[index - 1]);
 
@@ -90,7 +90,7 @@ export const awaitsOperand = (token: Maybe): boolean =>
 
 /** The finished part: trailing operators dropped and brackets closed. */
 export function complete(formula: string): string {
-  const tokens = tokenize(formula);
+  const tokens = tokenize(formula).slice();
   while (awaitsOperand(tokens[tokens.length - 1])) {
     tokens.pop();
   }

@@ -6,7 +6,7 @@ import { WORD_MARK, type Token } from './tokens';
 
 const LONGEST_NAMED = 30;
 
-function commaCause(before: Token[]): string {
+function commaCause(before: readonly Token[]): string {
   const name = bracketsOf(before).open.pop()?.name?.text;
   return argumentsOf(name)
     ? `Put ";" between the numbers of ${name}: a comma could be part of one`
@@ -24,7 +24,10 @@ const operandMissing = ({ text, start }: Token) =>
   failure(`A number is missing before "${text}"`, start);
 
 /** The first fault in a formula's tokens, or null. `length` is the formula's. */
-export function syntaxFailure(tokens: Token[], length: number): Failure | null {
+export function syntaxFailure(
+  tokens: readonly Token[],
+  length: number,
+): Failure | null {
   let depth = 0;
   let afterOperand = false;
   let hasCalls = false;

@@ -132,8 +132,7 @@ function takeWholeWord(formula: string, tokens: Token[], rest: Token): void {
   rest.text = formula.slice(rest.start, rest.end);
 }
 
-/** Splits any text into tokens, dropping spaces. It never throws. */
-export function tokenize(formula: string): Token[] {
+function readTokens(formula: string): Token[] {
   const tokens: Token[] = [];
   for (let index = 0; index < formula.length; ) {
     const token = tokenAt(formula, index);
@@ -146,6 +145,21 @@ export function tokenize(formula: string): Token[] {
     index = token ? token.end : index + 1;
   }
   return tokens;
+}
+
+/** A key asks for its formula's tokens a dozen times, between shorter texts. */
+const WORTH_KEEPING = 100;
+let last = { formula: '', tokens: readTokens('') };
+
+/** Splits any text into tokens, dropping spaces. It never throws. */
+export function tokenize(formula: string): readonly Token[] {
+  if (formula.length < WORTH_KEEPING) {
+    return readTokens(formula);
+  }
+  if (formula !== last.formula) {
+    last = { formula, tokens: readTokens(formula) };
+  }
+  return last.tokens;
 }
 
 /** The line that a reference names: 12 for `L12`. */

@@ -7,7 +7,7 @@ import { FUNCTION_NAME, tokenize, type Token } from './tokens';
 type CommaUse = 'separator' | 'number' | 'unclear';
 
 /** Whether a comma stands where a number could hold it. */
-function isInNumber(tokens: Token[], index: number): boolean {
+function isInNumber(tokens: readonly Token[], index: number): boolean {
   const [before, comma, after] = tokens.slice(index - 1, index + 2);
   const followsDigit = before?.kind === 'number' && before.end === comma?.start;
   return (
@@ -18,14 +18,14 @@ function isInNumber(tokens: Token[], index: number): boolean {
 }
 
 /** `1,200` and `12,34,567`, where the decimal mark is a dot. */
-const couldGroup = (tokens: Token[], index: number) =>
+const couldGroup = (tokens: readonly Token[], index: number) =>
   /^[1-9]\d{0,2}$|^0\d\d?$/.test(tokens[index - 1]?.text ?? '') &&
   /^\d{3}(?!\d)/.test(tokens[index + 1]?.text ?? '');
 
 /** What each comma of a call to min, max or round is, by its place in the text. */
 function commasOf(
   { name, commas, separators }: Bracket,
-  tokens: Token[],
+  tokens: readonly Token[],
   decimalMark: string,
 ): [number, CommaUse][] {
   const least = argumentsOf(name?.text)?.least;

@@ -56,7 +56,7 @@ export const isResult = ({ phase }: Entry): boolean =>
 interface Surroundings {
   before: string;
   after: string;
-  left: Token[];
+  left: readonly Token[];
   previous: Token | undefined;
   next: Token | undefined;
 }

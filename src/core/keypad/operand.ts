@@ -13,7 +13,7 @@ import { typeOperand } from './typing';
 const NEGATIVE_LITERAL = /^\(−([\d.]+(?:E−?\d+)?)\)$/;
 
 /** As `operandStart`, where `e^(…)` is one operand: a single key wrote it. */
-function keyedOperandStart(tokens: Token[]): number {
+function keyedOperandStart(tokens: readonly Token[]): number {
   const start = operandStart(tokens);
   const isExponential =
     tokens[start]?.kind === 'open' &&

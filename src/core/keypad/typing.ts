@@ -13,7 +13,7 @@ import type { Operator } from './keys';
 export function typeOperand(entry: Entry, text: string, joiner = '×'): Entry {
   const { before, after, previous, next } = aroundCaret(entry);
   const lead = endsOperand(previous) ? joiner : '';
-  const whole = endsOperand(tokenize(text).pop());
+  const whole = endsOperand(tokenize(text).slice(-1)[0]);
   const trail = whole && startsOperand(next) ? joiner : '';
   return entryOf(before + lead + text, trail + after);
 }

@@ -25,7 +25,7 @@ interface Link1 {
 /** In version 1 a reference was always a plain value, which brackets still make it. */
 function bracketPercentages(
   formula: string,
-  tokens: Token[],
+  tokens: readonly Token[],
   percentages: Set<number>,
 ): string {
   const isSign = (token?: Token) => token?.text === '+' || token?.text === '−';

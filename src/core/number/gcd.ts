@@ -6,6 +6,8 @@ const LEADING_BITS = 52;
 /** The leading bits can steer Euclid's algorithm through this much shrinking. */
 const STRIDE = 2 ** 25;
 
+const { round } = Math;
+
 export const magnitude = (whole: bigint): bigint =>
   whole < 0n ? -whole : whole;
 
@@ -53,7 +55,7 @@ export function gcd(first: bigint, second: bigint, bits: number): bigint {
     let ya = 0;
     let yb = 1;
     while (y > limit || y < -limit) {
-      const quotient = Math.round(x / y);
+      const quotient = round(x / y);
       const rest = x - quotient * y;
       const restA = xa - quotient * ya;
       const restB = xb - quotient * yb;

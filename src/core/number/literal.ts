@@ -11,8 +11,6 @@ import {
   type Value,
 } from './value';
 
-const EXPONENT = /[Ee]/;
-
 /** Every digit of a number text. Throws `NoAnswer` if it is out of range. */
 export function decimalOfText(text: string): Decimal {
   return /^[^1-9E]*(E|$)/i.test(text)
@@ -26,7 +24,7 @@ export const ratioOfText = (text: string): Ratio =>
 
 /** The value of a number as a formula writes it. */
 export function valueOfLiteral(text: string): Value {
-  if (text.length < RANGE && !EXPONENT.test(text)) {
+  if (text.length < RANGE && !text.includes('E') && !text.includes('e')) {
     return ratioOfPlain(text);
   }
   // With n decimals the denominator is at least 2^n, even in lowest terms.

@@ -6,11 +6,11 @@ interface SumTerm {
   sign: 1 | -1;
 }
 
-export const referencesIn = (tokens: Token[]): number[] =>
+export const referencesIn = (tokens: readonly Token[]): number[] =>
   tokens.filter(token => token.kind === 'reference').map(referenceOf);
 
 /** The terms of a plain sum: nothing but references, joined by + and −. Else null. */
-export function sumTerms(tokens: Token[]): SumTerm[] | null {
+export function sumTerms(tokens: readonly Token[]): SumTerm[] | null {
   const terms: SumTerm[] = [];
   for (let at = 1 - (tokens.length % 2); at < tokens.length; at += 2) {
     const [sign, token] = [tokens[at - 1]?.text ?? '+', tokens[at]!];
@@ -23,7 +23,7 @@ export function sumTerms(tokens: Token[]): SumTerm[] | null {
 }
 
 /** The number of a formula that is just one, perhaps signed or in brackets. */
-export function typedNumber(tokens: Token[]): Token | null {
+export function typedNumber(tokens: readonly Token[]): Token | null {
   const last = tokens.findIndex(token => token.kind === 'number');
   const isAlone = tokens.every(({ kind, text }, index) =>
     index < last
@@ -33,12 +33,12 @@ export function typedNumber(tokens: Token[]): Token | null {
   return isAlone ? tokens[last] ?? null : null;
 }
 
-export const isTypedRate = (tokens: Token[]): boolean =>
+export const isTypedRate = (tokens: readonly Token[]): boolean =>
   tokens[tokens.length - 1]?.text === '%' && !!typedNumber(tokens.slice(0, -1));
 
 /** The two lines of a formula of the form `La÷Lb`. */
 export function quotientOf(
-  tokens: Token[],
+  tokens: readonly Token[],
 ): [total: number, divisor: number] | null {
   const [total, divisor] =
     tokens.length === 3 && tokens[1]?.text === '÷' ? referencesIn(tokens) : [];

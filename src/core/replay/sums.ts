@@ -140,7 +140,10 @@ export function itemIndex(content: Content): number {
 }
 
 /** The lines that a formula holds whole, uses as mere factors, or divides among people. */
-function rolesIn(tokens: Token[], isFactor: (line: number) => boolean) {
+function rolesIn(
+  tokens: readonly Token[],
+  isFactor: (line: number) => boolean,
+) {
   const joined = (token?: Token) =>
     !token || token.text === '+' || token.text === '−';
   const named = referencesIn(tokens);

@@ -15,13 +15,13 @@ export type Outcome = (Evaluated & { unrounded?: Value }) | LineFailure;
 
 export interface SolvedLine {
   /** Empty for a line that is blank or does not parse. */
-  tokens: Token[];
+  tokens: readonly Token[];
   outcome: Outcome;
 }
 
 interface Line {
   formula: string;
-  tokens: Token[];
+  tokens: readonly Token[];
   /** An amount's decimals. Any other line has none. */
   decimals: number | undefined;
   /** Each reference with its line, which is undefined if missing or blank. */
@@ -60,15 +60,17 @@ function linkedLines(formulas: readonly string[], decimals: Decimals): Line[] {
   const lines = formulas.map((formula, index) =>
     unlinked(formula, parse(formula, allowance), decimals[index]),
   );
-  for (const line of lines) {
-    for (const token of line.tokens) {
+  // Without a JIT, `for…of` costs more than the work in it.
+  lines.forEach(({ tokens, links }) => {
+    for (let index = 0; index < tokens.length; index++) {
+      const token = tokens[index]!;
       if (token.kind === 'reference') {
         const target = lines[referenceOf(token) - 1];
         const usable = target && !isMissing(target) ? target : undefined;
-        line.links.push({ token, target: usable });
+        links.push({ token, target: usable });
       }
     }
-  }
+  });
   return lines;
 }
 
@@ -89,7 +91,8 @@ function solveLine({ tokens, links, decimals }: Line): Outcome {
     return fault('Missing line', cause, missing);
   }
   const values: Operand[] = [];
-  for (const { token, target } of links) {
+  for (let index = 0; index < links.length; index++) {
+    const { token, target } = links[index]!;
     const outcome = target?.outcome;
     if (!outcome?.ok) {
       return fault('—', `${token.text} has no result`, token);

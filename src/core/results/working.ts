@@ -1,19 +1,8 @@
 import { asOperand } from '../amount/parse';
 import { localize, type NumberStyle } from '../amount/style';
+import { endsOperand, startsOperand } from '../formula/structure';
 import { referenceOf, type Token } from '../formula/tokens';
 import { sumTerms } from '../replay/shapes';
-
-const endsOperand = ({ kind }: Token) =>
-  kind !== 'operator' &&
-  kind !== 'open' &&
-  kind !== 'function' &&
-  kind !== 'separator';
-
-const startsOperand = ({ kind }: Token) =>
-  kind !== 'operator' &&
-  kind !== 'close' &&
-  kind !== 'postfix' &&
-  kind !== 'separator';
 
 /** A token with the spaces, or the implied ×, that it needs before it. */
 function spaced(text: string, token: Token, previous?: Token): string {
@@ -35,7 +24,7 @@ function spaced(text: string, token: Token, previous?: Token): string {
  * `L1×20%` becomes "Bill 90 × 20%". Null if one of those lines has no number.
  */
 export function workingOf(
-  tokens: Token[],
+  tokens: readonly Token[],
   lineAt: (index: number) => { label: string; number: string },
   style: NumberStyle,
 ): string | null {
