@@ -23,6 +23,7 @@ export const useStyles = themed(({ colors, outline, compact, gap, type }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.lg,
+    pointerEvents: 'none',
   },
   digit: { ...outline, borderRadius: radius.lg },
   function: outline,
