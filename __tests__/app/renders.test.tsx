@@ -13,16 +13,17 @@ import { phone, resetPhone } from './support/phone';
 let mockCareless = false;
 
 // The fault to guard against: the screen itself follows the formula.
-jest.mock('../../src/screens/Calculator/CalculatorScreen', () => {
+jest.mock('../../src/screens/Calculator/components/Calculator', () => {
+  const { memo } = require('react');
   const { useSelector } = require('react-redux');
-  const { CalculatorScreen } = jest.requireActual(
-    '../../src/screens/Calculator/CalculatorScreen',
+  const { Calculator } = jest.requireActual(
+    '../../src/screens/Calculator/components/Calculator',
   );
   return {
-    CalculatorScreen: function Screen() {
+    Calculator: memo(function Screen() {
       useSelector(state => mockCareless && state.keypad.entry);
-      return CalculatorScreen();
-    },
+      return Calculator.type();
+    }),
   };
 });
 

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { StorageNotice } from '../../../components/messages/StorageNotice';
 import { Toast } from '../../../components/messages/Toast';
@@ -18,7 +18,7 @@ import { FormulaMode } from './FormulaMode';
 import { ModeSwitch } from './ModeSwitch';
 
 /** The chosen mode, laid out for the room that there is. */
-export function Calculator() {
+export const Calculator = memo(function Calculator() {
   const styles = useStyles();
   const theme = useTheme();
   const mode = useAppSelector(state => state.settings.mode);
@@ -49,4 +49,4 @@ export function Calculator() {
       <GuideOffer />
     </LayoutContext>
   );
-}
+});
