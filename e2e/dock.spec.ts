@@ -127,6 +127,31 @@ test('a swipe scrolls, and a drag to the edge scrolls too', async ({
   await expect(app.labels()).toHaveText(labels);
 });
 
+test('with the dock open, a line is dragged past rows that were out of sight', async ({
+  app,
+  page,
+}) => {
+  await app.paste(billPath(items(40)));
+  await app.press(/^Formula of L1:/);
+  await expect(app.line(40)).toHaveText('');
+  const finger = await fingerOn(page);
+  const from = await centreOf(app.line(2));
+  const edge = await centreOf(app.id('answer'));
+  await finger.drag(
+    from,
+    { x: 0, y: edge.y - 40 - from.y },
+    {
+      holdMs: 700,
+      until: () => expect(app.line(40).getByText('Item 40')).toBeInViewport(),
+    },
+  );
+  await app.press('Done');
+  await expect(app.labels()).toHaveCount(40);
+  expect(
+    (await app.labels().allTextContents()).indexOf('Item 2'),
+  ).toBeGreaterThan(30);
+});
+
 test('a sum’s terms can be changed, and what it leaves out or adds twice is marked', async ({
   app,
   page,

@@ -13,7 +13,7 @@ import { newRecordId } from '../../core/ids';
 import { SectionTitle } from './SectionTitle';
 import { useStyles } from './styles/Panel.styles';
 import { useListRest } from './useListRest';
-import { DRAW_DISTANCE } from './useVirtualRows';
+import { DRAW_DISTANCE, FIRST_SCREEN } from './listWindow';
 
 interface Group<T> {
   title?: string;
@@ -40,6 +40,9 @@ interface Props<T> {
 
 /** Holding the visible rows in place would hide a new one at the top. */
 const NEW_ROWS_SHOW = { disabled: true };
+
+/** By default a list opens two rows at a time, and lays the screen out after each pair. */
+const FIRST_DRAW = { initialDrawBatchSize: FIRST_SCREEN };
 
 /** A long list as one card a group, under small upper-case titles. */
 export function GroupedList<T>({
@@ -93,6 +96,7 @@ export function GroupedList<T>({
         ref={list}
         testID="list"
         drawDistance={DRAW_DISTANCE}
+        overrideProps={FIRST_DRAW}
         data={data}
         keyExtractor={item => ('row' in item ? idOf(item.row) : item.title)}
         getItemType={item => ('row' in item ? 'row' : 'title')}

@@ -1,20 +1,20 @@
 import {
   createContext,
   useContext,
-  useDeferredValue,
   useLayoutEffect,
-  useMemo,
+  useRef,
   useState,
+  useTransition,
   type RefObject,
 } from 'react';
-import type { ScrollView, View } from 'react-native';
+import type { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+import { DRAW_DISTANCE } from './listWindow';
 
-/** How far beyond a list's edges rows are drawn, in points. Each of those adds to the cost of a key. */
-export const DRAW_DISTANCE = 50;
+/** What a list shows, in the coordinates of its rows' bounding boxes. */
+type InSight = { top: number; bottom: number };
 
-/** Gets the list's place on the screen. */
-type Listener = (list: { top: number; bottom: number }) => void;
+type Listener = (list: InSight) => void;
 
 export const VirtualRows = createContext<Set<Listener> | null>(null);
 
@@ -23,47 +23,58 @@ export const VirtualRows = createContext<Set<Listener> | null>(null);
  * Provide `listeners` as `VirtualRows`, and call `update` when rows may have moved.
  */
 export function useVirtualRows(
-  scroll: RefObject<ScrollView | null>,
   isOn: boolean,
+  inSight: () => InSight | undefined,
 ) {
-  // The rows out of sight go, or come back, after the frame that shows the others.
-  const isApplied = useDeferredValue(isOn);
-  const listeners = useMemo(
-    () => (isApplied ? new Set<Listener>() : null),
-    [isApplied],
-  );
-  const update = useLatestCallback(() => {
-    const list =
-      listeners &&
-      scroll.current?.getNativeScrollRef()?.getBoundingClientRect();
+  const [listeners, setListeners] = useState(() => new Set<Listener>());
+  const drawInSight = useLatestCallback(() => {
+    const list = inSight();
     if (list) {
       listeners.forEach(listener => listener(list));
     }
   });
-  useLayoutEffect(update, [update, isOn, listeners]);
+  const [isEnding, startTransition] = useTransition();
+  const wasOn = useRef(false);
+  useLayoutEffect(() => {
+    if (wasOn.current && !isOn) {
+      drawInSight();
+      // With new listeners all the other rows are drawn, after this frame.
+      startTransition(() => setListeners(new Set()));
+    }
+    wasOn.current = isOn;
+  }, [isOn, drawInSight]);
+  const update = useLatestCallback(() => {
+    if (isOn || isEnding) {
+      drawInSight();
+    }
+  });
+  useLayoutEffect(update, [update, listeners]);
   return { listeners, update };
 }
 
 /** The height that a row is to keep while it is left empty. Undefined while it is drawn. */
 export function useEmptyHeight(row: RefObject<View | null>) {
   const listeners = useContext(VirtualRows);
-  const [height, setHeight] = useState<number>();
-  if (height && !listeners) {
-    setHeight(undefined);
-  }
+  const [emptied, setEmptied] = useState<{ by: unknown; height: number }>();
   useLayoutEffect(() => {
+    let isEmpty = false;
     const follow: Listener = list => {
       const box = row.current?.getBoundingClientRect();
       const isOutOfSight =
-        box &&
+        !!box &&
         (box.bottom < list.top - DRAW_DISTANCE ||
           box.top > list.bottom + DRAW_DISTANCE);
-      setHeight(isOutOfSight ? height ?? box.height : undefined);
+      if (isOutOfSight !== isEmpty) {
+        isEmpty = isOutOfSight;
+        setEmptied(
+          isOutOfSight ? { by: listeners, height: box.height } : undefined,
+        );
+      }
     };
     listeners?.add(follow);
     return () => {
       listeners?.delete(follow);
     };
-  }, [listeners, row, height]);
-  return height;
+  }, [listeners, row]);
+  return emptied?.by === listeners ? emptied.height : undefined;
 }

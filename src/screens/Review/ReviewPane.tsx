@@ -15,7 +15,6 @@ import { noteText } from '../../core/link/link';
 import { compareContents } from '../../core/merge/changes';
 import type { MergeInput } from '../../core/merge/review';
 import { titleOf } from '../../core/replay/model';
-import { presentLines } from '../../core/results/present';
 import { counted } from '../../core/text';
 import { useSave } from '../../hooks/useSave';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -24,7 +23,7 @@ import { declineReply } from '../../store/replays/actions';
 import { toastEnded, toastShown } from '../../store/ui/slice';
 import { ChoiceCard } from './components/ChoiceCard';
 import { Outcome } from './components/Outcome';
-import { ReviewLine } from './components/ReviewLine';
+import { ReviewLines } from './components/ReviewLines';
 import { useStyles } from './styles/Review.styles';
 import { useReview } from './useReview';
 
@@ -152,15 +151,7 @@ export function ReviewPane({ id, input, onBack }: Props) {
         ))}
         {changes && (
           <Panel title="The lines">
-            {presentLines(after, numberStyle).map((shown, index) => (
-              <ReviewLine
-                key={after.lines[index]!.id}
-                line={after.lines[index]!}
-                index={index}
-                shown={shown}
-                change={changes.lines[index]!}
-              />
-            ))}
+            <ReviewLines after={after} changes={changes.lines} />
           </Panel>
         )}
       </ScrollPage>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { Chip } from '../../../components/buttons/Chip';
 import { ChipRow } from '../../../components/buttons/ChipRow';
@@ -29,7 +29,7 @@ const factsOf = (replay?: Replay) => ({
 });
 
 /** What holds for the whole Replay: its currency, people and payer, and a reply's note. */
-export function BillChips({ id }: { id: string }) {
+export const BillChips = memo(function BillChips({ id }: { id: string }) {
   const dispatch = useAppDispatch();
   const note = useAppSelector(state => selectNote(state, id));
   const [open, setOpen] = useState<keyof typeof SHEETS | null>(null);
@@ -78,4 +78,4 @@ export function BillChips({ id }: { id: string }) {
       )}
     </ChipRow>
   );
-}
+});

@@ -28,8 +28,7 @@ export function Editor({ id, onBack }: { id: string; onBack(): void }) {
   const { landscape, tablet, compact } = useTheme();
   const dispatch = useAppDispatch();
   const name = useAppSelector(state => selectReplay(state, id)?.name ?? '');
-  const editedId = useAppSelector(state => selectEditedLine(state)?.lineId);
-  const editing = editedId !== undefined;
+  const editing = useAppSelector(state => !!selectEditedLine(state));
   const [renaming, setRenaming] = useState(false);
   const rename = () => setRenaming(true);
   const sharing = useSharing(id);
@@ -44,7 +43,7 @@ export function Editor({ id, onBack }: { id: string; onBack(): void }) {
   const title = titleOf({ name });
   const sideways = landscape && !tablet;
   const answer = <DockBar id={id} />;
-  const options = <LineOptions key={`options ${editedId}`} />;
+  const options = <LineOptions />;
   return (
     <ScreenFrame
       title={editing && compact ? shortened(title, SHORT_TITLE) : title}

@@ -40,11 +40,12 @@ export function LineOptions() {
   const dispatch = useAppDispatch();
   const options = useAppSelector(selectOptions, isEqual);
   const asText = useAppSelector(state => state.editor.edited?.input === 'text');
-  const [functions, setFunctions] = useState(false);
+  const [functionsFor, setFunctionsFor] = useState<string | null>(null);
   if (!options) {
     return null;
   }
   const { isShared, isSum, ...target } = options;
+  const functions = functionsFor === target.line.id;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -65,7 +66,7 @@ export function LineOptions() {
             icon={functions ? 'close' : 'function'}
             tone="accent"
             label={functions ? 'Hide functions' : 'Functions'}
-            onPress={() => setFunctions(!functions)}
+            onPress={() => setFunctionsFor(functions ? null : target.line.id)}
           />
         )}
         <TextToggle

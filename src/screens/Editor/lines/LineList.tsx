@@ -1,6 +1,10 @@
-import { useLayoutEffect, useRef, useState } from 'react';
-import { View, type ScrollView } from 'react-native';
+import { useLayoutEffect, useState } from 'react';
+import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
+import {
+  FIRST_SCREEN,
+  useMountedRows,
+} from '../../../components/layout/listWindow';
 import { Panel } from '../../../components/layout/Panel';
 import { ScrollPage } from '../../../components/layout/ScrollPage';
 import {
@@ -17,7 +21,7 @@ import { BillChips } from '../components/BillChips';
 import { ReceivedNotice } from '../components/ReceivedNotice';
 import { WhoOwesWhat } from '../people/WhoOwesWhat';
 import { useStyles } from '../styles/Editor.styles';
-import { FIRST_SCREEN, LineRows } from './LineRows';
+import { LineRows } from './LineRows';
 import { useReveal } from './useReveal';
 import { useRowDrag } from './useRowDrag';
 
@@ -35,23 +39,23 @@ export function LineList({ id }: { id: string }) {
   );
   const editedId = useAppSelector(state => state.editor.edited?.lineId);
   const [views] = useState(() => new Map<string, View>());
-  const scroll = useRef<ScrollView>(null);
+  const reveal = useReveal(
+    views,
+    editedId,
+    lineIds.indexOf(editedId ?? ''),
+    (): void => virtual.update(),
+  );
   const virtual = useVirtualRows(
-    scroll,
     !!editedId && lineIds.length + people > FIRST_SCREEN,
+    reveal.inSight,
   );
   useLayoutEffect(virtual.update, [virtual.update, lineIds]);
-  const reveal = useReveal(
-    scroll,
-    views,
-    { id: editedId, index: lineIds.indexOf(editedId ?? '') },
-    virtual.update,
-  );
   const drag = useRowDrag(
     () => lineIds.map(lineId => views.get(lineId)),
     reveal,
     (from, to) => dispatch(editContent(id, all => moveLine(all, from, to))),
   );
+  const mounted = useMountedRows(received ? people : 0);
   // A recipient wants their amount first, and an owner the lines.
   const shares = people > 0 && (
     <Panel title="Who owes what">
@@ -76,9 +80,15 @@ export function LineList({ id }: { id: string }) {
           {received && shares}
           <BillChips id={id} />
           <Panel>
-            <LineRows id={id} lineIds={lineIds} views={views} drag={drag} />
+            <LineRows
+              id={id}
+              lineIds={lineIds}
+              mounted={mounted}
+              views={views}
+              drag={drag}
+            />
           </Panel>
-          {!received && shares}
+          {!received && mounted > lineIds.length && shares}
         </VirtualRows>
         <ThemedText variant="caption" tone="muted" style={styles.centred}>
           Tap a line to edit it. Hold it to move it.

@@ -1,6 +1,6 @@
-import { Fragment, useDeferredValue, useState } from 'react';
+import { Fragment, useState } from 'react';
 import { View } from 'react-native';
-import { MAX_LINES } from '../../../core/replay/model';
+import { FIRST_SCREEN } from '../../../components/layout/listWindow';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { addLine } from '../../../store/editor/actions';
 import {
@@ -15,28 +15,25 @@ import { ActionRow } from './ActionRow';
 import { LineRow } from './LineRow';
 import type { useRowDrag } from './useRowDrag';
 
-/** More lines than any phone shows at once. */
-export const FIRST_SCREEN = 16;
-
 const SHEETS = { paste: PasteSheet, sum: SumSheet };
 
 interface Props {
   id: string;
   lineIds: string[];
+  /** How many of them to draw. */
+  mounted: number;
   /** Is kept filled with each row's view, by its line's id. */
   views: Map<string, View>;
   drag: ReturnType<typeof useRowDrag>;
 }
 
 /** The lines, and the ways to add one. */
-export function LineRows({ id, lineIds, views, drag }: Props) {
+export function LineRows({ id, lineIds, mounted, views, drag }: Props) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const [open, setOpen] = useState<keyof typeof SHEETS | null>(null);
   const replay = useAppSelector(state => open && selectShownReplay(state, id));
   const items = useAppSelector(state => selectItemIndex(state, id));
-  // What is out of sight is mounted after the first frame.
-  const mounted = useDeferredValue(MAX_LINES, FIRST_SCREEN);
 
   const show = (sheet: keyof typeof SHEETS) => () => {
     dispatch(editingEnded());

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, type RefObject } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import type {
   LayoutChangeEvent,
   NativeScrollEvent,
@@ -11,11 +11,12 @@ export type Reveal = ReturnType<typeof useReveal>;
 
 /** Keeps one row in view, also when the keypad takes half of the list's height. */
 export function useReveal(
-  scroll: RefObject<ScrollView | null>,
   rows: Map<string, View>,
-  { id, index }: { id: string | undefined; index: number },
+  id: string | undefined,
+  index: number,
   onMoved: () => void,
 ) {
+  const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const window = useRef({ top: 0, height: 0, whole: 0 });
 
@@ -33,7 +34,7 @@ export function useReveal(
           });
       }
     },
-    [scroll, rows, id],
+    [rows, id],
   );
   useEffect(() => reveal(), [reveal, index]);
 
@@ -41,9 +42,20 @@ export function useReveal(
     content,
     scroll,
     window,
+    /** On Android a bounding box can lag behind a scroll, so this goes by the content's and the last event. */
+    inSight() {
+      const frame = scroll.current
+        ?.getNativeScrollRef()
+        ?.getBoundingClientRect();
+      const top =
+        (content.current?.getBoundingClientRect().top ?? 0) +
+        window.current.top;
+      return frame && { top, bottom: top + frame.height };
+    },
     scrollProps: {
       ref: scroll,
-      scrollEventThrottle: 32,
+      // With more than this, Android may drop a scroll's last event.
+      scrollEventThrottle: 16,
       onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
         window.current.top = nativeEvent.contentOffset.y;
         onMoved();

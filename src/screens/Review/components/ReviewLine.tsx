@@ -1,8 +1,10 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Amount } from '../../../components/bill/Amount';
 import { SpaceBetween } from '../../../components/layout/SpaceBetween';
 import { Tag } from '../../../components/messages/Tag';
 import { ThemedText } from '../../../components/text/ThemedText';
+import { isEqual } from '../../../core/equal';
 import type { LineChange } from '../../../core/merge/changes';
 import type { Line } from '../../../core/replay/model';
 import { MARKS } from '../../../core/results/marks';
@@ -17,7 +19,12 @@ interface Props {
 }
 
 /** A line as APPLY will save it, with what it was. */
-export function ReviewLine({ line, index, shown, change }: Props) {
+export const ReviewLine = memo(function ReviewLine({
+  line,
+  index,
+  shown,
+  change,
+}: Props) {
   const styles = useStyles();
   const tags = [...change.tags, ...(shown.mark ? [MARKS[shown.mark]] : [])];
   const audience = change.oldAudience
@@ -78,4 +85,5 @@ export function ReviewLine({ line, index, shown, change }: Props) {
       )}
     </View>
   );
-}
+},
+isEqual);
