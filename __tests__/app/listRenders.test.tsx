@@ -57,11 +57,9 @@ test('rows are drawn by the scroll event, though their boxes lag behind it as on
           width: 0,
         };
       }),
-    jest
-      .spyOn(ScrollView.prototype, 'getNativeScrollRef')
-      .mockReturnValue({
-        getBoundingClientRect: () => ({ top: 0, bottom: 300, height: 300 }),
-      }),
+    jest.spyOn(ScrollView.prototype, 'getNativeScrollRef').mockReturnValue({
+      getBoundingClientRect: () => ({ top: 0, bottom: 300, height: 300 }),
+    }),
   ];
   fireEvent.scroll(screen.getByTestId('line-1'), {
     nativeEvent: { contentOffset: { y: 2700 } },

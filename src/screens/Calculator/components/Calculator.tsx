@@ -18,7 +18,7 @@ import { FormulaMode } from './FormulaMode';
 import { ModeSwitch } from './ModeSwitch';
 
 /** The chosen mode, laid out for the room that there is. */
-export const Calculator = memo(function Calculator() {
+export const Calculator = memo(() => {
   const styles = useStyles();
   const theme = useTheme();
   const mode = useAppSelector(state => state.settings.mode);

@@ -29,7 +29,7 @@ const factsOf = (replay?: Replay) => ({
 });
 
 /** What holds for the whole Replay: its currency, people and payer, and a reply's note. */
-export const BillChips = memo(function BillChips({ id }: { id: string }) {
+export const BillChips = memo(({ id }: { id: string }) => {
   const dispatch = useAppDispatch();
   const note = useAppSelector(state => selectNote(state, id));
   const [open, setOpen] = useState<keyof typeof SHEETS | null>(null);

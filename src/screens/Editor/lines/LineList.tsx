@@ -43,13 +43,13 @@ export function LineList({ id }: { id: string }) {
     views,
     editedId,
     lineIds.indexOf(editedId ?? ''),
-    (): void => virtual.update(),
+    (): void => update(),
   );
-  const virtual = useVirtualRows(
+  const { listeners, update } = useVirtualRows(
     !!editedId && lineIds.length + people > FIRST_SCREEN,
     reveal.inSight,
   );
-  useLayoutEffect(virtual.update, [virtual.update, lineIds]);
+  useLayoutEffect(() => update(), [update, lineIds]);
   const drag = useRowDrag(
     () => lineIds.map(lineId => views.get(lineId)),
     reveal,
@@ -76,7 +76,7 @@ export function LineList({ id }: { id: string }) {
         {...drag.responder}
       >
         {received && <ReceivedNotice link={received} />}
-        <VirtualRows value={virtual.listeners}>
+        <VirtualRows value={listeners}>
           {received && shares}
           <BillChips id={id} />
           <Panel>

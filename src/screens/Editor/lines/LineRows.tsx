@@ -1,6 +1,5 @@
 import { Fragment, useState } from 'react';
 import { View } from 'react-native';
-import { FIRST_SCREEN } from '../../../components/layout/listWindow';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { addLine } from '../../../store/editor/actions';
 import {

@@ -11,7 +11,7 @@ import { selectRow, type RowId } from '../../../store/editor/rowSelectors';
 import { useStyles } from '../styles/Line.styles';
 
 /** A line's label, and beneath it whatever says more than its result. */
-export const LineWords = memo(function LineWords(id: RowId) {
+export const LineWords = memo((id: RowId) => {
   const styles = useStyles();
   const row = useAppSelector(state => selectRow(state, id), isEqual);
   if (!row) {
@@ -63,3 +63,4 @@ export const LineWords = memo(function LineWords(id: RowId) {
     </>
   );
 });
+LineWords.displayName = 'LineWords';

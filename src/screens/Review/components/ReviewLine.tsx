@@ -19,12 +19,7 @@ interface Props {
 }
 
 /** A line as APPLY will save it, with what it was. */
-export const ReviewLine = memo(function ReviewLine({
-  line,
-  index,
-  shown,
-  change,
-}: Props) {
+export const ReviewLine = memo(({ line, index, shown, change }: Props) => {
   const styles = useStyles();
   const tags = [...change.tags, ...(shown.mark ? [MARKS[shown.mark]] : [])];
   const audience = change.oldAudience
@@ -85,5 +80,4 @@ export const ReviewLine = memo(function ReviewLine({
       )}
     </View>
   );
-},
-isEqual);
+}, isEqual);
