@@ -167,3 +167,17 @@ test('in 50 lines for 20 people, an edit touches only what changed', async ({
     'other',
   ]);
 });
+
+test('a coupon of −10% stands once in its row', async ({ page }) => {
+  const lines = ['80', '−10%', 'L1+L2'].map(formula => ({
+    label: '',
+    formula,
+  }));
+  await page.goto(billPath({ name: 'Coupon', lines }));
+  await expectResults(page, ['80.00', '−10%', '72.00']);
+  await expect(line(page, 2).locator('output')).not.toBeInViewport({
+    ratio: 0.5,
+  });
+  await field(page, 2).fill('5+7');
+  await expect(line(page, 2).locator('output')).toBeInViewport({ ratio: 0.5 });
+});

@@ -132,7 +132,10 @@ export function rowsOf(
       isEvident:
         isBare &&
         !now.formula &&
-        ungrouped(figure.shown, style).startsWith(typed),
+        // A percentage's minus stands before its field.
+        ungrouped(figure.shown, style)
+          .replace(/^-(?=.*%)/, '')
+          .startsWith(typed),
       isSum: first.isSum,
       isAnswer,
       isAdded: added,
