@@ -152,6 +152,18 @@ test('with the dock open, a line is dragged past rows that were out of sight', a
   ).toBeGreaterThan(30);
 });
 
+test('a line that becomes a rate stays in view, below “Add line”', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.paste(billPath(items(8)));
+  await app.press('Sum lines above', 'Add sum', /^Formula of L8:/, 'NEXT');
+  await app.keys('−10%');
+  await expect(app.id('answer')).toHaveText('32.40');
+  await expect(app.line(9)).toBeInViewport({ ratio: 0.9 });
+});
+
 test('a sum’s terms can be changed, and what it leaves out or adds twice is marked', async ({
   app,
   page,

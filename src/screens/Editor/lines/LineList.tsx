@@ -15,7 +15,10 @@ import { ThemedText } from '../../../components/text/ThemedText';
 import { moveLine } from '../../../core/replay/lines';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { editContent } from '../../../store/editor/actions';
-import { selectShownReplay } from '../../../store/editor/selectors';
+import {
+  selectItemIndex,
+  selectShownReplay,
+} from '../../../store/editor/selectors';
 import { selectReplay } from '../../../store/replays/selectors';
 import { BillChips } from '../components/BillChips';
 import { ReceivedNotice } from '../components/ReceivedNotice';
@@ -38,11 +41,14 @@ export function LineList({ id }: { id: string }) {
     shallowEqual,
   );
   const editedId = useAppSelector(state => state.editor.edited?.lineId);
+  const items = useAppSelector(state => selectItemIndex(state, id));
+  const edited = lineIds.indexOf(editedId ?? '');
   const [views] = useState(() => new Map<string, View>());
   const reveal = useReveal(
     views,
     editedId,
-    lineIds.indexOf(editedId ?? ''),
+    // "Add line" stands above it once it is no item, as when it becomes a rate.
+    edited < items ? edited : edited + 1,
     (): void => update(),
   );
   const { listeners, update } = useVirtualRows(
@@ -83,6 +89,7 @@ export function LineList({ id }: { id: string }) {
             <LineRows
               id={id}
               lineIds={lineIds}
+              items={items}
               mounted={mounted}
               views={views}
               drag={drag}

@@ -2,10 +2,7 @@ import { Fragment, useState } from 'react';
 import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { addLine } from '../../../store/editor/actions';
-import {
-  selectItemIndex,
-  selectShownReplay,
-} from '../../../store/editor/selectors';
+import { selectShownReplay } from '../../../store/editor/selectors';
 import { editingEnded } from '../../../store/editor/slice';
 import { PasteSheet } from '../sheets/PasteSheet';
 import { SumSheet } from '../sheets/SumSheet';
@@ -19,7 +16,8 @@ const SHEETS = { paste: PasteSheet, sum: SumSheet };
 interface Props {
   id: string;
   lineIds: string[];
-  /** How many of them to draw. */
+  /** How many of them are items, and how many to draw. */
+  items: number;
   mounted: number;
   /** Is kept filled with each row's view, by its line's id. */
   views: Map<string, View>;
@@ -27,12 +25,11 @@ interface Props {
 }
 
 /** The lines, and the ways to add one. */
-export function LineRows({ id, lineIds, mounted, views, drag }: Props) {
+export function LineRows({ id, lineIds, items, mounted, views, drag }: Props) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const [open, setOpen] = useState<keyof typeof SHEETS | null>(null);
   const replay = useAppSelector(state => open && selectShownReplay(state, id));
-  const items = useAppSelector(state => selectItemIndex(state, id));
 
   const show = (sheet: keyof typeof SHEETS) => () => {
     dispatch(editingEnded());
