@@ -21,6 +21,9 @@ export function TapeActions() {
   const store = useStore<State>();
   const targets = () => selectTargets(store.getState());
   const selecting = useHasAny('selection');
+  const canSelect = useHasAny('unselected');
+  const canDelete = useHasAny('toDelete');
+  const canShare = useHasAny('toShare');
   const [sharing, setSharing] = useState<ReceiptContent | null>(null);
 
   return (
@@ -35,19 +38,19 @@ export function TapeActions() {
       <IconButton
         icon="select-all"
         label="Select all"
-        disabled={!useHasAny('unselected')}
+        disabled={!canSelect}
         onPress={() => dispatch(entriesToggled(targets().unselected))}
       />
       <IconButton
         icon="delete-outline"
         label={selecting ? 'Delete selected' : 'Clear tape'}
-        disabled={!useHasAny('toDelete')}
+        disabled={!canDelete}
         onPress={() => (selecting ? remove : clear)(targets().toDelete)}
       />
       <IconButton
         icon="share-variant-outline"
         label="Share as image"
-        disabled={!useHasAny('toShare') || !!sharing}
+        disabled={!canShare || !!sharing}
         onPress={() =>
           setSharing({ entries: targets().toShare, withSubtotal: selecting })
         }
