@@ -164,6 +164,15 @@ test('a line that becomes a rate stays in view, below “Add line”', async ({
   await expect(app.line(9)).toBeInViewport({ ratio: 0.9 });
 });
 
+test('a sum stays in view while its marks make the rows above it grow', async ({
+  app,
+}) => {
+  await app.paste(billPath(items(7)));
+  await app.press('Add line', /^Use L7/, 'plus', /^Use L6/);
+  await expect(app.line(5)).toContainText('Not counted');
+  await expect(app.line(8)).toBeInViewport({ ratio: 0.9 });
+});
+
 test('a sum’s terms can be changed, and what it leaves out or adds twice is marked', async ({
   app,
   page,

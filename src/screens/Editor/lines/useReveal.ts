@@ -19,17 +19,30 @@ export function useReveal(
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const window = useRef({ top: 0, height: 0, whole: 0 });
+  const lastTop = useRef(0);
 
   const reveal = useCallback(
-    (onlyIfNear?: boolean) => {
+    (unlessScrolledAway?: boolean) => {
+      const offsetFor = (top: number, height: number) =>
+        Math.min(
+          top,
+          Math.max(window.current.top, top + height - window.current.height),
+        );
       if (content.current && id) {
         rows
           .get(id)
           ?.measureLayout(content.current, (_x, top, _width, height) => {
-            const lowest = top + height - window.current.height;
-            const y = Math.min(top, Math.max(window.current.top, lowest));
-            if (!onlyIfNear || Math.abs(y - window.current.top) <= height) {
-              scroll.current?.scrollTo({ y, animated: false });
+            const isAway = [top, lastTop.current].every(
+              place =>
+                Math.abs(offsetFor(place, height) - window.current.top) >
+                height,
+            );
+            lastTop.current = top;
+            if (!(unlessScrolledAway && isAway)) {
+              scroll.current?.scrollTo({
+                y: offsetFor(top, height),
+                animated: false,
+              });
             }
           });
       }
